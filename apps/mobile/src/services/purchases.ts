@@ -1,0 +1,36 @@
+export const plans = ['weekly', 'monthly', 'yearly', 'lifetime'] as const;
+export type Plan = (typeof plans)[number];
+
+export interface PlanOffer {
+  plan: Plan;
+  /** As the store formats it for this buyer. */
+  price: string;
+  /** True only where the store itself shares the plan with a family. */
+  familyShareable: boolean;
+}
+
+export interface StoreEntitlement {
+  plan: Plan | 'none';
+  /** False with a plan: the store holds a subscription that grants nothing now, as on hold. */
+  active: boolean;
+  /** Epoch milliseconds. Null for Lifetime, and wherever the store doesn't tell. */
+  expiresAt: number | null;
+  /** A subscription that the store still holds, also when Lifetime outranks it. */
+  subscription: Exclude<Plan, 'lifetime'> | null;
+}
+
+/** A purchase that awaits approval is `cancelled`; the approval arrives through `onChange`. */
+export type PurchaseOutcome = 'purchased' | 'cancelled' | 'failed';
+
+/** Reads reject when the store can't tell, which is never the same as owning nothing. */
+export interface PurchaseService {
+  getPlans(): Promise<PlanOffer[]>;
+  /** Never rejects. */
+  buy(plan: Plan): Promise<PurchaseOutcome>;
+  restore(): Promise<StoreEntitlement>;
+  getEntitlement(): Promise<StoreEntitlement>;
+  /** Opens the store's own page for changing or cancelling a subscription. */
+  manage(): Promise<void>;
+  /** Fires when ownership may have changed: a renewal, a refund, an approval. */
+  onChange(listener: () => void): () => void;
+}

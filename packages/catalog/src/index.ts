@@ -1,0 +1,4 @@
+export * from './manifest';
+export * from './media-path';
+export * from './records';
+export * from './transcript';

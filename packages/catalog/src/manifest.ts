@@ -1,0 +1,34 @@
+import * as z from 'zod/mini';
+import { chapterSchema, duaSchema, soundscapeSchema, storySchema } from './records';
+
+/** What the server promises to send. */
+export const manifestSchema = z.object({
+  version: z.int(),
+  stories: z.array(storySchema),
+  chapters: z.array(chapterSchema),
+  soundscapes: z.array(soundscapeSchema),
+  duas: z.array(duaSchema),
+});
+
+export type Manifest = z.infer<typeof manifestSchema>;
+
+function readableRecords<T>(schema: z.ZodMiniType<T>) {
+  return z.pipe(
+    z.array(z.unknown()),
+    z.transform((records) =>
+      records.flatMap((record) => {
+        const parsed = schema.safeParse(record);
+        return parsed.success ? [parsed.data] : [];
+      }),
+    ),
+  );
+}
+
+/** What the app accepts: a record from a newer server is skipped and costs none of the others. */
+export const receivedManifestSchema = z.object({
+  version: z.int(),
+  stories: readableRecords(storySchema),
+  chapters: readableRecords(chapterSchema),
+  soundscapes: readableRecords(soundscapeSchema),
+  duas: readableRecords(duaSchema),
+});
