@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { plain, typeset } from './typography';
+
+export const ARABIC_SCRIPT = /^[\p{Script_Extensions=Arabic} ]*$/u;
+
+/** Zod's wording speaks of types; an editor needs to hear what to write. */
+function expecting(wanted: string) {
+  return {
+    error: ({ input }: { input?: unknown }) =>
+      input === undefined || input === null ? 'is missing' : `must be ${wanted}`,
+  };
+}
+
+export const exactText = z.string(expecting('text')).trim().min(1, 'is empty');
+export const composedText = exactText
+  .normalize('NFC')
+  .overwrite((text) => text.replace(/\s+/g, ' '));
+export const plainText = exactText.transform(plain);
+export const displayText = exactText.transform(typeset);
+export const trueOrFalse = z.boolean(expecting('true or false'));
+export const countingNumber = z.int(expecting('a whole number from 1')).positive();
+
+export function oneOf<Choice extends string>(choices: readonly Choice[]) {
+  return z.enum(choices, expecting(`one of ${choices.join(', ')}`));
+}
+
+export function listOf<Item extends z.ZodType>(item: Item) {
+  return z
+    .array(item, expecting('a list, each item on a line that begins "- "'))
+    .min(1, 'is empty');
+}
+
+export function keysOf<Shape extends z.ZodRawShape>(shape: Shape) {
+  return z.strictObject(shape, expecting('lines of "key: value"'));
+}

@@ -1,0 +1,13 @@
+export { ContentError, type Problem } from './content-error';
+export { type DuaSource, type Phrase, readDua } from './dua';
+export { readText, sha256 } from './files';
+export { type Glossary, type GlossaryEntry, parseGlossary, readGlossary } from './glossary';
+export type { ItemFolder } from './item-folder';
+export type { Label } from './labels';
+export { type Library, listFolders, readLibrary, type Shelf } from './library';
+export * from './narration';
+export type { Recording } from './recording';
+export { type Paragraph, sentencesOf, wordsOf } from './script';
+export type { Sentence, Term, Word } from './sentences';
+export { readSoundscape, type SoundscapeSource } from './soundscape';
+export { type ChapterSource, readStory, type StorySource } from './story';
