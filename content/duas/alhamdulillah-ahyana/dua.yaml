@@ -1,0 +1,23 @@
+title: When I wake up
+order: 12
+free: true
+occasion: waking
+when: On waking
+arabic: الْحَمْدُ لِلَّهِ الَّذِي أَحْيَانَا بَعْدَ مَا أَمَاتَنَا، وَإِلَيْهِ النُّشُورُ
+source: Sahih al-Bukhari 6324
+meaning: >-
+  All praise and thanks are for Allah, who gave us back our life after He took it in sleep. To
+  Him we will all rise and return.
+phrases:
+  - arabic: الْحَمْدُ لِلَّهِ
+    transliteration: Alḥamdu lillāh
+    phonemes: ʔalhˈamdu lillˈaːh
+  - arabic: الَّذِي أَحْيَانَا
+    transliteration: alladhī aḥyānā
+    phonemes: ʔallˈaðiː ʔahjˈaːnaː
+  - arabic: بَعْدَ مَا أَمَاتَنَا،
+    transliteration: ba‘da mā amātanā,
+    phonemes: bˈaʔda maː ʔamˈaːtanaː
+  - arabic: وَإِلَيْهِ النُّشُورُ
+    transliteration: wa ilayhin-nushūr
+    phonemes: wa ʔilˈajhin nuʃˈuːɾ

@@ -1,0 +1,39 @@
+title: My last words tonight
+order: 6
+free: false
+occasion: sleep
+when: Last words before sleep, lying on the right side
+arabic: اللَّهُمَّ أَسْلَمْتُ نَفْسِي إِلَيْكَ، وَفَوَّضْتُ أَمْرِي إِلَيْكَ، وَوَجَّهْتُ وَجْهِي إِلَيْكَ، وَأَلْجَأْتُ ظَهْرِي إِلَيْكَ، رَغْبَةً وَرَهْبَةً إِلَيْكَ، لَا مَلْجَأَ وَلَا مَنْجَا مِنْكَ إِلَّا إِلَيْكَ، آمَنْتُ بِكِتَابِكَ الَّذِي أَنْزَلْتَ، وَبِنَبِيِّكَ الَّذِي أَرْسَلْتَ
+source: Sahih al-Bukhari 6313
+meaning: >-
+  O Allah, I give myself to You. I leave everything in Your care. I turn my face to You, and I
+  lean on You, hoping in You and in awe of You. There is no shelter and no safe place from You,
+  except with You. I believe in Your Book that You sent down, and in Your Prophet whom You sent.
+phrases:
+  - arabic: اللَّهُمَّ أَسْلَمْتُ نَفْسِي إِلَيْكَ،
+    transliteration: Allāhumma aslamtu nafsī ilayk,
+    phonemes: ʔɑllɑːhˈumma ʔaslˈamtu nˈafsiː ʔilˈajk
+  - arabic: وَفَوَّضْتُ أَمْرِي إِلَيْكَ،
+    transliteration: wa fawwaḍtu amrī ilayk,
+    phonemes: wa fawwˈɑdtu ʔˈamɾiː ʔilˈajk
+  - arabic: وَوَجَّهْتُ وَجْهِي إِلَيْكَ،
+    transliteration: wa wajjahtu wajhī ilayk,
+    phonemes: wa waʤʤˈahtu wˈaʤhiː ʔilˈajk
+  - arabic: وَأَلْجَأْتُ ظَهْرِي إِلَيْكَ،
+    transliteration: wa alja’tu ẓahrī ilayk,
+    phonemes: wa ʔalʤˈaʔtu ðˈɑhɾiː ʔilˈajk
+  - arabic: رَغْبَةً وَرَهْبَةً إِلَيْكَ،
+    transliteration: raghbatan wa rahbatan ilayk,
+    phonemes: ɾˈɑɣbatan wa ɾˈɑhbatan ʔilˈajk
+  - arabic: لَا مَلْجَأَ وَلَا مَنْجَا
+    transliteration: lā malja’a wa lā manjā
+    phonemes: laː mˈalʤaʔa wa laː mˈanʤaː
+  - arabic: مِنْكَ إِلَّا إِلَيْكَ،
+    transliteration: minka illā ilayk,
+    phonemes: mˈinka ʔˈillaː ʔilˈajk
+  - arabic: آمَنْتُ بِكِتَابِكَ الَّذِي أَنْزَلْتَ،
+    transliteration: āmantu bikitābikal-ladhī anzalt,
+    phonemes: ʔaːmˈantu bikitˈaːbika llˈaðiː ʔanzˈalt
+  - arabic: وَبِنَبِيِّكَ الَّذِي أَرْسَلْتَ
+    transliteration: wa binabiyyikal-ladhī arsalt
+    phonemes: wa binabˈijjika llˈaðiː ʔaɾsˈalt

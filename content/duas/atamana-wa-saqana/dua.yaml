@@ -1,0 +1,29 @@
+title: Thank You for my home
+order: 4
+free: false
+occasion: sleep
+when: On getting into bed
+arabic: الْحَمْدُ لِلَّهِ الَّذِي أَطْعَمَنَا وَسَقَانَا، وَكَفَانَا، وَآوَانَا، فَكَمْ مِمَّنْ لَا كَافِيَ لَهُ وَلَا مُؤْوِيَ
+source: Sahih Muslim 2715
+meaning: >-
+  All praise and thanks are for Allah, who gave us food and drink, gave us enough, and gave us a
+  home. So many have no one to give them enough, and no one to give them a home.
+phrases:
+  - arabic: الْحَمْدُ لِلَّهِ
+    transliteration: Alḥamdu lillāh
+    phonemes: ʔalhˈamdu lillˈaːh
+  - arabic: الَّذِي أَطْعَمَنَا وَسَقَانَا،
+    transliteration: alladhī aṭ‘amanā wa saqānā,
+    phonemes: ʔallˈaðiː ʔɑtʔˈamanaː wa saqˈɑːnaː
+  - arabic: وَكَفَانَا، وَآوَانَا،
+    transliteration: wa kafānā, wa āwānā,
+    phonemes: wa kafˈaːnaː wa ʔaːwˈaːnaː
+  - arabic: فَكَمْ مِمَّنْ
+    transliteration: fakam mimman
+    phonemes: fˈakam mˈimman
+  - arabic: لَا كَافِيَ لَهُ
+    transliteration: lā kāfiya lah
+    phonemes: laː kˈaːfija lˈah
+  - arabic: وَلَا مُؤْوِيَ
+    transliteration: wa lā mu’wī
+    phonemes: wa laː mˈuʔwiː

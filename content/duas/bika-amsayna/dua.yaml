@@ -1,0 +1,26 @@
+title: When evening comes
+order: 9
+free: true
+occasion: evening
+when: In the evening
+arabic: اللَّهُمَّ بِكَ أَمْسَيْنَا، وَبِكَ أَصْبَحْنَا، وَبِكَ نَحْيَا، وَبِكَ نَمُوتُ، وَإِلَيْكَ الْمَصِيرُ
+source: Sunan Ibn Majah 3868
+meaning: >-
+  O Allah, because of You we reach the evening, and because of You we reach the morning. By You
+  we live, by You we die, and to You we all return.
+phrases:
+  - arabic: اللَّهُمَّ بِكَ أَمْسَيْنَا،
+    transliteration: Allāhumma bika amsaynā,
+    phonemes: ʔɑllɑːhˈumma bˈika ʔamsˈajnaː
+  - arabic: وَبِكَ أَصْبَحْنَا،
+    transliteration: wa bika aṣbaḥnā,
+    phonemes: wa bˈika ʔɑsbˈahnaː
+  - arabic: وَبِكَ نَحْيَا،
+    transliteration: wa bika naḥyā,
+    phonemes: wa bˈika nˈahjaː
+  - arabic: وَبِكَ نَمُوتُ،
+    transliteration: wa bika namūt,
+    phonemes: wa bˈika namˈuːt
+  - arabic: وَإِلَيْكَ الْمَصِيرُ
+    transliteration: wa ilaykal-maṣīr
+    phonemes: wa ʔilˈajkal mɑsˈiːɾ

@@ -1,0 +1,32 @@
+title: Look after me tonight
+order: 5
+free: false
+occasion: sleep
+when: On lying down, after dusting off the bed
+arabic: بِاسْمِكَ رَبِّ وَضَعْتُ جَنْبِي، وَبِكَ أَرْفَعُهُ، إِنْ أَمْسَكْتَ نَفْسِي فَارْحَمْهَا، وَإِنْ أَرْسَلْتَهَا فَاحْفَظْهَا بِمَا تَحْفَظُ بِهِ عِبَادَكَ الصَّالِحِينَ
+source: Sahih al-Bukhari 6320
+meaning: >-
+  In Your name, my Lord, I lie down on my side, and with Your help I get up. If You keep my soul,
+  be merciful to it. If You send it back, look after it as You look after Your good servants.
+phrases:
+  - arabic: بِاسْمِكَ رَبِّ
+    transliteration: Bismika rabbi
+    phonemes: bˈismika ɾˈɑbbi
+  - arabic: وَضَعْتُ جَنْبِي،
+    transliteration: waḍa‘tu janbī,
+    phonemes: wadˈɑʔtu ʤˈambiː
+  - arabic: وَبِكَ أَرْفَعُهُ،
+    transliteration: wa bika arfa‘uh,
+    phonemes: wa bˈika ʔˈaɾfaʔuh
+  - arabic: إِنْ أَمْسَكْتَ نَفْسِي فَارْحَمْهَا،
+    transliteration: in amsakta nafsī farḥamhā,
+    phonemes: ʔin ʔamsˈakta nˈafsiː faɾhˈamhaː
+  - arabic: وَإِنْ أَرْسَلْتَهَا فَاحْفَظْهَا
+    transliteration: wa in arsaltahā faḥfaẓhā
+    phonemes: wa ʔin ʔaɾsˈaltahaː fahfˈɑðhaː
+  - arabic: بِمَا تَحْفَظُ بِهِ
+    transliteration: bimā taḥfaẓu bih
+    phonemes: bˈimaː tˈahfɑðu bˈih
+  - arabic: عِبَادَكَ الصَّالِحِينَ
+    transliteration: ‘ibādakaṣ-ṣāliḥīn
+    phonemes: ʔibˈaːdaka ssɑːlihˈiːn

@@ -1,0 +1,27 @@
+title: Safe with Allah's name
+order: 10
+free: false
+occasion: evening
+when: Evening and morning
+arabic: بِسْمِ اللَّهِ الَّذِي لَا يَضُرُّ مَعَ اسْمِهِ شَيْءٌ فِي الْأَرْضِ وَلَا فِي السَّمَاءِ وَهُوَ السَّمِيعُ الْعَلِيمُ
+count: 3
+source: Jami' at-Tirmidhi 3388
+meaning: >-
+  In the name of Allah. With His name, nothing on the earth or in the sky can do any harm. He
+  hears everything, and He knows everything.
+phrases:
+  - arabic: بِسْمِ اللَّهِ الَّذِي
+    transliteration: Bismillāhil-ladhī
+    phonemes: bismillˈaːhi llˈaðiː
+  - arabic: لَا يَضُرُّ مَعَ اسْمِهِ
+    transliteration: lā yaḍurru ma‘asmih
+    phonemes: laː jɑdˈurru mˈaʔa smˈih
+  - arabic: شَيْءٌ فِي الْأَرْضِ
+    transliteration: shay’un fil-arḍ
+    phonemes: ʃˈajʔun fil ʔˈɑɾd
+  - arabic: وَلَا فِي السَّمَاءِ
+    transliteration: wa lā fis-samā’
+    phonemes: wa laː fissamˈaːʔ
+  - arabic: وَهُوَ السَّمِيعُ الْعَلِيمُ
+    transliteration: wa huwas-samī‘ul-‘alīm
+    phonemes: wa hˈuwa ssamˈiːʔul ʔalˈiːm

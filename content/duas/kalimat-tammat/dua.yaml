@@ -1,0 +1,15 @@
+title: Keep me safe
+order: 7
+free: true
+occasion: evening
+when: In the evening
+arabic: أَعُوذُ بِكَلِمَاتِ اللَّهِ التَّامَّاتِ مِنْ شَرِّ مَا خَلَقَ
+source: Sahih Muslim 2709
+meaning: I ask to be kept safe by Allah's perfect words from the harm of anything He has made.
+phrases:
+  - arabic: أَعُوذُ بِكَلِمَاتِ اللَّهِ التَّامَّاتِ
+    transliteration: A‘ūdhu bikalimātillāhit-tāmmāt
+    phonemes: ʔaʔˈuːðu bikalimˈaːti llˈaːhi ttaːmmˈaːt
+  - arabic: مِنْ شَرِّ مَا خَلَقَ
+    transliteration: min sharri mā khalaq
+    phonemes: min ʃˈarri maː xˈɑlɑq

@@ -1,0 +1,20 @@
+title: I am happy with Allah
+order: 8
+free: true
+occasion: evening
+when: Any time; often said evening and morning
+arabic: رَضِيتُ بِاللَّهِ رَبًّا وَبِالْإِسْلَامِ دِينًا وَبِمُحَمَّدٍ رَسُولًا
+source: Sunan Abi Dawud 1529
+meaning: >-
+  I am happy with Allah as my Lord, with Islam as my religion, and with Muhammad, sallallahu
+  'alayhi wa sallam, as the Messenger.
+phrases:
+  - arabic: رَضِيتُ بِاللَّهِ رَبًّا
+    transliteration: Raḍītu billāhi rabbā
+    phonemes: ɾɑdˈiːtu billˈaːhi ɾˈɑbbaː
+  - arabic: وَبِالْإِسْلَامِ دِينًا
+    transliteration: wa bil-islāmi dīnā
+    phonemes: wa bilʔislˈaːmi dˈiːnaː
+  - arabic: وَبِمُحَمَّدٍ رَسُولًا
+    transliteration: wa bi-Muḥammadin rasūlā
+    phonemes: wa bimuhˈammadin ɾɑsˈuːlaː

@@ -1,0 +1,12 @@
+title: When it rains
+order: 13
+free: true
+occasion: weather
+when: On seeing rain
+arabic: اللَّهُمَّ صَيِّبًا نَافِعًا
+source: Sahih al-Bukhari 1032
+meaning: O Allah, make it a good and helpful rain.
+phrases:
+  - arabic: اللَّهُمَّ صَيِّبًا نَافِعًا
+    transliteration: Allāhumma ṣayyiban nāfi‘ā
+    phonemes: ʔɑllɑːhˈumma sˈɑjjiban nˈaːfiʔaː

@@ -1,0 +1,49 @@
+title: If I wake in the night
+order: 11
+free: false
+occasion: night
+when: On stirring or waking in the night
+arabic: لَا إِلَهَ إِلَّا اللَّهُ وَحْدَهُ لَا شَرِيكَ لَهُ، لَهُ الْمُلْكُ، وَلَهُ الْحَمْدُ، وَهُوَ عَلَى كُلِّ شَيْءٍ قَدِيرٌ، الْحَمْدُ لِلَّهِ، وَسُبْحَانَ اللَّهِ، وَلَا إِلَهَ إِلَّا اللَّهُ، وَاللَّهُ أَكْبَرُ، وَلَا حَوْلَ وَلَا قُوَّةَ إِلَّا بِاللَّهِ
+source: Sahih al-Bukhari 1154
+meaning: >-
+  There is no god but Allah, alone, with no partner. Everything belongs to Him, all praise is
+  His, and He can do all things. All praise and thanks are for Allah. How perfect Allah is. There
+  is no god but Allah. Allah is the Greatest. We have no power and no strength except with
+  Allah's help.
+phrases:
+  - arabic: لَا إِلَهَ إِلَّا اللَّهُ
+    transliteration: Lā ilāha illallāh
+    phonemes: laː ʔilˈaːha ʔˈilla llˈɑːh
+  - arabic: وَحْدَهُ لَا شَرِيكَ لَهُ،
+    transliteration: waḥdahu lā sharīka lah,
+    phonemes: wˈahdahu laː ʃaɾˈiːka lˈah
+  - arabic: لَهُ الْمُلْكُ،
+    transliteration: lahul-mulk,
+    phonemes: lˈahul mˈulk
+  - arabic: وَلَهُ الْحَمْدُ،
+    transliteration: wa lahul-ḥamd,
+    phonemes: wa lˈahul hˈamd
+  - arabic: وَهُوَ عَلَى
+    transliteration: wa huwa ‘alā
+    phonemes: wa hˈuwa ʔˈalaː
+  - arabic: كُلِّ شَيْءٍ قَدِيرٌ،
+    transliteration: kulli shay’in qadīr,
+    phonemes: kˈulli ʃˈajʔin qɑdˈiːɾ
+  - arabic: الْحَمْدُ لِلَّهِ،
+    transliteration: alḥamdu lillāh,
+    phonemes: ʔalhˈamdu lillˈaːh
+  - arabic: وَسُبْحَانَ اللَّهِ،
+    transliteration: wa subḥānallāh,
+    phonemes: wa subhˈaːna llˈɑːh
+  - arabic: وَلَا إِلَهَ إِلَّا اللَّهُ،
+    transliteration: wa lā ilāha illallāh,
+    phonemes: wa laː ʔilˈaːha ʔˈilla llˈɑːh
+  - arabic: وَاللَّهُ أَكْبَرُ،
+    transliteration: wallāhu akbar,
+    phonemes: wɑllˈɑːhu ʔˈakbaɾ
+  - arabic: وَلَا حَوْلَ وَلَا قُوَّةَ
+    transliteration: wa lā ḥawla wa lā quwwah
+    phonemes: wa laː hˈawla wa laː qˈuwwah
+  - arabic: إِلَّا بِاللَّهِ
+    transliteration: illā billāh
+    phonemes: ʔˈillaː billˈaːh

@@ -1,0 +1,21 @@
+title: Fatimah's bedtime words
+order: 2
+free: true
+occasion: sleep
+when: In bed, before sleep
+arabic: سُبْحَانَ اللَّهِ، الْحَمْدُ لِلَّهِ، اللَّهُ أَكْبَرُ
+source: Sahih al-Bukhari 5361
+meaning: How perfect Allah is. All praise and thanks are for Allah. Allah is the Greatest.
+phrases:
+  - arabic: سُبْحَانَ اللَّهِ،
+    transliteration: Subḥānallāh,
+    phonemes: subhˈaːna llˈɑːh
+    count: 33
+  - arabic: الْحَمْدُ لِلَّهِ،
+    transliteration: alḥamdu lillāh,
+    phonemes: ʔalhˈamdu lillˈaːh
+    count: 33
+  - arabic: اللَّهُ أَكْبَرُ
+    transliteration: Allāhu akbar
+    phonemes: ʔɑllˈɑːhu ʔˈakbaɾ
+    count: 34

@@ -1,0 +1,30 @@
+title: When the wind blows
+order: 14
+free: false
+occasion: weather
+when: When the wind blows hard
+arabic: اللَّهُمَّ إِنِّي أَسْأَلُكَ خَيْرَهَا وَخَيْرَ مَا فِيهَا وَخَيْرَ مَا أُرْسِلَتْ بِهِ وَأَعُوذُ بِكَ مِنْ شَرِّهَا وَشَرِّ مَا فِيهَا وَشَرِّ مَا أُرْسِلَتْ بِهِ
+source: Sahih Muslim 899
+meaning: >-
+  O Allah, I ask You for the good of this wind, the good that is in it, and the good it was sent
+  with. And I ask You to keep me safe from its harm, the harm that is in it, and the harm it was
+  sent with.
+phrases:
+  - arabic: اللَّهُمَّ إِنِّي أَسْأَلُكَ خَيْرَهَا
+    transliteration: Allāhumma innī as’aluka khayrahā
+    phonemes: ʔɑllɑːhˈumma ʔˈinniː ʔasʔˈaluka xˈajɾɑhaː
+  - arabic: وَخَيْرَ مَا فِيهَا
+    transliteration: wa khayra mā fīhā
+    phonemes: wa xˈajɾɑ maː fˈiːhaː
+  - arabic: وَخَيْرَ مَا أُرْسِلَتْ بِهِ
+    transliteration: wa khayra mā ursilat bih
+    phonemes: wa xˈajɾɑ maː ʔˈuɾsilat bˈih
+  - arabic: وَأَعُوذُ بِكَ مِنْ شَرِّهَا
+    transliteration: wa a‘ūdhu bika min sharrihā
+    phonemes: wa ʔaʔˈuːðu bˈika min ʃˈarrihaː
+  - arabic: وَشَرِّ مَا فِيهَا
+    transliteration: wa sharri mā fīhā
+    phonemes: wa ʃˈarri maː fˈiːhaː
+  - arabic: وَشَرِّ مَا أُرْسِلَتْ بِهِ
+    transliteration: wa sharri mā ursilat bih
+    phonemes: wa ʃˈarri maː ʔˈuɾsilat bˈih
