@@ -1,0 +1,3 @@
+name: Crickets
+order: 4
+free: true

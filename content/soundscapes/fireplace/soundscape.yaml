@@ -1,0 +1,3 @@
+name: Fireplace
+order: 3
+free: true

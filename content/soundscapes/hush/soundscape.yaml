@@ -1,0 +1,3 @@
+name: Soft hush
+order: 8
+free: false

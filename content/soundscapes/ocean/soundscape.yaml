@@ -1,0 +1,3 @@
+name: Ocean waves
+order: 5
+free: false

@@ -1,0 +1,3 @@
+name: Rain
+order: 1
+free: true

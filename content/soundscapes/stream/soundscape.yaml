@@ -1,0 +1,3 @@
+name: Stream
+order: 6
+free: false

@@ -1,0 +1,3 @@
+name: Rain on a tent
+order: 7
+free: false

@@ -1,0 +1,3 @@
+name: Wind
+order: 2
+free: true
