@@ -1,0 +1,46 @@
+import { existsSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import sharp from 'sharp';
+import { type Drawing, sourceHash } from './drawing';
+import { listPaths, readRecord, save, saveRecord } from './files';
+
+const SOURCES = 'content/app';
+const ASSETS = 'apps/mobile/assets';
+
+async function renderIcon(svg: string): Promise<Buffer> {
+  const image = sharp(Buffer.from(svg));
+  // The App Store refuses an icon that has an alpha channel, even an unused one.
+  if ((await image.stats()).isOpaque) image.removeAlpha();
+  return image.png({ compressionLevel: 9, adaptiveFiltering: true }).toBuffer();
+}
+
+function renderImage(svg: string): Promise<Buffer> {
+  return sharp(Buffer.from(svg)).webp({ quality: 92, smartSubsample: true }).toBuffer();
+}
+
+function appAsset(root: string, source: string): Drawing {
+  const isIcon = !source.includes('/');
+  const imageFile = join(root, ASSETS, source.replace(/svg$/, isIcon ? 'png' : 'webp'));
+  const recordFile = join(root, SOURCES, 'exported.json');
+  return {
+    path: `${SOURCES}/${source}`,
+    ids: ['app', basename(source, '.svg')],
+    async isUpToDate(svg) {
+      return existsSync(imageFile) && (await readRecord(recordFile))[source] === sourceHash(svg);
+    },
+    async export(svg) {
+      await save(imageFile, await (isIcon ? renderIcon(svg) : renderImage(svg)));
+      const hashes = await readRecord(recordFile);
+      await saveRecord(recordFile, { ...hashes, [source]: sourceHash(svg) });
+    },
+  };
+}
+
+/**
+ * The art bundled with the app, each exported at its SVG's own width and height. The icons at the
+ * top of the folder become PNG, which Expo asks for; what is in its subfolders becomes WebP.
+ */
+export async function findAppAssets(root: string): Promise<Drawing[]> {
+  const paths = await listPaths(join(root, SOURCES));
+  return paths.filter((path) => path.endsWith('.svg')).map((path) => appAsset(root, path));
+}

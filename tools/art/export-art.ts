@@ -1,0 +1,40 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { findAppAssets } from './app-assets';
+import { findPictures } from './pictures';
+
+export interface ArtReport {
+  exported: string[];
+  upToDate: string[];
+  problems: string[];
+}
+
+/** Exports the drawings with these ids, or all of them. A broken one does not stop the rest. */
+export async function exportArt(root: string, ids: string[] = []): Promise<ArtReport> {
+  const drawings = [...(await findPictures(root)), ...(await findAppAssets(root))];
+  const chosen = drawings.filter(
+    (drawing) => ids.length === 0 || drawing.ids.some((id) => ids.includes(id)),
+  );
+  const problems = ids
+    .filter((id) => !chosen.some((drawing) => drawing.ids.includes(id)))
+    .map(
+      (id) => `No drawing for "${id}". Name a story, du'a or soundscape that has one, or "app".`,
+    );
+  const report: ArtReport = { exported: [], upToDate: [], problems };
+
+  for (const drawing of chosen) {
+    try {
+      const svg = await readFile(join(root, drawing.path), 'utf8');
+      if (await drawing.isUpToDate(svg)) {
+        report.upToDate.push(drawing.path);
+      } else {
+        await drawing.export(svg);
+        report.exported.push(drawing.path);
+      }
+    } catch (error) {
+      const cause = error instanceof Error ? error.message : String(error);
+      report.problems.push(`${drawing.path}: ${cause.trim()}`);
+    }
+  }
+  return report;
+}
