@@ -1,3 +1,4 @@
+export * from './built';
 export { ContentError, type Problem } from './content-error';
 export { type DuaSource, type Phrase, readDua } from './dua';
 export { readText, sha256 } from './files';
@@ -11,3 +12,4 @@ export { type Paragraph, sentencesOf, wordsOf } from './script';
 export type { Sentence, Term, Word } from './sentences';
 export { readSoundscape, type SoundscapeSource } from './soundscape';
 export { type ChapterSource, readStory, type StorySource } from './story';
+export { typeset } from './typography';

@@ -1,0 +1,38 @@
+import { parseGlossary } from './glossary';
+import { GLOSSARY } from './test/samples';
+
+const entriesOf = (text) => [...parseGlossary(text, 'glossary.tsv').values()];
+const withoutLines = (text) => entriesOf(text).map(({ line: _, ...entry }) => entry);
+
+test('each row is an entry', () => {
+  expect(entriesOf(GLOSSARY)).toHaveLength(8);
+  expect(entriesOf(GLOSSARY)[2]).toEqual({
+    english: 'Nuh',
+    arabic: 'نُوح',
+    phonemes: 'ˈnuːh',
+    kind: 'prophet',
+    note: '',
+    line: 4,
+  });
+});
+
+test.each([
+  ['curly apostrophes', GLOSSARY.replaceAll("'", '’')],
+  ['decomposed letters', GLOSSARY.normalize('NFD')],
+  ['blank rows', GLOSSARY.replaceAll('\n', '\n\n\t\t\t\t\n')],
+  ['trailing tabs trimmed', GLOSSARY.replaceAll('\t\n', '\n')],
+  ['padded cells', GLOSSARY.replaceAll('\t', ' \t ')],
+  ['quoted cells', GLOSSARY.replace(/[^\t\n]+/g, '"$&"')],
+  ['capitals in the header', GLOSSARY.replace('english', 'English')],
+])('a glossary saved with %s reads the same', (_, text) => {
+  expect(withoutLines(text)).toEqual(withoutLines(GLOSSARY));
+});
+
+test.each([
+  [/\t/g, ',', ':1: the first row must name the columns'],
+  ['ˈnuːh', '', ':4: phonemes is empty'],
+  ['نُوح', 'Noah', ':4: arabic must be in Arabic script'],
+  ['Anas\t', 'Nuh\t', ':5: "Nuh" is listed twice'],
+])('changing %p to %j is named with its line', (from, to, complaint) => {
+  expect(() => entriesOf(GLOSSARY.replace(from, to))).toThrow(`glossary.tsv${complaint}`);
+});
