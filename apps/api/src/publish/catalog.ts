@@ -1,0 +1,101 @@
+import { statSync } from 'node:fs';
+import type { Chapter, Dua, Soundscape, Story } from '@fanoos/catalog';
+import {
+  type BuiltDua,
+  type BuiltLibrary,
+  type BuiltSoundscape,
+  type BuiltStory,
+  typeset,
+} from '@fanoos/content';
+import type { Catalog } from '../db/schema';
+
+/** Gives a built file its path under `/media/`, inside the named folder. */
+export type PathOf = (folder: string, file: string) => string;
+
+export function toCatalog(library: BuiltLibrary, pathOf: PathOf): Catalog {
+  return {
+    stories: library.stories.map((story) => toStory(story, pathOf)),
+    chapters: library.stories.flatMap((story) => toChapters(story, pathOf)),
+    soundscapes: library.soundscapes.map((soundscape) => toSoundscape(soundscape, pathOf)),
+    duas: library.duas.map((dua) => toDua(dua, pathOf)),
+  };
+}
+
+function toStory(story: BuiltStory, pathOf: PathOf): Story {
+  const { figure, honorific } = story;
+  return {
+    id: story.id,
+    title: story.title,
+    summary: story.summary,
+    figure: typeset(figure.kind === 'prophet' ? `Prophet ${figure.english}` : figure.english),
+    honorific: typeset(honorific.english),
+    figureArabic: `${figure.arabic} ${honorific.arabic}`,
+    category: story.category,
+    ageLayer: story.layer,
+    isFree: story.free,
+    chapterIds: story.chapters.map(({ id }) => id),
+    coverPath: pathOf(`stories/${story.id}`, story.imageFile),
+    tint: story.tint,
+    sources: story.sources,
+    value: story.value,
+    question: story.question,
+    duaId: story.dua,
+  };
+}
+
+function toChapters(story: BuiltStory, pathOf: PathOf): Chapter[] {
+  const folder = `stories/${story.id}`;
+  return story.chapters.map((chapter) => ({
+    id: chapter.id,
+    storyId: story.id,
+    kind: chapter.kind,
+    order: chapter.order,
+    title: chapter.title,
+    durationSec: toSeconds(chapter.durationMs),
+    audioPath: pathOf(folder, chapter.audioFile),
+    transcriptPath: pathOf(folder, chapter.transcriptFile),
+    bytes: statSync(chapter.audioFile).size,
+  }));
+}
+
+function toSoundscape(soundscape: BuiltSoundscape, pathOf: PathOf): Soundscape {
+  const folder = `soundscapes/${soundscape.id}`;
+  return {
+    id: soundscape.id,
+    name: soundscape.name,
+    loopPath: pathOf(folder, soundscape.loopFile),
+    picturePath: pathOf(folder, soundscape.imageFile),
+    isFree: soundscape.free,
+  };
+}
+
+function toDua(dua: BuiltDua, pathOf: PathOf): Dua {
+  const folder = `duas/${dua.id}`;
+  const { dua: spoken, practice } = dua.tracks;
+  return {
+    id: dua.id,
+    title: dua.title,
+    occasion: dua.occasion,
+    when: dua.when,
+    arabic: dua.arabic,
+    transliteration: dua.phrases.map(({ transliteration }) => transliteration).join(' '),
+    meaning: dua.meaning,
+    source: dua.source,
+    count: dua.count,
+    audioPath: pathOf(folder, spoken.audioFile),
+    durationSec: toSeconds(spoken.durationMs),
+    picturePath: pathOf(folder, dua.imageFile),
+    isFree: dua.free,
+    phrases: spoken.phrases.map(({ phonemes: _, ...phrase }) => phrase),
+    practice: {
+      audioPath: pathOf(folder, practice.audioFile),
+      durationSec: toSeconds(practice.durationMs),
+      phrases: practice.phrases.map(({ startMs, endMs }) => ({ startMs, endMs })),
+    },
+  };
+}
+
+/** Rounded up, so that every timing lies inside the stated length. */
+function toSeconds(durationMs: number): number {
+  return Math.ceil(durationMs / 1000);
+}
