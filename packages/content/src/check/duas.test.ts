@@ -1,0 +1,42 @@
+import { listFolders, readDua, sha256 } from '..';
+import { CONTENT_DIR } from '../test/content-dir';
+
+// The start of each text's SHA-256. Change one only after checking the Arabic against its source.
+const CHECKSUMS = {
+  'alhamdulillah-ahyana': 'df8c33faf60369797c7a29e3267b7394',
+  'aslamtu-nafsi': '2b33783701321c3a06ad32a0dc1b024a',
+  'atamana-wa-saqana': 'aa914ce5a67772d70ca8d464fd968f80',
+  'bika-amsayna': 'd405bde621fc79598c998054fb3efcea',
+  'bismika-amutu-wa-ahya': 'b77f665e4459f3af0053e62ce1381ac1',
+  'bismika-rabbi-wadatu-janbi': '081ddcc6519a8bd52666608b34d4549c',
+  'bismillah-la-yadurru': 'efa1754c3176775a10943e2ed24481f5',
+  'kalimat-tammat': 'beb67eaf2db7de3e18e7d48c9b9de12c',
+  'qini-adhabaka': '5f2468501c2f9d051a6bdef87a91a6c7',
+  'raditu-billahi': '3988a755142748271f3ccd849dc9d338',
+  'sayyiban-nafian': 'e17f52665c114d9a0f33eebf0b1bd1ab',
+  'stirring-at-night': '64b60fba7b31e204d145d2d389f0369b',
+  'tasbih-fatimah': 'ce8eb4a4db70d5735c43737b7ec13dbb',
+  wind: '81d4d0665ee5895b851cc19fe95ac676',
+};
+
+const duas = listFolders(CONTENT_DIR, 'duas').map(readDua);
+
+test('no du’a’s Arabic has changed by a letter or a mark', () => {
+  const checksums = duas.map(({ id, arabic }) => [id, sha256(arabic).slice(0, 32)]);
+  expect(Object.fromEntries(checksums)).toEqual(CHECKSUMS);
+});
+
+test('eight are free, and the wind-down has a free one for going to sleep', () => {
+  const free = duas.filter((dua) => dua.free);
+  expect(free.length).toBeGreaterThanOrEqual(8);
+  expect(free.map(({ occasion }) => occasion)).toContain('sleep');
+});
+
+test.each(duas)(
+  '$id has a numbered source, a short title and phrases a child can repeat',
+  (dua) => {
+    expect(dua.source).toMatch(/ \d+$/);
+    expect(dua.title.length).toBeLessThanOrEqual(26);
+    expect(dua.phrases.filter(({ arabic }) => arabic.split(' ').length > 4)).toEqual([]);
+  },
+);

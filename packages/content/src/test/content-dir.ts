@@ -1,0 +1,3 @@
+import { join } from 'node:path';
+
+export const CONTENT_DIR = join(__dirname, '../../../../content');
