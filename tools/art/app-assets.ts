@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import { sha256 } from '@fanoos/content';
 import sharp from 'sharp';
-import { type Drawing, sourceHash } from './drawing';
+import type { Drawing } from './drawing';
 import { listPaths, readRecord, save, saveRecord } from './files';
 
 const SOURCES = 'content/app';
@@ -26,12 +27,12 @@ function appAsset(root: string, source: string): Drawing {
     path: `${SOURCES}/${source}`,
     ids: ['app', basename(source, '.svg')],
     async isUpToDate(svg) {
-      return existsSync(imageFile) && (await readRecord(recordFile))[source] === sourceHash(svg);
+      return existsSync(imageFile) && (await readRecord(recordFile))[source] === sha256(svg);
     },
     async export(svg) {
       await save(imageFile, await (isIcon ? renderIcon(svg) : renderImage(svg)));
       const hashes = await readRecord(recordFile);
-      await saveRecord(recordFile, { ...hashes, [source]: sourceHash(svg) });
+      await saveRecord(recordFile, { ...hashes, [source]: sha256(svg) });
     },
   };
 }

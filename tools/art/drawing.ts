@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 /** One SVG source and the files exported from it. */
 export interface Drawing {
   /** The SVG's path from the repository's root. */
@@ -8,9 +6,4 @@ export interface Drawing {
   ids: string[];
   isUpToDate(svg: string): Promise<boolean>;
   export(svg: string): Promise<void>;
-}
-
-/** The same on every checkout, whichever line endings Git gave the file. */
-export function sourceHash(svg: string): string {
-  return createHash('sha256').update(svg.replaceAll('\r\n', '\n')).digest('hex');
 }

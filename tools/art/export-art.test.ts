@@ -53,11 +53,11 @@ test("records the source's hash and a tint from the sky", async () => {
   );
 });
 
-test('exports again only what changed, and new line endings are no change', async () => {
+test('exports again only what changed, and new line endings or a BOM are no change', async () => {
   await write(RAIN, drawing());
   await write(CAT, drawing());
   await exportArt(root);
-  await write(COVER, drawing().replaceAll('\n', '\r\n'));
+  await write(COVER, `\uFEFF${drawing().replaceAll('\n', '\r\n')}`);
   await write(RAIN, drawing({ sky: '#301040' }));
   expect(await exportArt(root)).toEqual({ exported: [RAIN], upToDate: [COVER, CAT], problems: [] });
   await write(CAT, drawing({ sky: '#301040' }));
@@ -90,7 +90,7 @@ test('exports only the ids given, and names one that it does not know', async ()
 test.each([
   ['an unclosed tag', drawing().replace('</svg>', '<g></svg>'), /tag mismatch/],
   ['the wrong shape', drawing({ height: 30 }), /must be square, but is 60 by 30/],
-  ['nothing in it', '', /empty/],
+  ['nothing in it', '', /this file is empty/],
 ])('names a drawing with %s, keeps its last image and exports the rest', async (_, svg, cause) => {
   await write(RAIN, drawing());
   await exportArt(root, ['rain']);

@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { ContentError, readText } from '@fanoos/content';
 import { findAppAssets } from './app-assets';
 import { findPictures } from './pictures';
 
@@ -7,6 +7,13 @@ export interface ArtReport {
   exported: string[];
   upToDate: string[];
   problems: string[];
+}
+
+function causeOf(error: unknown): string {
+  if (error instanceof ContentError) return error.problems.map(({ message }) => message).join('; ');
+  const message = error instanceof Error ? error.message : String(error);
+  // An editor knows it as a file; sharp only ever saw its bytes.
+  return message.trim().replace(/^input buffer/i, 'this file');
 }
 
 /** Exports the drawings with these ids, or all of them. A broken one does not stop the rest. */
@@ -24,7 +31,7 @@ export async function exportArt(root: string, ids: string[] = []): Promise<ArtRe
 
   for (const drawing of chosen) {
     try {
-      const svg = await readFile(join(root, drawing.path), 'utf8');
+      const svg = readText(join(root, drawing.path));
       if (await drawing.isUpToDate(svg)) {
         report.upToDate.push(drawing.path);
       } else {
@@ -32,8 +39,7 @@ export async function exportArt(root: string, ids: string[] = []): Promise<ArtRe
         report.exported.push(drawing.path);
       }
     } catch (error) {
-      const cause = error instanceof Error ? error.message : String(error);
-      report.problems.push(`${drawing.path}: ${cause.trim()}`);
+      report.problems.push(`${drawing.path}: ${causeOf(error)}`);
     }
   }
   return report;

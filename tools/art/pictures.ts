@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
+import { sha256 } from '@fanoos/content';
 import sharp from 'sharp';
-import { type Drawing, sourceHash } from './drawing';
+import type { Drawing } from './drawing';
 import { listPaths, readRecord, save, saveRecord } from './files';
 import { tintOf } from './tint';
 
@@ -11,7 +12,7 @@ const PICTURE_PATH = /^(stories\/[^/]+\/cover|(duas|soundscapes)\/[^/]+\/picture
 async function renderSquare(svg: string): Promise<Buffer> {
   const image = sharp(Buffer.from(svg));
   const { width, height } = await image.metadata();
-  if (width !== height) throw new Error(`It must be square, but is ${width} by ${height}.`);
+  if (width !== height) throw new Error(`this must be square, but is ${width} by ${height}`);
   return image.resize(PICTURE_PIXELS).webp({ quality: 88, smartSubsample: true }).toBuffer();
 }
 
@@ -23,12 +24,12 @@ function picture(root: string, path: string): Drawing {
     path,
     ids: [basename(dirname(path))],
     async isUpToDate(svg) {
-      return existsSync(imageFile) && (await readRecord(recordFile)).source === sourceHash(svg);
+      return existsSync(imageFile) && (await readRecord(recordFile)).source === sha256(svg);
     },
     async export(svg) {
       const image = await renderSquare(svg);
       await save(imageFile, image);
-      await saveRecord(recordFile, { source: sourceHash(svg), tint: await tintOf(image) });
+      await saveRecord(recordFile, { source: sha256(svg), tint: await tintOf(image) });
     },
   };
 }
