@@ -9,6 +9,7 @@ import {
   keysOf,
   listOf,
   oneOf,
+  orNull,
   trueOrFalse,
 } from './fields';
 import { readText } from './files';
@@ -27,7 +28,7 @@ const phraseSchema = keysOf({
   // Not `displayText`, which would lose the difference between ‘ (ayn) and ’ (hamzah).
   transliteration: composedText,
   phonemes: composedText,
-  count: countingNumber.nullable().default(null),
+  count: orNull(countingNumber),
 });
 
 const duaSchema = keysOf({
@@ -37,7 +38,7 @@ const duaSchema = keysOf({
   occasion: oneOf(duaOccasions),
   when: displayText,
   arabic,
-  count: countingNumber.nullable().default(null),
+  count: orNull(countingNumber),
   source: displayText,
   meaning: displayText,
   phrases: listOf(phraseSchema),

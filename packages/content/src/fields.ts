@@ -11,17 +11,27 @@ function expecting(wanted: string) {
   };
 }
 
-export const exactText = z.string(expecting('text')).trim().min(1, 'is empty');
+export const exactText = z
+  .string(expecting('text'))
+  .trim()
+  .min(1, { error: 'is empty', abort: true });
 export const composedText = exactText
   .normalize('NFC')
   .overwrite((text) => text.replace(/\s+/g, ' '));
 export const plainText = exactText.transform(plain);
 export const displayText = exactText.transform(typeset);
-export const trueOrFalse = z.boolean(expecting('true or false'));
-export const countingNumber = z.int(expecting('a whole number from 1')).positive();
+export const trueOrFalse = exactText.pipe(z.stringbool('must be true or false'));
+export const countingNumber = exactText
+  .regex(/^0*[1-9]\d{0,5}$/, 'must be a whole number from 1')
+  .transform(Number);
+
+/** Null when the key is left out or left blank. */
+export function orNull<Value extends z.ZodType>(value: Value) {
+  return z.preprocess((text) => text || null, value.nullable()).default(null);
+}
 
 export function oneOf<Choice extends string>(choices: readonly Choice[]) {
-  return z.enum(choices, expecting(`one of ${choices.join(', ')}`));
+  return exactText.toLowerCase().pipe(z.enum(choices, `must be one of ${choices.join(', ')}`));
 }
 
 export function listOf<Item extends z.ZodType>(item: Item) {

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { CsvError, parse } from 'csv-parse/sync';
 import { z } from 'zod';
 import { ContentError, failOn, type Problem } from './content-error';
-import { ARABIC_SCRIPT, composedText, exactText, plainText } from './fields';
+import { ARABIC_SCRIPT, composedText, plainText } from './fields';
 import { readText } from './files';
 import { plain } from './typography';
 
@@ -12,7 +12,7 @@ const entrySchema = z.object({
   english: plainText,
   arabic: plainText.pipe(z.string().regex(ARABIC_SCRIPT, 'must be in Arabic script')),
   phonemes: composedText,
-  kind: exactText.toLowerCase().transform(plain),
+  kind: composedText.toLowerCase().regex(/^[a-z ]+$/, 'must be plain words, such as prophet'),
   note: z.string().default('').transform(plain),
 });
 

@@ -38,6 +38,9 @@ test.each([
   ['trailing spaces', STORY.replaceAll('\n', '  \n')],
   ['doubled and no-break spaces', STORY.replaceAll('. ', '.\u00A0 ')],
   ['an unquoted honorific', STORY.replace(`"'alayhis-salam"`, "'alayhis-salam")],
+  ['loosely typed values', STORY.replace('little', 'Little').replace('true', 'Yes')],
+  ['a quoted number after a no-break space', STORY.replace('order: 1', 'order:\u00A0"1"')],
+  ['invisible characters', STORY.replace('hammer', 'ham\u00ADmer\u200B\0')],
   ['loosely typed headings', STORY.replace('## Micro: ', '##micro:')],
 ])('a script saved with %s gives the same story and fingerprints', (_, text) => {
   const content = sampleContent();
@@ -50,6 +53,7 @@ test.each([
   ['---\ntitle', 'title', ':1: a story begins with its title'],
   ["title: Nuh's Ship", 'title: Nuh: a ship', ':2: a value with a colon in it needs'],
   ['value: Patience\n', '', ':2: value is missing'],
+  ['order: 1', 'order:1', ':3: this line must read "key: value"'],
   ['order: 1', 'order: first', ':3: order must be a whole number'],
   ['figure: Nuh', 'figure: Noah', ':4: figure "Noah" is not in the glossary'],
   ['layer: little', 'layer: tiny', ':7: layer must be one of little, reader'],
@@ -67,6 +71,13 @@ test.each([
 ])('changing %j to %j is named with its file and line', (from, to, complaint) => {
   const content = sampleContent().edit(STORY_FILE, from, to);
   expect(() => storyOf(content)).toThrow(`story.md${complaint}`);
+});
+
+test('a title that looks like a number stays text, and a blank du’a is none', () => {
+  const content = sampleContent()
+    .edit(STORY_FILE, "Nuh's Ship", '1001')
+    .edit(STORY_FILE, 'dua: rain', 'dua:');
+  expect(storyOf(content)).toMatchObject({ title: '1001', dua: null });
 });
 
 test('a script in another encoding is refused, not garbled', () => {

@@ -7,6 +7,7 @@ import {
   keysOf,
   listOf,
   oneOf,
+  orNull,
   plainText,
   trueOrFalse,
 } from './fields';
@@ -76,7 +77,7 @@ function frontMatterSchema(glossary: Glossary, duaIds: string[] | undefined) {
     summary: displayText,
     value: displayText,
     question: displayText,
-    dua: duaId.nullable().default(null),
+    dua: orNull(duaId),
     sources: listOf(displayText),
   });
 }

@@ -1,10 +1,13 @@
+// Joiners stay: emoji and some scripts are built with them.
+const INVISIBLE = /(?![\s\p{Join_Control}])[\p{Cc}\p{Cf}]/gu;
+
 /** One spelling for text however it was typed: composed accents, straight quotes, single spaces. */
 export function plain(text: string): string {
   return text
     .normalize('NFC')
     .replace(/[‘’ʼʿʾ]/g, "'")
     .replace(/[“”„]/g, '"')
-    .replace(/\p{Cf}/gu, '')
+    .replace(INVISIBLE, '')
     .replace(/—/g, ' — ')
     .replace(/\s+/g, ' ')
     .trim();

@@ -1,10 +1,16 @@
-import { type Document, isNode, LineCounter, parseDocument, type YAMLError } from 'yaml';
+import { type Document, type ErrorCode, isNode, LineCounter, parseDocument } from 'yaml';
 import type { z } from 'zod';
 import { ContentError } from './content-error';
 
 const VALUE_START = String.raw`(?<=^\s*(?:- +|\w+: +)+)`;
 const CURLED_STRING = new RegExp(`${VALUE_START}“([^“”"\n]*)”(?= *(?:#.*)?$)`, 'gm');
 const LEADING_AYN = new RegExp(`${VALUE_START}'(?=[a-z-]+ *$)`, 'gm');
+
+const SYNTAX_ADVICE: Partial<Record<ErrorCode, string>> = {
+  BLOCK_AS_IMPLICIT_KEY: 'a value with a colon in it needs "double quotes", and keys must line up',
+  MULTILINE_IMPLICIT_KEY: 'this line must read "key: value", with a space after the colon',
+  DUPLICATE_KEY: 'this key is given twice',
+};
 
 /** Reads YAML that starts on the file's first line, and gives each mistake its line. */
 export function parseYamlRecord<Schema extends z.ZodType>(
@@ -13,11 +19,20 @@ export function parseYamlRecord<Schema extends z.ZodType>(
   file: string,
 ): z.output<Schema> {
   const lines = new LineCounter();
-  const document = parseDocument(mendQuotes(text), { lineCounter: lines, prettyErrors: false });
+  const document = parseDocument(mendTyping(text), {
+    lineCounter: lines,
+    prettyErrors: false,
+    // Every value stays text, so that the field decides what "1001" or "yes" means.
+    schema: 'failsafe',
+  });
   const [syntaxError] = document.errors;
   if (syntaxError) {
     const { line } = lines.linePos(syntaxError.pos[0]);
-    throw new ContentError({ file, line, message: explain(syntaxError) });
+    throw new ContentError({
+      file,
+      line,
+      message: SYNTAX_ADVICE[syntaxError.code] ?? syntaxError.message,
+    });
   }
 
   const result = schema.safeParse(document.toJS() ?? {});
@@ -30,15 +45,12 @@ export function parseYamlRecord<Schema extends z.ZodType>(
   throw new ContentError(...problems);
 }
 
-/** A word processor curls YAML's own quotes, and YAML takes a bare 'alayhi for an open quote. */
-function mendQuotes(text: string): string {
-  return text.replace(CURLED_STRING, '"$1"').replace(LEADING_AYN, '‘');
-}
-
-function explain(error: YAMLError): string {
-  return error.code === 'BLOCK_AS_IMPLICIT_KEY'
-    ? 'a value with a colon in it needs "double quotes" around it, and keys must line up'
-    : error.message;
+/** Word processors restyle YAML's spaces and quotes, and YAML takes a bare 'alayhi for a quote. */
+function mendTyping(text: string): string {
+  return text
+    .replace(/(?<=^\s*|[:-])\u00A0/gm, ' ')
+    .replace(CURLED_STRING, '"$1"')
+    .replace(LEADING_AYN, '‘');
 }
 
 function splitUnknownKeys(issue: z.core.$ZodIssue): { path: PropertyKey[]; message: string }[] {
