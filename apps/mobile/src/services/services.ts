@@ -1,0 +1,24 @@
+import type { AudioOutput } from './audio';
+import type { Clock } from './clock';
+import type { ContentHost } from './content';
+import type { Cryptography } from './cryptography';
+import type { Files } from './files';
+import type { Lifecycle } from './lifecycle';
+import type { Network } from './network';
+import type { PurchaseService } from './purchases';
+import type { Secrets } from './secrets';
+import type { KeyValueStorage } from './storage';
+
+/** Everything outside the app. The entry point builds these and hands them in. */
+export interface Services {
+  audio: AudioOutput;
+  clock: Clock;
+  content: ContentHost;
+  cryptography: Cryptography;
+  files: Files;
+  lifecycle: Lifecycle;
+  network: Network;
+  purchases: PurchaseService;
+  secrets: Secrets;
+  storage: KeyValueStorage;
+}
