@@ -1,0 +1,52 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { sceneGrounds, scenes } from '@/theme/art';
+import { layout, space } from '@/theme/scale';
+import { Screen } from './Screen';
+
+const GROUND = sceneGrounds.welcome;
+
+interface ScenePageProps {
+  scene: keyof typeof scenes;
+  action: ReactNode;
+  children: ReactNode;
+}
+
+/** A large picture that melts into a few words and one button: above them, or beside them. */
+export function ScenePage({ scene, action, children }: ScenePageProps) {
+  const { width, height } = useWindowDimensions();
+  const isWide = width > height;
+  const picture = isWide ? { width: width / 2 } : { height: height * (height < 640 ? 0.48 : 0.56) };
+  return (
+    <Screen sky={GROUND} ground={GROUND} bleeds={['top']}>
+      <View style={[layout.fill, isWide && styles.sideBySide]}>
+        <View style={picture}>
+          <Image accessibilityLabel="" source={scenes[scene]} style={layout.fill} />
+          <LinearGradient
+            colors={[`${GROUND}00`, GROUND]}
+            locations={[0.82, 1]}
+            start={{ x: 0, y: 0 }}
+            end={isWide ? { x: 1, y: 0 } : { x: 0, y: 1 }}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
+        <View style={[layout.fill, styles.column, isWide && layout.centre]}>
+          <ScrollView style={isWide && styles.snug} contentContainerStyle={styles.words}>
+            {children}
+          </ScrollView>
+          <View style={styles.action}>{action}</View>
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+  column: { alignItems: 'center', paddingHorizontal: space.lg },
+  snug: { flexGrow: 0 },
+  words: { alignItems: 'center', gap: space.sm, maxWidth: 420 },
+  action: { width: '100%', maxWidth: 420, paddingHorizontal: space.sm, paddingVertical: space.xl },
+});

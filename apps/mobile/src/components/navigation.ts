@@ -1,0 +1,45 @@
+import { router, useNavigation } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { motion } from '@/theme/scale';
+
+export function useStackOptions() {
+  return {
+    headerShown: false,
+    animation: useReducedMotion() ? 'none' : 'fade',
+    animationDuration: motion.fade,
+  } as const;
+}
+
+/** Goes to the first screen of the app's present stage, with nothing behind it. */
+export function useStartAgain() {
+  const root = useNavigation('/');
+  return () => root.dispatch(CommonActions.reset({ routes: [{ name: 'index' }] }));
+}
+
+/** Back, or to the start for a screen that was opened by a link. A second tap does nothing. */
+export function useGoBack() {
+  const navigation = useNavigation();
+  return () => {
+    if (!navigation.isFocused()) return;
+    if (router.canGoBack()) router.back();
+    else router.replace('/');
+  };
+}
+
+/** While `isHeld`, the iOS swipe is off and Android's Back button calls `onBack` instead. */
+export function useHoldBack(isHeld: boolean, onBack: () => void) {
+  const navigation = useNavigation();
+  const back = useEffectEvent(onBack);
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !isHeld });
+    if (!isHeld || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      back();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isHeld, navigation]);
+}
