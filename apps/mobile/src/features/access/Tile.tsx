@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import { Badge, type BadgeProps } from '@/components/Badge';
+import { Touch } from '@/components/Touch';
+import { Type } from '@/components/Type';
+import { Picture } from '@/features/media/Picture';
+import { night } from '@/theme/palettes';
+import { radius, space } from '@/theme/scale';
+import { NEEDS_INTERNET, type Refusal } from './refusal';
+import { refusalMarks } from './useAccess';
+
+interface TileProps {
+  title: string;
+  detail?: string;
+  picturePath: string;
+  width: number;
+  refusal: Refusal | null;
+  badge?: BadgeProps;
+  /** Its label is spoken, not shown. */
+  mark?: Required<BadgeProps> | false;
+  isLit?: boolean;
+  onPress: () => void;
+}
+
+/** A picture to tap, marked with whatever stands in its way. */
+export function Tile(props: TileProps) {
+  const { title, detail, picturePath, width, refusal, badge, mark, isLit, onPress } = props;
+  const obstacle = refusal && refusalMarks[refusal];
+  const caption = refusal === 'offline' ? NEEDS_INTERNET : detail;
+  const spoken = [title, badge?.label, detail, mark ? mark.label : null, obstacle?.label];
+  return (
+    <Touch aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={{ width }}>
+      <View style={styles.frame}>
+        <Picture path={picturePath} size={width} style={refusal === 'offline' && styles.dimmed} />
+        {isLit && <View style={[StyleSheet.absoluteFill, styles.ring]} />}
+        <View style={styles.corners}>
+          <View>{badge && <Badge {...badge} />}</View>
+          {obstacle ? (
+            <Badge icon={obstacle.icon} />
+          ) : (
+            mark && <Badge icon={mark.icon} tone={mark.tone} />
+          )}
+        </View>
+      </View>
+      <Type variant="strong" tone={isLit ? 'action' : 'text'} numberOfLines={3}>
+        {title}
+      </Type>
+      {caption && (
+        <Type variant="caption" tone="quiet">
+          {caption}
+        </Type>
+      )}
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { marginBottom: space.sm },
+  dimmed: { opacity: 0.45 },
+  ring: { borderWidth: 3, borderColor: night.action, borderRadius: radius.card },
+  corners: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.sm,
+    right: space.sm,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,6 @@
+import { useStore } from 'zustand';
+import { useApp } from '@/core/app-context';
+
+export const useLibrary = () => useStore(useApp().library);
+
+export const useIsOnline = () => useStore(useApp().catalog.online);

@@ -1,0 +1,64 @@
+import * as z from 'zod/mini';
+import { childKey } from '@/features/profiles/profile';
+import { type Day, dayOf, shiftDay, weekOf } from '@/lib/calendar';
+import type { Services } from '@/services/services';
+import type { Records } from '@/storage/records';
+import { dailySeconds, type Session, sessionSchema, withSession } from './session';
+
+const WEEKS_KEPT_WHOLE = 8;
+
+const sessionsSchema = z.array(sessionSchema);
+const foldedSchema = z.record(z.iso.date(), z.array(z.int()).check(z.length(7)));
+
+export type History = ReturnType<typeof createHistory>;
+
+/** Every child's listening sessions, stored by week. */
+export function createHistory({ clock }: Services, records: Records) {
+  const weekPrefix = (id: string) => childKey(id, 'sessions/');
+  const week = (id: string, monday: Day) =>
+    records.cell(weekPrefix(id) + monday, sessionsSchema, []);
+  /** The checkpoint of what is playing now. */
+  const open = (id: string) => records.cell(childKey(id, 'open-sessions'), sessionsSchema, []);
+  /** Seconds for Monday to Sunday, for weeks too old to keep whole. */
+  const folded = (id: string) => records.cell(childKey(id, 'folded-weeks'), foldedSchema, {});
+  const wholeWeeks = (id: string): Day[] =>
+    records.keys(weekPrefix(id)).map((key) => key.slice(weekPrefix(id).length));
+
+  async function book(profileId: string, sessions: Session[]) {
+    const checkpoint = open(profileId);
+    const outdated = checkpoint.getState();
+    const landed = await Promise.all(
+      sessions.map((session) => {
+        const cell = week(profileId, weekOf(session.day));
+        return cell.save(withSession(cell.getState(), session));
+      }),
+    );
+    if (landed.every(Boolean) && checkpoint.getState() === outdated) await checkpoint.clear();
+  }
+
+  return {
+    week,
+    open,
+    folded,
+    book,
+
+    /** Takes in the checkpoint of a run that was killed. */
+    recover: (profileId: string) => book(profileId, open(profileId).getState()),
+
+    firstWeek: (profileId: string): Day | undefined =>
+      [...Object.keys(folded(profileId).getState()), ...wholeWeeks(profileId)].sort()[0],
+
+    async foldOldWeeks(profileId: string) {
+      const oldestKept = shiftDay(weekOf(dayOf(clock.now())), -7 * WEEKS_KEPT_WHOLE);
+      const old = wholeWeeks(profileId).filter((monday) => monday < oldestKept);
+      if (old.length === 0) return;
+      const totals = Object.fromEntries(
+        old.map((monday) => [monday, dailySeconds(monday, week(profileId, monday).getState())]),
+      );
+      // A week that is already folded stands: this fold repeats one that was cut short.
+      if (await folded(profileId).save({ ...totals, ...folded(profileId).getState() })) {
+        await Promise.all(old.map((monday) => week(profileId, monday).clear()));
+      }
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import * as z from 'zod/mini';
+import { childKey } from '@/features/profiles/profile';
+import type { Services } from '@/services/services';
+import type { Records } from '@/storage/records';
+import { placeSchema } from './place';
+
+const placesSchema = z.record(z.string(), placeSchema);
+const learnedSchema = z.record(z.string(), z.number());
+const markSchema = z.object({ chapterId: z.string(), positionMs: z.int(), at: z.number() });
+const checkpointSchema = z.nullable(markSchema);
+
+export type Progress = ReturnType<typeof createProgress>;
+
+/** Each child's place in every chapter, and the du'as they have learned. */
+export function createProgress({ clock }: Services, records: Records) {
+  const places = (id: string) => records.cell(childKey(id, 'progress'), placesSchema, {});
+  const learned = (id: string) => records.cell(childKey(id, 'learned'), learnedSchema, {});
+  /** The regular save goes here, so that its size doesn't grow with the child's history. */
+  const checkpoint = (id: string) =>
+    records.cell(childKey(id, 'open-chapter'), checkpointSchema, null);
+
+  async function settle(profileId: string, mark: z.infer<typeof markSchema>, completed: boolean) {
+    const open = checkpoint(profileId);
+    const outdated = open.getState();
+    const before = places(profileId).getState();
+    const completedAt = before[mark.chapterId]?.completedAt ?? (completed ? mark.at : null);
+    const landed = await places(profileId).save({
+      ...before,
+      [mark.chapterId]: { positionMs: mark.positionMs, completedAt, updatedAt: mark.at },
+    });
+    if (landed && open.getState() === outdated) await open.clear();
+  }
+
+  return {
+    places,
+    learned,
+
+    save(profileId: string, chapterId: string, positionMs: number, completed: boolean) {
+      void settle(profileId, { chapterId, positionMs, at: clock.now() }, completed);
+    },
+
+    checkpoint(profileId: string, chapterId: string, positionMs: number) {
+      void checkpoint(profileId).save({ chapterId, positionMs, at: clock.now() });
+    },
+
+    /** Takes in the checkpoint of a run that was killed. */
+    recover(profileId: string) {
+      const mark = checkpoint(profileId).getState();
+      if (mark) void settle(profileId, mark, false);
+    },
+
+    setLearned(profileId: string, duaId: string, isLearned: boolean) {
+      const { [duaId]: learnedAt = clock.now(), ...others } = learned(profileId).getState();
+      void learned(profileId).save(isLearned ? { ...others, [duaId]: learnedAt } : others);
+    },
+  };
+}

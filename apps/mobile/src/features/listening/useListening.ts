@@ -1,0 +1,30 @@
+import { useStore } from 'zustand';
+import { useApp, useNow } from '@/core/app-context';
+import { type Day, dayOf, daysOfWeek, weekOf } from '@/lib/calendar';
+import { buildReport } from './report';
+import { dailySeconds, withSession } from './session';
+
+export const usePlaces = (profileId: string) => useStore(useApp().progress.places(profileId));
+
+export const useLearned = (profileId: string) => useStore(useApp().progress.learned(profileId));
+
+export const useToday = () => useNow(dayOf);
+
+function useDailySeconds(profileId: string, week: Day): number[] {
+  const { history } = useApp();
+  const folded = useStore(history.folded(profileId), (weeks) => weeks[week]);
+  const booked = useStore(history.week(profileId, week));
+  const playing = useStore(history.open(profileId));
+  return folded ?? dailySeconds(week, playing.reduce(withSession, booked));
+}
+
+export function useSecondsToday(profileId: string): number {
+  const today = useToday();
+  const week = weekOf(today);
+  return useDailySeconds(profileId, week)[daysOfWeek(week).indexOf(today)] ?? 0;
+}
+
+export function useWeekReport(profileId: string, week: Day) {
+  const seconds = useDailySeconds(profileId, week);
+  return buildReport(week, seconds, usePlaces(profileId), useLearned(profileId));
+}

@@ -1,0 +1,41 @@
+import { Image, type ImageStyle } from 'expo-image';
+import { useState } from 'react';
+import type { StyleProp } from 'react-native';
+import { useStore } from 'zustand';
+import { useApp } from '@/core/app-context';
+import { useIsOnline } from '@/features/catalog/useLibrary';
+import { scenes } from '@/theme/art';
+import { night } from '@/theme/palettes';
+import { radius } from '@/theme/scale';
+
+interface PictureProps {
+  path: string;
+  /** Makes it a rounded square. */
+  size?: number;
+  style?: StyleProp<ImageStyle>;
+}
+
+/** Published art. The lantern stands in for a picture that can't load, until the host is back. */
+export function Picture({ path, size, style }: PictureProps) {
+  const { media } = useApp();
+  const uri = useStore(media.held, (held) => media.uri(path, held));
+  const attempt = `${uri} ${useIsOnline()}`;
+  const [failedAttempt, setFailedAttempt] = useState<string>();
+  return (
+    <Image
+      accessibilityLabel=""
+      source={failedAttempt === attempt ? scenes.welcome : { uri }}
+      recyclingKey={path}
+      onError={() => setFailedAttempt(attempt)}
+      style={[
+        { backgroundColor: night.card },
+        size !== undefined && {
+          width: size,
+          height: size,
+          borderRadius: size > 100 ? radius.card : radius.small,
+        },
+        style,
+      ]}
+    />
+  );
+}

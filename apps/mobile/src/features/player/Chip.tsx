@@ -1,0 +1,47 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Icon, type IconName } from '@/components/Icon';
+import { Touch, type TouchProps } from '@/components/Touch';
+import { Type } from '@/components/Type';
+import { night } from '@/theme/palettes';
+import { layout, radius, space, target } from '@/theme/scale';
+
+interface ChipProps extends TouchProps {
+  icon: IconName;
+  text: string;
+  state: 'off' | 'set' | 'on' | 'done';
+}
+
+const tones = { off: 'text', set: 'action', on: 'onAction', done: 'done' } as const;
+
+/** Three share a line under the controls, on the narrowest phone too. */
+export function Chip({ icon, text, state, ...touch }: ChipProps) {
+  const isNarrow = useWindowDimensions().width < 360;
+  return (
+    <Touch {...touch} style={[layout.centre, styles.chip, state === 'on' && styles.on]}>
+      <Icon name={icon} size={isNarrow ? 16 : 19} tone={tones[state]} />
+      <Type
+        variant={isNarrow ? 'tag' : 'label'}
+        tone={tones[state]}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={layout.shrink}
+      >
+        {text}
+      </Type>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: 6,
+    minHeight: target.normal,
+    paddingHorizontal: space.sm + 2,
+    borderRadius: radius.pill,
+    backgroundColor: night.card,
+  },
+  on: { backgroundColor: night.action },
+});

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { Pills } from '@/components/Choices';
+import { RoundButton } from '@/components/RoundButton';
+import { Sheet } from '@/components/Sheet';
+import { Type } from '@/components/Type';
+import { useApp } from '@/core/app-context';
+import { MINUTE, SECOND } from '@/lib/numbers';
+import { Chip } from './Chip';
+import { currentTrack } from './engine/playback';
+import { type SleepTimer, type TimerChoice, timerChoices } from './engine/sleep-timer';
+import { usePlayback } from './usePlayback';
+
+const labelOf = (choice: TimerChoice) =>
+  typeof choice === 'number' ? `${choice} min` : { off: 'Off', chapter: 'End of chapter' }[choice];
+
+function timeLeftText({ choice, leftMs }: SleepTimer): string | null {
+  if (leftMs === null) return choice === 'chapter' ? 'Chapter' : null;
+  return leftMs > MINUTE ? `${Math.ceil(leftMs / MINUTE)} min` : `${Math.ceil(leftMs / SECOND)} s`;
+}
+
+function SleepTimerSheet({ onClose }: { onClose: () => void }) {
+  const { player } = useApp();
+  const choice = useStore(player.sleepTimer, (timer) => timer.choice ?? 'off');
+  const isChapter = usePlayback((playback) => currentTrack(playback)?.type === 'chapter');
+  const options = timerChoices
+    .filter((value) => isChapter || value !== 'chapter')
+    .map((value) => ({ value, label: labelOf(value) }));
+  return (
+    <Sheet title="Sleep timer" onClose={onClose}>
+      <Type tone="quiet">The sound fades away softly, and your place is kept.</Type>
+      <Pills
+        label="Stop after"
+        options={options}
+        value={choice}
+        onChange={(value) => {
+          player.setTimer(value);
+          onClose();
+        }}
+      />
+    </Sheet>
+  );
+}
+
+export function SleepTimerChip({ isCompact }: { isCompact?: boolean }) {
+  const left = useStore(useApp().player.sleepTimer, timeLeftText);
+  const [isOpen, setOpen] = useState(false);
+  const label = `Sleep timer, ${left ?? 'off'}`;
+  const control = { icon: left ? 'moon' : 'moon-outline', onPress: () => setOpen(true) } as const;
+  return (
+    <>
+      {isCompact ? (
+        <RoundButton {...control} label={label} ground="none" tone={left ? 'action' : 'quiet'} />
+      ) : (
+        <Chip {...control} aria-label={label} text={left ?? 'Timer'} state={left ? 'set' : 'off'} />
+      )}
+      {isOpen && <SleepTimerSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+}

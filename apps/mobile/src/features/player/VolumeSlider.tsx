@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { RangeSlider } from '@/components/RangeSlider';
+import { useApp } from '@/core/app-context';
+import { usePreferences } from '@/features/profiles/useChild';
+import { percentText } from '@/lib/wording';
+import { layout } from '@/theme/scale';
+
+/** A remembered 0 would look like a broken soundscape the next night. */
+const QUIETEST = 0.05;
+
+export function VolumeSlider({ of }: { of: 'layerVolume' | 'soundscapeVolume' }) {
+  const { player } = useApp();
+  const volume = usePreferences()[of];
+  const set = (percent: number) =>
+    player.prefer({ [of]: Math.max(QUIETEST, Math.round(percent) / 100) });
+  return (
+    <View style={layout.tightRow}>
+      <Icon name="volume-low" tone="quiet" />
+      <View style={layout.fill}>
+        <RangeSlider
+          label="Soundscape volume"
+          value={volume * 100}
+          max={100}
+          valueText={percentText(volume)}
+          step={10}
+          onSlide={set}
+          onCommit={set}
+        />
+      </View>
+      <Icon name="volume-high" tone="quiet" />
+    </View>
+  );
+}

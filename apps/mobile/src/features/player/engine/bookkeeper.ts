@@ -1,0 +1,70 @@
+import type { Meter } from '@/features/listening/meter';
+import { COMPLETE_AT, fractionOf } from '@/features/listening/place';
+import type { Progress } from '@/features/listening/progress';
+import { SECOND } from '@/lib/numbers';
+import { STATUS_INTERVAL_MS } from '@/services/audio';
+import type { TimerKeeper } from './timer-keeper';
+import type { Track } from './track';
+
+/** One status early, so that no more than 10 s is ever unsaved. */
+const SAVE_EVERY_MS = 10 * SECOND - STATUS_INTERVAL_MS;
+
+/** Writes down what was heard: the child's time, their place in the chapter, and the timer. */
+export function createBookkeeper(meter: Meter, progress: Progress, timer: TimerKeeper) {
+  let page: { profileId: string; track: Track; isComplete: boolean } | null = null;
+  /** Null until the child has heard or sought something, so a loading player's 0 is never saved. */
+  let unsavedPositionMs: number | null = null;
+  let unsavedMs = 0;
+
+  function savePlace() {
+    if (page?.track.type === 'chapter' && unsavedPositionMs !== null) {
+      progress.save(page.profileId, page.track.id, unsavedPositionMs, page.isComplete);
+    }
+    unsavedPositionMs = null;
+  }
+
+  function settle() {
+    unsavedMs = 0;
+    savePlace();
+    meter.book();
+  }
+
+  return {
+    savePlace,
+    settle,
+
+    begin(profileId: string, track: Track) {
+      settle();
+      page = { profileId, track, isComplete: false };
+    },
+
+    heard(positionMs: number, heardMs: number) {
+      if (!page) return;
+      const { profileId, track } = page;
+      meter.count(profileId, { itemId: track.id, itemType: track.type }, heardMs);
+      unsavedPositionMs = positionMs;
+      unsavedMs += heardMs;
+      const isChapter = track.type === 'chapter';
+      if (isChapter && !page.isComplete && fractionOf(track.chapter, positionMs) >= COMPLETE_AT) {
+        page.isComplete = true;
+        savePlace();
+      }
+      if (unsavedMs < SAVE_EVERY_MS) return;
+      unsavedMs = 0;
+      if (isChapter) progress.checkpoint(profileId, track.id, positionMs);
+      meter.checkpoint();
+      timer.save();
+    },
+
+    sought(positionMs: number) {
+      unsavedPositionMs = positionMs;
+      savePlace();
+    },
+
+    ended() {
+      if (page) page.isComplete = true;
+      unsavedPositionMs = 0;
+      settle();
+    },
+  };
+}

@@ -1,0 +1,161 @@
+import { COMPLETE_AT } from '@/features/listening/place';
+import { HOST_TIMEOUT_MS } from '@/lib/deadline';
+import { SECOND } from '@/lib/numbers';
+import type { Activity, Channel, ChannelStatus } from '@/services/audio';
+import type { Clock } from '@/services/clock';
+import { heardBetween, type Reading } from './heard-time';
+
+const STALLED_AFTER_MS = 1.5 * SECOND;
+const NEAR_MS = SECOND;
+const MAX_SEEKS = 5;
+/** How far the last reading may lag behind a true ending. */
+const ENDING_SLACK_MS = 5 * SECOND;
+
+export interface DeckListener {
+  /** `heardMs` is 0 when the position moved in silence. */
+  moved(positionMs: number, heardMs: number): void;
+  /** Whoever caused it: the app, the lock screen, a call or the network. */
+  became(activity: Activity): void;
+}
+
+/**
+ * Turns the main channel's raw statuses into facts about the loaded track. Statuses arrive late,
+ * so those that describe the previous track or position are dropped here.
+ */
+export function createDeck(channel: Channel, clock: Clock, listener: DeckListener) {
+  let source: { uri: string; durationMs: number | null } | null = null;
+  let activity: Activity = 'paused';
+  let last: Reading = { at: 0, positionMs: 0 };
+  /** Set from a load or seek until the channel reports being there. */
+  let target: (Reading & { seeks: number; isCue: boolean }) | null = null;
+  /** Set from Play until the first sound, when a "paused" is only old news. */
+  let starting = false;
+  let expectsSound = false;
+  let stopWatching = () => {};
+
+  function unload() {
+    source = null;
+    pause();
+  }
+
+  function fail() {
+    unload();
+    listener.became('failed');
+  }
+
+  function become(next: Activity) {
+    if (next === activity) return;
+    if (next === 'sounding') starting = false;
+    if (next === 'paused' || next === 'ended') unwatch();
+    activity = next;
+    listener.became(next);
+  }
+
+  function unwatch() {
+    expectsSound = false;
+    stopWatching();
+  }
+
+  /** iOS reports no stall. Android, where timers stop, reports its own. */
+  function watch() {
+    stopWatching();
+    expectsSound = true;
+    stopWatching = clock.after(STALLED_AFTER_MS, () => {
+      stopWatching = clock.after(HOST_TIMEOUT_MS - STALLED_AFTER_MS, fail);
+      become('waiting');
+    });
+  }
+
+  function pause() {
+    starting = false;
+    unwatch();
+    channel.pause();
+  }
+
+  function hasArrived(status: ChannelStatus, at: number): boolean {
+    if (!target) return true;
+    const aheadMs = status.positionMs - target.positionMs;
+    if (aheadMs > -NEAR_MS && aheadMs < NEAR_MS + at - target.at) {
+      target = null;
+      return true;
+    }
+    const needsSeek = target.seeks === 0 ? target.positionMs > 0 : at - target.at > NEAR_MS;
+    if (needsSeek && target.seeks === MAX_SEEKS) {
+      fail();
+    } else if (needsSeek) {
+      target = { ...target, at, seeks: target.seeks + 1 };
+      channel.seek(target.positionMs);
+    }
+    return false;
+  }
+
+  function onStatus(status: ChannelStatus) {
+    if (!source) {
+      // The lock screen's Play, on a track that has been put away.
+      if (status.activity === 'sounding') channel.pause();
+      return;
+    }
+    if (status.activity === 'failed') return fail();
+    const reading = { at: clock.monotonic(), positionMs: status.positionMs };
+    const wasSounding = activity === 'sounding' && !target;
+    if (status.durationMs === 0 || !hasArrived(status, reading.at)) return;
+    if (status.activity === 'paused' && starting) return;
+
+    const { durationMs } = source;
+    if (status.activity === 'ended' && activity !== 'ended') {
+      // A broken stream can end too, and then claims to be at its end.
+      const reachedMs = last.positionMs + ENDING_SLACK_MS;
+      if (durationMs === null || reachedMs < durationMs * COMPLETE_AT) return fail();
+    }
+    const loopMs = durationMs === null ? status.durationMs : null;
+    const heardMs = wasSounding ? heardBetween(last, reading, loopMs) : 0;
+    const isNewSound = status.activity === 'sounding' && activity !== 'sounding';
+    // Android drops audio focus while it buffers.
+    if (isNewSound && expectsSound) channel.play();
+    if (isNewSound || (expectsSound && heardMs > 0)) watch();
+    last = reading;
+    listener.moved(reading.positionMs, heardMs);
+    become(status.activity);
+  }
+
+  const unsubscribe = channel.onStatus(onStatus);
+
+  return {
+    pause,
+    unload,
+    uri: () => source?.uri ?? null,
+    /** False while the channel would sound from anywhere but the right place. */
+    isInPlace: () => source !== null && !target?.isCue,
+
+    load(uri: string, durationMs: number | null, positionMs: number) {
+      unwatch();
+      source = { uri, durationMs };
+      activity = 'paused';
+      last = { at: clock.monotonic(), positionMs };
+      // The seek waits for the first status: a player that is still loading may ignore it.
+      target = { ...last, seeks: 0, isCue: positionMs >= NEAR_MS };
+      channel.load(uri, durationMs === null);
+    },
+
+    /** False when the system refuses. */
+    play(): boolean {
+      activity = 'waiting';
+      starting = true;
+      watch();
+      return channel.play();
+    },
+
+    seek(positionMs: number) {
+      if (!source) return;
+      last = { at: clock.monotonic(), positionMs };
+      const isLoading = target?.seeks === 0;
+      target = { ...last, seeks: isLoading ? 0 : 1, isCue: isLoading || !!target?.isCue };
+      if (!isLoading) channel.seek(positionMs);
+    },
+
+    stop() {
+      unload();
+      unsubscribe();
+    },
+  };
+}

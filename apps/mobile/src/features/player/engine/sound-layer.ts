@@ -1,0 +1,44 @@
+import type { Channel } from '@/services/audio';
+import type { Admission, Surroundings } from './admission';
+import { soundscapeTrack } from './track';
+
+/** The soundscape under a story. It has no will of its own: it follows the main channel. */
+export function createSoundLayer(
+  channel: Channel,
+  { library, media }: Surroundings,
+  admission: Admission,
+) {
+  let loadedUri: string | null = null;
+  let isWanted = false;
+  let hasFailed = false;
+
+  const stop = channel.onStatus(({ activity }) => {
+    if (activity === 'failed') hasFailed = true;
+    // After a call the system resumes both players by itself.
+    if (activity === 'sounding' && !isWanted) channel.pause();
+  });
+
+  return {
+    stop,
+
+    /** Null is silence. */
+    follow(soundscapeId: string | null, volume: number) {
+      const soundscape = library.getState().soundscapes.find(({ id }) => id === soundscapeId);
+      const wasWanted = isWanted;
+      isWanted = soundscape !== undefined && !admission.toLayer(soundscapeTrack(soundscape));
+      channel.setVolume(isWanted ? volume : 0);
+      if (!soundscape || !isWanted) {
+        if (wasWanted) channel.pause();
+        return;
+      }
+      // The address changes once, when the cached copy arrives: loops play best from a file.
+      const uri = media.uri(soundscape.loopPath);
+      if (wasWanted && uri === loadedUri) return;
+      if (uri !== loadedUri || hasFailed) channel.load(uri, true);
+      loadedUri = uri;
+      hasFailed = false;
+      channel.play();
+      media.keep(soundscape.loopPath);
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import { useStore } from 'zustand';
+import { useApp } from '@/core/app-context';
+import type { Refusal } from '@/features/access/refusal';
+import { useAnswerRefusal, type Wanted } from '@/features/access/useAccess';
+import { currentTrack, isRunning, type Playback } from './engine/playback';
+import type { Track } from './engine/track';
+
+/** The position changes five times a second, so pick no more than the component shows. */
+export function usePlayback<T>(pick: (playback: Playback) => T): T {
+  return useStore(useApp().player.state, pick);
+}
+
+export const useIsPlaying = (audioPath: string) =>
+  usePlayback((playback) => isRunning(playback) && currentTrack(playback)?.audioPath === audioPath);
+
+function wantedBy(track: Track | undefined): Wanted {
+  if (track?.type === 'chapter') return { story: track.story.id };
+  return track?.type === 'dua' ? { dua: track.id } : {};
+}
+
+/** The player's commands, with each refusal answered on screen. They return whether sound began. */
+export function useControls() {
+  const { player } = useApp();
+  const answerRefusal = useAnswerRefusal();
+  const answer = (refusal: Refusal | null, track = currentTrack(player.state.getState())) => {
+    answerRefusal(refusal, wantedBy(track));
+    return refusal === null;
+  };
+  const play = (queue: Track[], index = 0) => answer(player.play(queue, index), queue[index]);
+  return {
+    play,
+    resume: () => answer(player.resume()),
+    next: () => answer(player.next()),
+    playAndOpen(queue: Track[], index = 0) {
+      if (play(queue, index)) router.navigate('/player');
+    },
+  };
+}

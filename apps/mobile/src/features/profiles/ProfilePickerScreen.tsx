@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Icon } from '@/components/Icon';
+import { Screen } from '@/components/Screen';
+import { TILE_GAP, useGrid } from '@/components/Shelf';
+import { TopBar } from '@/components/TopBar';
+import { Touch } from '@/components/Touch';
+import { Type } from '@/components/Type';
+import { useApp } from '@/core/app-context';
+import { night } from '@/theme/palettes';
+import { layout, maxWidth, radius, space } from '@/theme/scale';
+import { Avatar } from './Avatar';
+import { ParentZoneButton } from './ParentZoneButton';
+import { MAX_PROFILES } from './profile';
+import { useChildren } from './useChild';
+import { useHandOver } from './useHandOver';
+
+export function ProfilePickerScreen() {
+  const children = useChildren();
+  const { activeProfileId, pinToSwitch } = useStore(useApp().profiles.family);
+  const handOver = useHandOver();
+  const { tileWidth } = useGrid(children.length > 3 ? 104 : 136, maxWidth.form);
+  const size = Math.min(132, tileWidth - space.xl);
+  const tile = [styles.tile, { width: tileWidth }];
+
+  const pick = (id: string) => {
+    const needsPin = pinToSwitch && children.length > 1 && id !== activeProfileId;
+    if (needsPin) router.navigate({ pathname: '/parent/switch/[id]', params: { id } });
+    else handOver(id);
+  };
+
+  return (
+    <Screen>
+      <View style={layout.browseColumn}>
+        <TopBar leading={null} trailing={<ParentZoneButton />} />
+      </View>
+      <ScrollView contentContainerStyle={[layout.formColumn, styles.content]}>
+        <View>
+          <Type tone="quiet" centred>
+            Assalamu ‘alaykum
+          </Type>
+          <Type role="heading" variant="display" centred>
+            Who’s listening?
+          </Type>
+        </View>
+        <View style={styles.tiles}>
+          {children.map(({ id, name, avatar }) => (
+            <Touch key={id} aria-label={name} onPress={() => pick(id)} style={[tile, styles.child]}>
+              <Avatar name={avatar} size={size} />
+              <Type variant="button" centred numberOfLines={2} style={styles.name}>
+                {name}
+              </Type>
+            </Touch>
+          ))}
+          {children.length < MAX_PROFILES && (
+            <Touch
+              aria-label="Add"
+              onPress={() => router.navigate('/parent/child/new')}
+              style={[tile, styles.add]}
+            >
+              <View style={[layout.centre, { height: size }]}>
+                <Icon name="add" size={44} tone="quiet" />
+              </View>
+              <Type variant="button" tone="quiet">
+                Add
+              </Type>
+            </Touch>
+          )}
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.xxl,
+    paddingHorizontal: space.lg,
+    paddingBottom: 2 * space.huge,
+  },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: TILE_GAP },
+  tile: {
+    alignItems: 'center',
+    gap: space.md,
+    borderRadius: radius.card,
+    borderWidth: 2,
+    paddingVertical: space.lg,
+  },
+  child: { backgroundColor: night.card, borderColor: night.card },
+  add: { borderColor: night.line, borderStyle: 'dashed' },
+  name: { alignSelf: 'stretch', paddingHorizontal: space.xs },
+});

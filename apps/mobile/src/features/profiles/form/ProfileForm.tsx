@@ -1,0 +1,79 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useRef, useState } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { useGoBack, useHoldBack } from '@/components/navigation';
+import { Page } from '@/components/Page';
+import { ConfirmSheet } from '@/components/Sheet';
+import { BackButton } from '@/components/TopBar';
+import { useBusy } from '@/components/useBusy';
+import { type ProfileFields, profileFieldsSchema } from '../profile';
+import { ProfileInputs } from './ProfileInputs';
+
+interface ProfileFormProps {
+  title: string;
+  initial: ProfileFields;
+  /** Resolves to whether it was saved. */
+  onSave: (fields: ProfileFields) => Promise<boolean>;
+  /** On the first run there is nowhere to go back to. */
+  isFirstRun?: boolean;
+  children?: ReactNode;
+}
+
+export function ProfileForm({ title, initial, onSave, isFirstRun, children }: ProfileFormProps) {
+  const { control, handleSubmit, setError } = useForm({
+    defaultValues: initial,
+    resolver: zodResolver(profileFieldsSchema),
+  });
+  const { isDirty, errors } = useFormState({ control });
+  const scroll = useRef<ScrollView>(null);
+  const [isAskingToLeave, setAskingToLeave] = useState(false);
+  const [isBusy, runOnce] = useBusy();
+  const goBack = useGoBack();
+  const leave = () => (isDirty ? setAskingToLeave(true) : goBack());
+  useHoldBack(isDirty && !isFirstRun, leave);
+
+  const save = () =>
+    handleSubmit(
+      async (fields) => {
+        if (!(await onSave(fields))) {
+          setError('root', { message: 'This couldn’t be saved. Free some space and try again.' });
+        } else if (!isFirstRun) {
+          goBack();
+        }
+      },
+      () => scroll.current?.scrollTo({ y: 0, animated: false }),
+    )();
+
+  return (
+    <Page
+      title={title}
+      overline={isFirstRun ? 'Step 2 of 2' : undefined}
+      leading={isFirstRun ? null : <BackButton onPress={leave} />}
+      scrollRef={scroll}
+      footer={
+        <>
+          {errors.root?.message && (
+            <Banner icon="alert-circle" tone="danger" message={errors.root.message} />
+          )}
+          <Button label="Save" busy={isBusy} onPress={() => runOnce(save)} />
+        </>
+      }
+    >
+      <ProfileInputs control={control} />
+      {children}
+      {isAskingToLeave && (
+        <ConfirmSheet
+          title="Leave without saving?"
+          message="Your changes will be lost."
+          confirmLabel="Leave"
+          cancelLabel="Keep editing"
+          onConfirm={goBack}
+          onClose={() => setAskingToLeave(false)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,63 @@
+import { type Control, useController } from 'react-hook-form';
+import { Section } from '@/components/Card';
+import { Pills, Segmented } from '@/components/Choices';
+import { Field } from '@/components/Field';
+import { Wheel } from '@/components/Wheel';
+import { layerOf, type ProfileFields } from '../profile';
+import { AvatarChoice } from './AvatarChoice';
+import { ageOptions, bedtimeOptions, layerNotes, layerOptions, limitOptions } from './options';
+
+function useChoice<Name extends keyof ProfileFields>(control: Control<ProfileFields>, name: Name) {
+  const { value, onChange } = useController({ control, name }).field;
+  return { value, onChange };
+}
+
+export function ProfileInputs({ control }: { control: Control<ProfileFields> }) {
+  const { field: name, fieldState } = useController({ control, name: 'name' });
+  const avatar = useChoice(control, 'avatar');
+  const age = useChoice(control, 'age');
+  const layer = useChoice(control, 'layer');
+  const bedtime = useChoice(control, 'bedtime');
+  const limit = useChoice(control, 'dailyLimitMin');
+  return (
+    <>
+      <Field
+        ref={name.ref}
+        label="Name"
+        placeholder="First name or nickname"
+        autoCapitalize="words"
+        returnKeyType="done"
+        value={name.value}
+        onChangeText={name.onChange}
+        error={fieldState.error?.message}
+      />
+      <Section title="Avatar">
+        <AvatarChoice {...avatar} />
+      </Section>
+      <Section title="Age">
+        <Pills label="Age" options={ageOptions} {...age} />
+      </Section>
+      <Section title="Stories" note={layerNotes[layerOf({ age: age.value, layer: layer.value })]}>
+        <Segmented label="Stories" options={layerOptions} {...layer} />
+      </Section>
+      <Section title="Bedtime" note="From then on, Home offers short and sleepy things first.">
+        <Wheel
+          label="Bedtime"
+          lessLabel="Earlier"
+          moreLabel="Later"
+          options={bedtimeOptions}
+          {...bedtime}
+        />
+      </Section>
+      <Section title="Daily limit" note="Stories, soundscapes and du’as all count.">
+        <Wheel
+          label="Daily limit"
+          lessLabel="Less time"
+          moreLabel="More time"
+          options={limitOptions}
+          {...limit}
+        />
+      </Section>
+    </>
+  );
+}

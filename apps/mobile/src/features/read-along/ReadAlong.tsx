@@ -1,0 +1,66 @@
+import type { Segment } from '@fanoos/catalog';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+import { StateView } from '@/components/StateView';
+import { useFollowScroll } from '@/components/useFollowScroll';
+import { useApp } from '@/core/app-context';
+import type { TextSize } from '@/features/profiles/preferences';
+import { usePreferences } from '@/features/profiles/useChild';
+import { night } from '@/theme/palettes';
+import { layout } from '@/theme/scale';
+import { Sentence } from './Sentence';
+import { indexAt } from './timing';
+import { useTranscript } from './useTranscript';
+
+const fontSizes: Record<TextSize, number> = { small: 18, medium: 22, large: 28 };
+
+interface SentencesProps {
+  segments: Segment[];
+  onPlayFrom: (positionMs: number) => void;
+}
+
+function Sentences({ segments, onPlayFrom }: SentencesProps) {
+  const fontSize = fontSizes[usePreferences().textSize];
+  const current = useStore(useApp().player.state, ({ positionMs }) =>
+    Math.max(0, indexAt(segments, positionMs)),
+  );
+  const { scrollProps, placeRow } = useFollowScroll(current);
+  return (
+    <ScrollView
+      {...scrollProps}
+      role="region"
+      aria-label="Story text"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={layout.gutter}
+    >
+      {segments.map((segment, index) => (
+        <View key={segment.startMs} onLayout={(event) => placeRow(index, event.nativeEvent.layout)}>
+          <Sentence
+            segment={segment}
+            fontSize={fontSize}
+            isCurrent={index === current}
+            onPlayFrom={onPlayFrom}
+          />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+export function ReadAlong({
+  path,
+  onPlayFrom,
+}: { path: string } & Pick<SentencesProps, 'onPlayFrom'>) {
+  const transcript = useTranscript(path);
+  if (transcript === 'loading') {
+    return (
+      <ActivityIndicator aria-label="Loading the words" color={night.quiet} style={layout.fill} />
+    );
+  }
+  if (transcript === 'missing') {
+    return (
+      <StateView scene="offline" title="The words can’t load" message="You can still listen." />
+    );
+  }
+  return <Sentences key={path} segments={transcript} onPlayFrom={onPlayFrom} />;
+}

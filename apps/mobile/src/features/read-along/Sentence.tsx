@@ -1,0 +1,78 @@
+import type { Segment } from '@fanoos/catalog';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { Touch } from '@/components/Touch';
+import { Type } from '@/components/Type';
+import { arabicType } from '@/theme/fonts';
+import { night } from '@/theme/palettes';
+import { layout, motion, radius, space, target } from '@/theme/scale';
+import { piecesOf } from './pieces';
+import { useSpokenWord } from './useSpokenWord';
+
+interface SentenceProps {
+  segment: Segment;
+  fontSize: number;
+  isCurrent: boolean;
+  onPlayFrom: (positionMs: number) => void;
+}
+
+export const Sentence = memo(function Sentence(props: SentenceProps) {
+  const { segment, fontSize, isCurrent, onPlayFrom } = props;
+  const spoken = useSpokenWord(isCurrent ? segment.words : undefined);
+  const arabic = arabicType(Math.round(fontSize * 0.92));
+  const latin = { fontSize, lineHeight: Math.round(fontSize * 1.45) };
+  const tone = isCurrent ? 'text' : 'quiet';
+  return (
+    <Touch
+      aria-label={segment.text}
+      aria-current={isCurrent}
+      onPress={() => onPlayFrom(segment.startMs)}
+      style={styles.sentence}
+    >
+      {isCurrent && (
+        <Animated.View
+          entering={FadeIn.duration(motion.highlight)}
+          exiting={FadeOut.duration(motion.highlight)}
+          style={[StyleSheet.absoluteFill, styles.glow]}
+        />
+      )}
+      {piecesOf(segment).map((piece) =>
+        piece.arabic ? (
+          <View key={piece.key} style={[styles.word, styles.term]}>
+            <Type tone="done" style={[arabic, layout.shrink]}>
+              {piece.arabic}
+            </Type>
+            <Type tone={tone} style={latin}>
+              {piece.closing}
+            </Type>
+          </View>
+        ) : (
+          <Type
+            key={piece.key}
+            tone={piece.wordIndex === spoken ? 'onAction' : tone}
+            style={[latin, styles.word, piece.wordIndex === spoken && styles.spoken]}
+          >
+            {piece.latin}
+          </Type>
+        ),
+      )}
+    </Touch>
+  );
+});
+
+const styles = StyleSheet.create({
+  sentence: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    minHeight: target.normal,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm + 2,
+  },
+  glow: { backgroundColor: night.raised, borderRadius: radius.card },
+  word: { paddingHorizontal: 3, maxWidth: '100%' },
+  term: { flexDirection: 'row', alignItems: 'center' },
+  spoken: { backgroundColor: night.action, borderRadius: 6, overflow: 'hidden' },
+});
