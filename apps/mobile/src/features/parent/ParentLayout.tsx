@@ -1,0 +1,33 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { useStackOptions } from '@/components/navigation';
+import { useNow } from '@/core/app-context';
+import { PinGate } from '@/features/pin/PinGate';
+import { useShutGateOnLeaving } from '@/features/pin/useShutGateOnLeaving';
+import { isPastBedtime } from '@/features/profiles/bedtime';
+import { useChildren } from '@/features/profiles/useChild';
+import { night, PaletteContext, paper } from '@/theme/palettes';
+
+/** Paper would light up a dark room, so any child's bedtime turns it off. */
+function ParentPalette({ children }: { children: ReactNode }) {
+  const family = useChildren();
+  const isBedtime = useNow((now) => family.some(({ bedtime }) => isPastBedtime(bedtime, now)));
+  const isPaper = useColorScheme() === 'light' && !isBedtime;
+  return <PaletteContext value={isPaper ? paper : night}>{children}</PaletteContext>;
+}
+
+/** Every route under /parent stands behind the gate, without having to ask for it. */
+export function ParentLayout() {
+  useShutGateOnLeaving();
+  return (
+    <Stack
+      screenOptions={useStackOptions()}
+      screenLayout={({ children }) => (
+        <PinGate>
+          <ParentPalette>{children}</ParentPalette>
+        </PinGate>
+      )}
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import { type Href, router } from 'expo-router';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Divider, RowCard, Section } from '@/components/Card';
+import { useGoBack } from '@/components/navigation';
+import { Page } from '@/components/Page';
+import { Row } from '@/components/Row';
+import { useApp } from '@/core/app-context';
+import { useStorageUsed } from '@/features/downloads/useDownloads';
+import { planNames } from '@/features/premium/plan-words';
+import { useReportView } from '@/features/report/useReportView';
+import { WeekCard } from '@/features/report/WeekCard';
+import { sizeText } from '@/lib/wording';
+import { space } from '@/theme/scale';
+import { ChildrenSection } from './ChildrenSection';
+import { LimitChoices } from './LimitChoices';
+
+const opens = (href: Href) => () => router.navigate(href);
+
+function ThisWeek() {
+  const view = useReportView();
+  if (!view) return null;
+  const params = { child: view.child.id, week: view.week };
+  return (
+    <WeekCard view={view}>
+      <View>
+        <Divider />
+        <Row
+          title="Weekly report"
+          detail="What they finished and learned"
+          onPress={opens({ pathname: '/parent/report', params })}
+        />
+      </View>
+    </WeekCard>
+  );
+}
+
+export function ParentZoneScreen() {
+  const app = useApp();
+  const listener = useStore(app.profiles.active);
+  const isAtLimit = useStore(app.stage) === 'goodnight';
+  const { failing } = useStore(app.storageHealth);
+  const { plan } = useStore(app.premium.entitlement);
+  const usedBytes = useStorageUsed();
+  const leave = useGoBack();
+  return (
+    <Page
+      title="Parent Zone"
+      leading={null}
+      trailing={
+        <Button size="small" label="Done" onPress={leave} style={{ paddingHorizontal: space.xl }} />
+      }
+    >
+      {failing && (
+        <Banner
+          icon="alert-circle"
+          tone="danger"
+          message="Fanoos can’t save on this device just now. Free some space and it will catch up."
+        />
+      )}
+      {isAtLimit && listener && <LimitChoices child={listener} />}
+      <ThisWeek />
+      <ChildrenSection />
+      <Section title="This device">
+        <RowCard>
+          <Row
+            icon="arrow-down-circle-outline"
+            title="Downloads"
+            detail="Stories kept for offline"
+            value={sizeText(usedBytes)}
+            onPress={opens('/parent/downloads')}
+          />
+          <Row
+            icon="star-outline"
+            title="Subscription"
+            detail="Buy, restore or cancel"
+            value={planNames[plan]}
+            onPress={opens('/parent/subscription')}
+          />
+          <Row
+            icon="keypad-outline"
+            title="Change PIN"
+            detail="Guards everything in here"
+            onPress={opens('/parent/change-pin')}
+          />
+          <Row
+            icon="shield-checkmark-outline"
+            title="About and privacy"
+            detail="Your data, and how stories are made"
+            onPress={opens('/parent/about')}
+          />
+          <Row
+            icon="trash-outline"
+            tone="danger"
+            title="Delete all data"
+            detail="Start again from the beginning"
+            onPress={opens('/parent/erase')}
+          />
+        </RowCard>
+      </Section>
+    </Page>
+  );
+}

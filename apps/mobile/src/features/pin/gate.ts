@@ -1,0 +1,109 @@
+import { createStore } from 'zustand/vanilla';
+import { MINUTE } from '@/lib/numbers';
+import type { Services } from '@/services/services';
+import type { Records } from '@/storage/records';
+import { type GrownUpQuestion, isRightAnswer } from './grown-up-question';
+import { createLockout } from './lockout';
+import { createPinVault, PIN_SECRET } from './pin-vault';
+
+const IDLE_MS = 2 * MINUTE;
+
+export type Gate = Awaited<ReturnType<typeof createGate>>;
+
+/** The one gate in front of everything that is for parents. It is always shut at launch. */
+export async function createGate(services: Services, records: Records) {
+  const { clock, secrets } = services;
+  const vault = createPinVault(services);
+  const lockout = createLockout(clock, records);
+
+  // The iOS keychain outlives an uninstall. If this fails, the pad still offers "Forgot PIN?".
+  if (records.wasEmpty) await secrets.remove(PIN_SECRET).catch(() => {});
+  const hasPin = !(await vault.isEmpty());
+
+  const state = createStore(() => ({ hasPin, isOpen: false }));
+  let underStoreSheet = false;
+  /** Tells a check that is still running that the parent has left since it began. */
+  let timesShut = 0;
+  let cancelIdle = () => {};
+
+  function shut() {
+    timesShut += 1;
+    cancelIdle();
+    state.setState({ isOpen: false });
+  }
+
+  function noteActivity() {
+    cancelIdle();
+    if (state.getState().isOpen && !underStoreSheet) cancelIdle = clock.after(IDLE_MS, shut);
+  }
+
+  function openUnlessShutSince(before: number) {
+    state.setState({ hasPin: true, isOpen: timesShut === before });
+    noteActivity();
+  }
+
+  return {
+    state,
+    lockSecondsLeft: lockout.secondsLeft,
+    shut,
+    noteActivity,
+
+    async tryPin(pin: string) {
+      if (lockout.isLocked()) return 'locked';
+      const before = timesShut;
+      const verdict = await vault.compare(pin);
+      if (lockout.isLocked()) return 'locked';
+      if (verdict === 'wrong') await lockout.countMiss();
+      if (verdict === 'missing') state.setState({ hasPin: false });
+      if (verdict === 'right') {
+        void lockout.reset();
+        openUnlessShutSince(before);
+      }
+      return verdict;
+    },
+
+    /** A right answer clears no misses, or a calculator would buy endless tries at the PIN. */
+    async tryAnswer(question: GrownUpQuestion, typed: string): Promise<boolean> {
+      if (lockout.isLocked()) return false;
+      if (isRightAnswer(question, typed)) return true;
+      await lockout.countMiss();
+      return false;
+    },
+
+    /** Resolves to whether it was saved. An existing PIN is replaced only through the open gate. */
+    async setPin(pin: string): Promise<boolean> {
+      if (state.getState().hasPin && !state.getState().isOpen) return false;
+      const before = timesShut;
+      // Without a stored record, the next launch would take this PIN for an old install's.
+      if (!(await lockout.reset())) return false;
+      try {
+        await vault.store(pin);
+      } catch {
+        return false;
+      }
+      openUnlessShutSince(before);
+      return true;
+    },
+
+    /** On Android the store's sheet sends the app to the background. */
+    async holdOpenDuring<T>(storeSheet: () => Promise<T>): Promise<T> {
+      underStoreSheet = true;
+      cancelIdle();
+      try {
+        return await storeSheet();
+      } finally {
+        underStoreSheet = false;
+        noteActivity();
+      }
+    },
+
+    onBackground() {
+      if (!underStoreSheet) shut();
+    },
+
+    stop() {
+      cancelIdle();
+      lockout.stop();
+    },
+  };
+}
