@@ -1,0 +1,36 @@
+import { registerRootComponent } from 'expo';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Root } from '@/Root';
+import { createAudioOutput } from '@/services/audio';
+import { deviceClock } from '@/services/clock';
+import { createContentHost } from '@/services/content';
+import { deviceCryptography } from '@/services/cryptography';
+import { deviceFiles } from '@/services/files';
+import { deviceLifecycle } from '@/services/lifecycle';
+import { createDeviceNetwork } from '@/services/network';
+import { deviceSecrets } from '@/services/secrets';
+import type { Services } from '@/services/services';
+import { deviceStorage } from '@/services/storage';
+import { createStorePurchases } from '@/services/store-purchases';
+import { storeBilling } from './modules/store-billing';
+
+const network = createDeviceNetwork();
+
+const services: Services = {
+  audio: createAudioOutput({ createAudioPlayer, setAudioModeAsync }),
+  clock: deviceClock,
+  // app.config.ts refuses to build without it.
+  content: createContentHost(String(process.env.EXPO_PUBLIC_API_URL)),
+  cryptography: deviceCryptography,
+  files: deviceFiles,
+  lifecycle: deviceLifecycle,
+  network,
+  purchases: createStorePurchases(storeBilling, {
+    isOnline: network.isConnected,
+    now: deviceClock.now,
+  }),
+  secrets: deviceSecrets,
+  storage: deviceStorage,
+};
+
+registerRootComponent(() => <Root services={services} />);

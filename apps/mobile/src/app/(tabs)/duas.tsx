@@ -1,0 +1,1 @@
+export { DuasScreen as default } from '@/features/duas/DuasScreen';

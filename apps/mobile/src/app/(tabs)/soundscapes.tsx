@@ -1,0 +1,1 @@
+export { SoundscapesScreen as default } from '@/features/soundscapes/SoundscapesScreen';

@@ -1,0 +1,2 @@
+export { Navigator as default } from '@/core/Navigator';
+export { TroubleScreen as ErrorBoundary } from '@/core/TroubleScreen';

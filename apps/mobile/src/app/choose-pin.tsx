@@ -1,0 +1,1 @@
+export { FirstPinScreen as default } from '@/features/onboarding/FirstPinScreen';

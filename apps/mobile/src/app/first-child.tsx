@@ -1,0 +1,1 @@
+export { FirstChildScreen as default } from '@/features/onboarding/FirstChildScreen';

@@ -1,0 +1,1 @@
+export { GoodnightScreen as default } from '@/features/listening/GoodnightScreen';

@@ -1,0 +1,1 @@
+export { NewChildScreen as default } from '@/features/parent/NewChildScreen';

@@ -1,0 +1,1 @@
+export { ParentZoneScreen as default } from '@/features/parent/ParentZoneScreen';

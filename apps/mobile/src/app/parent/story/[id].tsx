@@ -1,0 +1,1 @@
+export { StoryNotesScreen as default } from '@/features/report/StoryNotesScreen';

@@ -1,0 +1,1 @@
+export { SwitchChildScreen as default } from '@/features/parent/SwitchChildScreen';

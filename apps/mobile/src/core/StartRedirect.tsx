@@ -1,0 +1,16 @@
+import { type Href, Redirect } from 'expo-router';
+import { useStore } from 'zustand';
+import { useApp } from './app-context';
+import type { Stage } from './open-app';
+
+const startOf: Record<Stage, Href> = {
+  welcome: '/welcome',
+  'first-child': '/first-child',
+  choosing: '/profiles',
+  listening: '/home',
+  goodnight: '/goodnight',
+};
+
+export function StartRedirect() {
+  return <Redirect href={startOf[useStore(useApp().stage)]} />;
+}

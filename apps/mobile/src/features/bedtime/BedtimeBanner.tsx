@@ -1,0 +1,70 @@
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { RoundButton } from '@/components/RoundButton';
+import { Type } from '@/components/Type';
+import { useApp } from '@/core/app-context';
+import { NEEDS_INTERNET } from '@/features/access/refusal';
+import { useAnswerRefusal, useRefusal } from '@/features/access/useAccess';
+import { useLibrary } from '@/features/catalog/useLibrary';
+import { useLearned, usePlaces } from '@/features/listening/useListening';
+import { isRunning } from '@/features/player/engine/playback';
+import { useChild, useLayer, usePreferences } from '@/features/profiles/useChild';
+import { sceneGrounds, scenes } from '@/theme/art';
+import { radius, space, target } from '@/theme/scale';
+import { describeWindDown, planWindDown } from './wind-down';
+
+export function BedtimeBanner() {
+  const { player } = useApp();
+  const { id } = useChild();
+  const refusalOf = useRefusal();
+  const answerRefusal = useAnswerRefusal();
+  const listener = {
+    layer: useLayer(),
+    places: usePlaces(id),
+    learned: useLearned(id),
+    soundscapeId: usePreferences().soundscapeId,
+  };
+  const plan = planWindDown(useLibrary(), listener, (track) => !refusalOf(track, track.audioPath));
+
+  const begin = () => {
+    if (plan.length === 0) return answerRefusal('offline');
+    const playback = player.state.getState();
+    if (!(playback.isWindDown && isRunning(playback))) player.windDown(plan);
+    router.navigate('/player');
+  };
+
+  return (
+    <View style={styles.banner}>
+      <Image accessibilityLabel="" source={scenes.bedtime} style={styles.scene} />
+      <View style={styles.words}>
+        <Type role="heading" variant="title">
+          It’s bedtime
+        </Type>
+        <Type variant="caption" tone="quiet">
+          {plan.length > 0 ? describeWindDown(plan) : NEEDS_INTERNET}
+        </Type>
+      </View>
+      <RoundButton
+        label="Play the wind-down"
+        icon="play"
+        ground="action"
+        size={target.large}
+        onPress={begin}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    gap: space.sm,
+    marginHorizontal: space.lg,
+    padding: space.lg,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: sceneGrounds.bedtime,
+  },
+  scene: { position: 'absolute', top: 0, right: 0, bottom: 0, aspectRatio: 2 },
+  words: { maxWidth: '60%' },
+});

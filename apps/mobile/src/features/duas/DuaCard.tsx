@@ -1,0 +1,66 @@
+import type { Dua } from '@fanoos/catalog';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Touch } from '@/components/Touch';
+import { Type } from '@/components/Type';
+import { NEEDS_INTERNET } from '@/features/access/refusal';
+import { Tile } from '@/features/access/Tile';
+import { refusalMarks, useAnswerRefusal, useRefusal } from '@/features/access/useAccess';
+import { useLearned } from '@/features/listening/useListening';
+import { Picture } from '@/features/media/Picture';
+import { useChild } from '@/features/profiles/useChild';
+import { night } from '@/theme/palettes';
+import { layout, radius, space } from '@/theme/scale';
+
+const LEARNED = { icon: 'star', label: 'Learned', tone: 'done' } as const;
+
+function useDuaLink(dua: Dua) {
+  const refusal = useRefusal()(dua, dua.audioPath);
+  const answerRefusal = useAnswerRefusal();
+  return {
+    refusal,
+    mark: dua.id in useLearned(useChild().id) && LEARNED,
+    // Offline it still opens, to be read.
+    onPress: () =>
+      refusal === 'premium'
+        ? answerRefusal(refusal, { dua: dua.id })
+        : router.navigate({ pathname: '/dua/[id]', params: { id: dua.id } }),
+  };
+}
+
+export function DuaCard({ dua, width }: { dua: Dua; width?: number }) {
+  const { refusal, mark: learned, onPress } = useDuaLink(dua);
+  const mark = refusal ? ({ ...refusalMarks[refusal], tone: 'quiet' } as const) : learned;
+  return (
+    <Touch
+      aria-label={mark ? `${dua.title}, ${mark.label}` : dua.title}
+      onPress={onPress}
+      style={[layout.row, styles.card, { width }]}
+    >
+      <Picture path={dua.picturePath} size={84} />
+      <View style={layout.fill}>
+        <Type variant="strong">{dua.title}</Type>
+        <Type variant="caption" tone="quiet">
+          {refusal === 'offline' ? NEEDS_INTERNET : dua.when}
+        </Type>
+      </View>
+      {mark && <Icon name={mark.icon} tone={mark.tone} />}
+    </Touch>
+  );
+}
+
+export function DuaTile({ dua, width }: { dua: Dua; width: number }) {
+  return (
+    <Tile title={dua.title} picturePath={dua.picturePath} width={width} {...useDuaLink(dua)} />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    backgroundColor: night.card,
+    borderRadius: radius.card,
+    padding: space.sm,
+    paddingRight: space.lg,
+  },
+});

@@ -1,0 +1,97 @@
+import type { Dua } from '@fanoos/catalog';
+import { useLocalSearchParams } from 'expo-router';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useShallow } from 'zustand/shallow';
+import { RoundButton } from '@/components/RoundButton';
+import { Screen } from '@/components/Screen';
+import { StayAwake } from '@/components/StayAwake';
+import { TopBar } from '@/components/TopBar';
+import { useApp } from '@/core/app-context';
+import { refusalMarks, useRefusal } from '@/features/access/useAccess';
+import { NotFoundScreen } from '@/features/catalog/NotFoundScreen';
+import { useLibrary } from '@/features/catalog/useLibrary';
+import { useLearned } from '@/features/listening/useListening';
+import { Chip } from '@/features/player/Chip';
+import { duaTrack } from '@/features/player/engine/track';
+import { NowPlayingBar } from '@/features/player/NowPlayingBar';
+import { PlayButton } from '@/features/player/PlayButton';
+import { ProblemBanner } from '@/features/player/ProblemBanner';
+import { useControls, usePlayback } from '@/features/player/usePlayback';
+import { useChild } from '@/features/profiles/useChild';
+import { layout, space } from '@/theme/scale';
+import { DuaText } from './DuaText';
+import { recitalOf } from './recital';
+
+function DuaView({ dua }: { dua: Dua }) {
+  const { player, progress } = useApp();
+  const child = useChild();
+  const { play } = useControls();
+  const refusal = useRefusal()(dua, dua.audioPath);
+  const isLearned = dua.id in useLearned(child.id);
+  const { mode, phrase, isChildsTurn } = usePlayback(useShallow((now) => recitalOf(dua, now)));
+  const phase = usePlayback((playback) => playback.phase);
+  const isUnderWay = mode !== null && phase !== 'ended';
+  const isPractising = isUnderWay && mode === 'practice';
+  const size = useWindowDimensions().height < 700 ? 64 : 88;
+
+  return (
+    <Screen bleeds={mode ? [] : ['bottom']}>
+      {mode && phase === 'playing' && <StayAwake />}
+      <View style={layout.formColumn}>
+        <TopBar overline="Du’a" title={dua.title} />
+      </View>
+      <DuaText dua={dua} litPhrase={phrase} />
+      <View style={[layout.formColumn, layout.gutter, styles.controls]}>
+        {mode && <ProblemBanner />}
+        <View style={layout.centre}>
+          {isUnderWay ? (
+            <PlayButton ground="action" size={size} />
+          ) : (
+            <RoundButton
+              label="Play"
+              icon={refusal ? refusalMarks[refusal].icon : 'play'}
+              ground="action"
+              size={size}
+              onPress={() => play([duaTrack(dua)])}
+            />
+          )}
+        </View>
+        <View style={layout.tightRow}>
+          <View style={layout.fill}>
+            <Chip
+              role="switch"
+              aria-label="Say it with me"
+              aria-checked={isPractising}
+              icon={isChildsTurn ? 'happy' : 'chatbubbles-outline'}
+              text={isChildsTurn ? 'Your turn' : 'Say it with me'}
+              state={isPractising ? 'set' : 'off'}
+              onPress={() => (isPractising ? player.stop() : play([duaTrack(dua, 'practice')]))}
+            />
+          </View>
+          <View style={layout.fill}>
+            <Chip
+              role="switch"
+              aria-label="Learned"
+              aria-checked={isLearned}
+              icon={isLearned ? 'star' : 'star-outline'}
+              text="Learned"
+              state={isLearned ? 'done' : 'off'}
+              onPress={() => progress.setLearned(child.id, dua.id, !isLearned)}
+            />
+          </View>
+        </View>
+      </View>
+      {!mode && <NowPlayingBar />}
+    </Screen>
+  );
+}
+
+export function DuaScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const dua = useLibrary().duas.find((known) => known.id === id);
+  return dua ? <DuaView dua={dua} /> : <NotFoundScreen />;
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: space.md, paddingVertical: space.md },
+});

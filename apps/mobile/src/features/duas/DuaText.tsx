@@ -1,0 +1,82 @@
+import type { Dua } from '@fanoos/catalog';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Divider } from '@/components/Card';
+import { Type } from '@/components/Type';
+import { useFollowScroll } from '@/components/useFollowScroll';
+import { Picture } from '@/features/media/Picture';
+import { dotted } from '@/lib/wording';
+import { night } from '@/theme/palettes';
+import { layout, radius, space } from '@/theme/scale';
+
+/** Each phrase has its transliteration beneath it, so both are in sight however long the du'a. */
+export function DuaText({ dua, litPhrase }: { dua: Dua; litPhrase: number }) {
+  const { scrollProps, placeRow } = useFollowScroll(litPhrase);
+  return (
+    <ScrollView
+      {...scrollProps}
+      tabIndex={0}
+      role="region"
+      aria-label="Du’a text"
+      contentContainerStyle={[layout.formColumn, layout.gutter]}
+    >
+      <Picture path={dua.picturePath} style={styles.picture} />
+      <View style={[styles.paper, styles.head]} />
+      {dua.phrases.map(({ arabic, transliteration, count, startMs }, index) => (
+        <View
+          key={startMs}
+          aria-current={index === litPhrase}
+          onLayout={(event) => placeRow(index, event.nativeEvent.layout)}
+          style={[styles.paper, styles.phrase]}
+        >
+          <Type
+            accessibilityLanguage="ar"
+            variant="arabic"
+            tone={index === litPhrase ? 'action' : 'text'}
+            centred
+            style={styles.arabic}
+          >
+            {arabic}
+          </Type>
+          <Type variant="lead" tone={index === litPhrase ? 'action' : 'quiet'} centred>
+            {transliteration}
+          </Type>
+          {count && (
+            <Type variant="label" tone="done" centred>
+              {count} times
+            </Type>
+          )}
+        </View>
+      ))}
+      <View style={[styles.paper, styles.foot]}>
+        {dua.count && (
+          <Type variant="label" tone="done" centred>
+            Say it {dua.count} times
+          </Type>
+        )}
+        <Divider />
+        <Type centred>{dua.meaning}</Type>
+        <Type variant="caption" tone="quiet" centred>
+          {dotted(dua.when, dua.source)}
+        </Type>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { aspectRatio: 2.1, borderRadius: radius.card, marginBottom: space.md },
+  paper: { backgroundColor: night.card, paddingHorizontal: space.lg },
+  head: {
+    height: radius.card,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  phrase: { paddingBottom: space.md },
+  arabic: { writingDirection: 'rtl' },
+  foot: {
+    gap: space.md,
+    paddingBottom: space.lg,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+});

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { TopBar } from '@/components/TopBar';
+import { Touch } from '@/components/Touch';
+import { Type } from '@/components/Type';
+import { useIsOnline } from '@/features/catalog/useLibrary';
+import { Avatar } from '@/features/profiles/Avatar';
+import { ParentZoneButton } from '@/features/profiles/ParentZoneButton';
+import { useChild } from '@/features/profiles/useChild';
+import { layout } from '@/theme/scale';
+
+export function Greeting() {
+  const { name, avatar } = useChild();
+  const isOnline = useIsOnline();
+  return (
+    <View style={layout.browseColumn}>
+      <TopBar
+        leading={
+          <Touch aria-label="Switch child" onPress={() => router.navigate('/profiles')}>
+            <Avatar name={avatar} size={54} />
+          </Touch>
+        }
+        trailing={
+          <View style={layout.tightRow}>
+            {!isOnline && <Badge icon="cloud-offline" label="Offline" tone="quiet" />}
+            <ParentZoneButton />
+          </View>
+        }
+      >
+        <Type variant="caption" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          Assalamu ‘alaykum
+        </Type>
+        <Type role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          {name}
+        </Type>
+      </TopBar>
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+import { useNow } from '@/core/app-context';
+import { BedtimeHome } from '@/features/bedtime/BedtimeHome';
+import { isPastBedtime } from '@/features/profiles/bedtime';
+import { layerOf } from '@/features/profiles/profile';
+import { useChild } from '@/features/profiles/useChild';
+import { LittleHome } from './LittleHome';
+import { ReaderHome } from './ReaderHome';
+
+export function HomeScreen() {
+  const child = useChild();
+  const isBedtime = useNow((now) => isPastBedtime(child.bedtime, now));
+  if (isBedtime) return <BedtimeHome />;
+  return layerOf(child) === 'little' ? <LittleHome /> : <ReaderHome />;
+}

@@ -1,0 +1,33 @@
+import { categories, chapterKinds } from '@fanoos/catalog';
+import { ScrollView } from 'react-native';
+import { Button } from '@/components/Button';
+import { Shelves } from '@/components/Shelf';
+import { categoryNames } from '@/features/catalog/labels';
+import { ContinueShelf } from '@/features/library/ContinueShelf';
+import { layout } from '@/theme/scale';
+import { browse, LayerShelf } from './LayerShelf';
+
+export function ReaderHome() {
+  return (
+    <Shelves>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={[layout.gutter, layout.tightRow]}
+      >
+        {categories.map((category) => (
+          <Button
+            key={category}
+            kind="raised"
+            size="small"
+            label={categoryNames[category]}
+            onPress={() => browse(category)}
+          />
+        ))}
+      </ScrollView>
+      <ContinueShelf kinds={chapterKinds} />
+      <LayerShelf layer="reader" />
+      <LayerShelf layer="little" />
+    </Shelves>
+  );
+}

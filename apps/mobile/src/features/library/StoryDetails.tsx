@@ -1,0 +1,112 @@
+import type { ChapterKind } from '@fanoos/catalog';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Section } from '@/components/Card';
+import { Segmented } from '@/components/Choices';
+import { Type } from '@/components/Type';
+import { useRefusal } from '@/features/access/useAccess';
+import { categoryNames, kindOptions, layerBadges } from '@/features/catalog/labels';
+import type { LibraryStory } from '@/features/catalog/library';
+import { useLibrary } from '@/features/catalog/useLibrary';
+import {
+  ChapterDownload,
+  DownloadFailure,
+  StoryDownload,
+} from '@/features/downloads/DownloadControls';
+import { DuaCard } from '@/features/duas/DuaCard';
+import { chapterToContinue } from '@/features/listening/place';
+import { usePlaces } from '@/features/listening/useListening';
+import { ChapterList } from '@/features/player/ChapterList';
+import { useControls } from '@/features/player/usePlayback';
+import { useChild, useLayer } from '@/features/profiles/useChild';
+import { dotted } from '@/lib/wording';
+import { arabicType } from '@/theme/fonts';
+import { layout, space, target } from '@/theme/scale';
+import { lengthOf, queueOf } from './useStories';
+
+interface StoryDetailsProps {
+  story: LibraryStory;
+  firstKind: ChapterKind;
+}
+
+export function StoryDetails({ story, firstKind }: StoryDetailsProps) {
+  const [kind, setKind] = useState(firstKind);
+  const { playAndOpen } = useControls();
+  const refusalOf = useRefusal();
+  const places = usePlaces(useChild().id);
+  const isLittle = useLayer() === 'little';
+  // A story doesn't lead a child on to a padlock.
+  const dua = useLibrary().duas.find(
+    (known) => known.id === story.duaId && refusalOf(known) !== 'premium',
+  );
+
+  const chapters = story.chapters[kind];
+  const everything = { story, chapters: [...story.chapters.full, ...story.chapters.micro] };
+  const underWay = chapterToContinue(chapters, places);
+  const playFrom = (index: number) => playAndOpen(queueOf(story, kind), index);
+
+  return (
+    <View style={[layout.formColumn, styles.details]}>
+      <View>
+        <Type variant="overline" tone="quiet">
+          {dotted(
+            categoryNames[story.category],
+            layerBadges[story.ageLayer].label,
+            lengthOf(story, kind),
+          )}
+        </Type>
+        <Type role="heading" variant="display">
+          {story.title}
+        </Type>
+        <View style={[layout.wrap, styles.figure]}>
+          <Type tone="quiet" style={layout.shrink}>
+            {story.figure}, {story.honorific}
+          </Type>
+          <Type tone="done" style={[arabicType(18), layout.shrink]}>
+            {story.figureArabic}
+          </Type>
+        </View>
+      </View>
+      <View style={[layout.wrap, styles.actions]}>
+        <Button
+          label="Play"
+          icon={refusalOf(story) === 'premium' ? 'lock-closed' : 'play'}
+          onPress={() => playFrom(underWay ? chapters.indexOf(underWay) : 0)}
+          style={[styles.play, isLittle && { minHeight: target.large }]}
+        />
+        <StoryDownload {...everything} />
+      </View>
+      <DownloadFailure {...everything} />
+      <View>
+        <Segmented
+          label="Length"
+          options={kindOptions.filter(({ value }) => story.chapters[value].length > 0)}
+          value={kind}
+          onChange={setKind}
+        />
+        <ChapterList
+          story={story}
+          chapters={chapters}
+          onPick={playFrom}
+          actionsFor={(chapter) => <ChapterDownload story={story} chapter={chapter} />}
+        />
+      </View>
+      <Section title="About this story">
+        <Type tone="quiet">{story.summary}</Type>
+      </Section>
+      {dua && (
+        <Section title="A du’a to go with it">
+          <DuaCard dua={dua} />
+        </Section>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.xl },
+  figure: { alignItems: 'center', rowGap: 0 },
+  actions: { gap: space.md },
+  play: { flexGrow: 1 },
+});

@@ -1,0 +1,43 @@
+import type { Soundscape } from '@fanoos/catalog';
+import { useApp } from '@/core/app-context';
+import { playableFirst } from '@/features/access/refusal';
+import { Tile } from '@/features/access/Tile';
+import { useRefusal } from '@/features/access/useAccess';
+import { useLibrary } from '@/features/catalog/useLibrary';
+import { soundscapeTrack } from '@/features/player/engine/track';
+import { useControls, useIsPlaying } from '@/features/player/usePlayback';
+import { SECOND } from '@/lib/numbers';
+
+const PLAYING = { icon: 'volume-high', label: 'Playing', tone: 'action' } as const;
+
+function SoundscapeTile({ soundscape, width }: { soundscape: Soundscape; width: number }) {
+  const { player } = useApp();
+  const { play } = useControls();
+  const isPlaying = useIsPlaying(soundscape.loopPath);
+
+  const toggle = () => {
+    // The second half of a double tap shouldn't stop what the first began.
+    if (isPlaying && player.state.getState().positionMs > SECOND) player.pause();
+    else if (play([soundscapeTrack(soundscape)])) player.prefer({ soundscapeId: soundscape.id });
+  };
+
+  return (
+    <Tile
+      title={soundscape.name}
+      picturePath={soundscape.picturePath}
+      width={width}
+      refusal={useRefusal()(soundscape, soundscape.loopPath)}
+      mark={isPlaying && PLAYING}
+      isLit={isPlaying}
+      onPress={toggle}
+    />
+  );
+}
+
+export function SoundscapeTiles({ width }: { width: number }) {
+  const refusalOf = useRefusal();
+  const { soundscapes } = useLibrary();
+  return playableFirst(soundscapes, (item) => refusalOf(item, item.loopPath)).map((soundscape) => (
+    <SoundscapeTile key={soundscape.id} soundscape={soundscape} width={width} />
+  ));
+}
