@@ -1,0 +1,49 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
+import { createAudioOutput } from '@/services/audio';
+import { deviceCryptography } from '@/services/cryptography';
+import { deviceFiles } from '@/services/files';
+import { deviceLifecycle } from '@/services/lifecycle';
+import { createDeviceNetwork } from '@/services/network';
+import { deviceSecrets } from '@/services/secrets';
+import type { Services } from '@/services/services';
+import { deviceStorage } from '@/services/storage';
+import { showPurchaseSheet } from './PurchaseSheet';
+import { adjustableAudio, adjustableClock } from './stand-ins/adjustable-time';
+import { createBrowserFiles } from './stand-ins/browser-files';
+import { browserSecrets } from './stand-ins/browser-secrets';
+import { createLocalStore } from './stand-ins/local-store';
+import { createSwitchedHost, switchedNetwork } from './stand-ins/switched-host';
+import { defaultSwitches } from './switches';
+
+export const switches = createStore(
+  persist(() => defaultSwitches, {
+    name: 'dev/switches',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+// On a phone, @expo/metro-runtime sets `location` to the computer that serves the bundle.
+const apiAddress = process.env.EXPO_PUBLIC_API_URL ?? `http://${window.location.hostname}:8787`;
+const isBrowser = Platform.OS === 'web';
+const files = isBrowser ? createBrowserFiles() : deviceFiles;
+const clock = adjustableClock(switches);
+
+export const services: Services = {
+  audio: createAudioOutput(adjustableAudio({ createAudioPlayer, setAudioModeAsync }, switches)),
+  clock,
+  content: createSwitchedHost(apiAddress, switches),
+  cryptography: deviceCryptography,
+  files: {
+    ...files,
+    freeBytes: async () => (switches.getState().isDiskFull ? 0 : files.freeBytes()),
+  },
+  lifecycle: deviceLifecycle,
+  network: switchedNetwork(createDeviceNetwork(), switches),
+  purchases: createLocalStore(switches, clock.now, showPurchaseSheet),
+  secrets: isBrowser ? browserSecrets : deviceSecrets,
+  storage: deviceStorage,
+};

@@ -1,0 +1,52 @@
+import type { Files, Folder } from '@/services/files';
+
+/** Files as blobs in the Cache API. Blob addresses play with the browser offline. */
+function browserFolder(cacheName: string): Folder {
+  const files = new Map<string, { blob: Blob; uri: string }>();
+  // Browsers offer the Cache API only on localhost and https. Elsewhere files last until a reload.
+  const opened = (async () => {
+    const cache = await globalThis.caches?.open(cacheName);
+    for (const request of (await cache?.keys()) ?? []) {
+      const blob = await (await cache.match(request))?.blob();
+      if (blob) hold(new URL(request.url).pathname.slice(1), blob);
+    }
+    return cache;
+  })();
+
+  function hold(name: string, blob: Blob | null) {
+    URL.revokeObjectURL(files.get(name)?.uri ?? '');
+    if (blob) files.set(name, { blob, uri: URL.createObjectURL(blob) });
+    else files.delete(name);
+  }
+
+  async function store(name: string, blob: Blob | null) {
+    const cache = await opened;
+    await (blob ? cache?.put(`/${name}`, new Response(blob)) : cache?.delete(`/${name}`));
+    hold(name, blob);
+  }
+
+  const blobOf = (name: string) => files.get(name)?.blob ?? new Blob();
+
+  return {
+    async list() {
+      await opened;
+      return Object.fromEntries([...files].map(([name, { blob }]) => [name, blob.size]));
+    },
+    uri: (name) => files.get(name)?.uri ?? '',
+    read: async (name) => new Uint8Array(await blobOf(name).arrayBuffer()),
+    append: (name, bytes) => store(name, new Blob([blobOf(name), bytes])),
+    async rename(from, to) {
+      await store(to, blobOf(from));
+      await store(from, null);
+    },
+    remove: (name) => store(name, null),
+  };
+}
+
+export const createBrowserFiles = (): Files => ({
+  downloads: browserFolder('downloads'),
+  cache: browserFolder('sounds'),
+  freeBytes: async () => null,
+  // expo-image keeps no cache of its own in a browser.
+  clearImageCaches: async () => {},
+});
