@@ -1,0 +1,101 @@
+import { basename, join } from 'node:path';
+import {
+  type DuaNarration,
+  type DuaSource,
+  listFolders,
+  readDua,
+  readGlossary,
+  readStory,
+  readText,
+  type StoryNarration,
+  type StorySource,
+  sentencesOf,
+  storyNarrationSchema,
+} from '@fanoos/content';
+import { writeAtomically } from './atomic-file';
+import { chapterTrack } from './chapter-track';
+import { STORY_DELIVERY } from './delivery';
+import { duaTracks } from './dua-tracks';
+import { countWords } from './pacing';
+import { lengthMs } from './samples';
+import type { Studio } from './studio';
+import { isChapterUpToDate, isDuaUpToDate } from './up-to-date';
+
+const RECORD = 'narration.json';
+
+/** Builds the speech of the stories and du'as named, or of all when none is. */
+export async function narrate(ids: string[], studio: Studio): Promise<void> {
+  const { contentDir, progress } = studio;
+  const chosen = (shelf: 'stories' | 'duas') =>
+    listFolders(contentDir, shelf).filter((path) => !ids.length || ids.includes(basename(path)));
+  const glossary = readGlossary(contentDir);
+  const stories = chosen('stories').map((folder) => readStory(folder, glossary));
+  const duas = chosen('duas').map(readDua);
+  const unknown = ids.find((id) => ![...stories, ...duas].some((item) => item.id === id));
+  if (unknown) throw new Error(`"${unknown}" is not a folder in content/stories or content/duas`);
+
+  let built = 0;
+  for (const story of stories) built += await narrateStory(story, studio);
+  for (const dua of duas) built += await narrateDua(dua, studio);
+  progress.done(built ? `Tracks built: ${built}` : 'All speech is up to date');
+}
+
+async function narrateStory(story: StorySource, studio: Studio): Promise<number> {
+  const stale = story.chapters.filter((each) => studio.force || !isChapterUpToDate(story, each));
+  const kept = story.chapters.filter((each) => !stale.includes(each)).map(({ track }) => track);
+  const narration = readEntries(story, kept);
+
+  for (const chapter of stale) {
+    const { id, track, fingerprint } = chapter;
+    const { samples, segments, speaker } = await chapterTrack(story, chapter, studio);
+    const audio = await master(id, samples, studio);
+    const durationMs = lengthMs(samples);
+    // The record lacks this track while its files change, so a run cut off here builds it again.
+    saveJson(story, RECORD, narration);
+    writeAtomically(join(story.mediaFolder, `${track}.m4a`), audio);
+    saveJson(story, `${track}.json`, segments);
+    narration[track] = { fingerprint, durationMs, ...speaker };
+    saveJson(story, RECORD, narration);
+
+    const pace = Math.round((countWords(sentencesOf(chapter)) * 60_000) / durationMs);
+    const { min, max } = STORY_DELIVERY[story.layer].wordsAMinute;
+    const warning = pace < min || pace > max ? `, outside this layer's ${min} to ${max}` : '';
+    studio.progress.done(`${id}: ${seconds(durationMs)}, ${pace} words a minute${warning}`);
+  }
+  return stale.length;
+}
+
+async function narrateDua(dua: DuaSource, studio: Studio): Promise<number> {
+  if (!studio.force && isDuaUpToDate(dua)) return 0;
+  const { speaker, ...tracks } = await duaTracks(dua, studio);
+  const save = async (track: keyof DuaNarration) => {
+    const { samples, spans: phrases } = tracks[track];
+    writeAtomically(join(dua.mediaFolder, `${track}.m4a`), await master(dua.id, samples, studio));
+    return { fingerprint: dua.fingerprint, durationMs: lengthMs(samples), phrases, ...speaker };
+  };
+  const narration: DuaNarration = { dua: await save('dua'), practice: await save('practice') };
+  saveJson(dua, RECORD, narration);
+  studio.progress.done(`${dua.id}: ${seconds(narration.dua.durationMs)}, and a practice track`);
+  return Object.keys(narration).length;
+}
+
+function readEntries({ mediaFolder }: StorySource, tracks: string[]): StoryNarration {
+  if (tracks.length === 0) return {};
+  const record = storyNarrationSchema.parse(JSON.parse(readText(join(mediaFolder, RECORD))));
+  return Object.fromEntries(Object.entries(record).filter(([track]) => tracks.includes(track)));
+}
+
+function master(id: string, samples: Float32Array, { encoder, progress }: Studio) {
+  progress.working(`${id}: mastering`);
+  return encoder.master(samples).catch((cause: Error) => {
+    throw new Error(`${id}: ${cause.message}`, { cause });
+  });
+}
+
+function saveJson({ mediaFolder }: StorySource | DuaSource, name: string, value: unknown): void {
+  writeAtomically(join(mediaFolder, name), `${JSON.stringify(value)}\n`);
+}
+
+function seconds(ms: number): string {
+  return `${Math.round(ms / 1000)} s`;
+}
