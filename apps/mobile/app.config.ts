@@ -1,11 +1,38 @@
-import type { ConfigContext } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withAndroidManifest,
+  withXcodeProject,
+} from 'expo/config-plugins';
 
-export default function withContentAddress({ config }: ConfigContext) {
+/** The address is built into the bundle, so a release without one could never load a story. */
+export function contentAddress(): string {
   const address = process.env.EXPO_PUBLIC_API_URL;
-  if (!/^https:\/\/[^\s/?#]+[^\s?#]*$/.test(address ?? '')) {
+  if (!address || !/^https:\/\/[^\s/?#]+[^\s?#]*$/.test(address)) {
     throw new Error(
       `Set EXPO_PUBLIC_API_URL to the content server's https address, such as https://content.example.org. It is ${address ? `"${address}"` : 'not set'}.`,
     );
   }
-  return config;
+  return address;
+}
+
+/** With a source map to hold them, Hermes leaves debug tables out of the bundle, as on Android. */
+const withIosSourceMap: ConfigPlugin = (config) =>
+  withXcodeProject(config, (project) => {
+    project.modResults.addBuildProperty('SOURCEMAP_FILE', '"$(SRCROOT)/main.jsbundle.map"');
+    return project;
+  });
+
+/** The app is in English. Android would mirror its native views on a phone set to Arabic or Urdu. */
+const withoutMirroring: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifest) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    return manifest;
+  });
+
+export default function releaseConfig({ config }: ConfigContext) {
+  contentAddress();
+  return withIosSourceMap(withoutMirroring(config as ExpoConfig));
 }
