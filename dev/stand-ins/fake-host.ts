@@ -4,8 +4,6 @@ import type { Send } from '@/services/content';
 import { secondsIn } from './fixed-catalog';
 import { toneFile } from './tone';
 
-export const FAKE_ADDRESS = 'https://content.invalid';
-
 const PICTURE =
   '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 60 60"><path d="M0 0h60v60H0z" fill="#2F4A7C"/><path d="M33 15a15 15 0 1 0 12 18a12 12 0 0 1-12-18" fill="#FFE9B8"/></svg>';
 

@@ -28,6 +28,7 @@ export function RangeSlider({ step, onSlide, onCommit, ...reading }: RangeSlider
           // The library takes 0 for "no value", and would leave the thumb where it was.
           value={value || Number.EPSILON}
           maximumValue={max}
+          step={1}
           onValueChange={onSlide}
           onSlidingComplete={onCommit}
           minimumTrackTintColor={action}

@@ -14,7 +14,6 @@ interface Adjustable {
 export function adjustableProps({ label, value, max, valueText, onStep }: Adjustable) {
   return {
     accessible: true,
-    role: 'slider',
     tabIndex: 0,
     'aria-label': label,
     'aria-valuemin': 0,
@@ -25,7 +24,10 @@ export function adjustableProps({ label, value, max, valueText, onStep }: Adjust
     onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
       onStep(nativeEvent.actionName === 'increment' ? 1 : -1),
     ...Platform.select<object>({
+      // VoiceOver adjusts only this role.
+      default: { accessibilityRole: 'adjustable' },
       web: {
+        role: 'slider',
         onKeyDown(event: { key: string; preventDefault(): void }) {
           const direction = ARROWS[event.key];
           if (!direction) return;

@@ -34,12 +34,22 @@ export function useHoldBack(isHeld: boolean, onBack: () => void) {
   const navigation = useNavigation();
   const back = useEffectEvent(onBack);
   useEffect(() => {
-    navigation.setOptions({ gestureEnabled: !isHeld });
+    if (!isHeld) return;
+    // The swipe on a stack's first screen belongs to the stack above it.
+    const allowSwipe = (gestureEnabled: boolean) => {
+      for (const stack of [navigation, navigation.getParent()])
+        stack?.setOptions({ gestureEnabled });
+    };
+    allowSwipe(false);
+    return () => allowSwipe(true);
+  }, [isHeld, navigation]);
+
+  useEffect(() => {
     if (!isHeld || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       back();
       return true;
     });
     return () => subscription.remove();
-  }, [isHeld, navigation]);
+  }, [isHeld]);
 }

@@ -45,22 +45,33 @@ function activityOf(status: ExpoAudio.AudioStatus, player: ExpoAudio.AudioPlayer
 
 function channelOf(player: ExpoAudio.AudioPlayer): Channel {
   let volume = 1;
+  let isReplacing = false;
+
+  /** Statuses of the old source still arrive after replace(). Only the player itself can tell. */
+  function describesSource(status: ExpoAudio.AudioStatus): boolean {
+    isReplacing &&= player.duration <= 0 || Math.abs(player.currentTime - status.currentTime) > 1;
+    return !isReplacing || Boolean(status.error);
+  }
+
+  function play() {
+    try {
+      player.play();
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
   return {
     load(uri, loop) {
       // Otherwise replace() starts the new source by itself, even after the old one has ended.
       player.pause();
       player.replace({ uri });
+      isReplacing = true;
       player.loop = loop;
       player.volume = volume;
     },
-    play() {
-      try {
-        player.play();
-        return true;
-      } catch {
-        return false;
-      }
-    },
+    play,
     pause: () => player.pause(),
     seek(positionMs) {
       // The default tolerance on iOS is unlimited. A failed seek shows in the next status.
@@ -72,13 +83,20 @@ function channelOf(player: ExpoAudio.AudioPlayer): Channel {
       player.volume = next;
     },
     onStatus(listener) {
-      const subscription = player.addListener('playbackStatusUpdate', (status) =>
+      let previous: Activity = 'paused';
+      const subscription = player.addListener('playbackStatusUpdate', (status) => {
+        if (!describesSource(status)) return;
+        const activity = activityOf(status, player);
+        // Android drops audio focus on a pause and while it buffers. Only play() takes it back,
+        // and without it a call wouldn't pause the sound.
+        if (activity === 'sounding' && previous !== 'sounding' && player.playing) play();
+        previous = activity;
         listener({
-          activity: activityOf(status, player),
+          activity,
           positionMs: Math.round(status.currentTime * 1000),
           durationMs: Math.max(0, Math.round(status.duration * 1000)),
-        }),
-      );
+        });
+      });
       return () => subscription.remove();
     },
   };
@@ -100,9 +118,10 @@ export function createAudioOutput(library: AudioLibrary): AudioOutput {
     showOnLockScreen(card) {
       // Activating twice can crash Android and stacks handlers on iOS.
       if (ownsLockScreen) {
-        main.updateLockScreenMetadata(card ?? { title: 'Fanoos' });
+        main.updateLockScreenMetadata(card ?? { title: 'Fanoos', artist: '' });
       } else if (card) {
-        main.setActiveForLockScreen(true, card, { showSeekBackward: true });
+        // iOS would take a source that hasn't loaded yet for a live stream.
+        main.setActiveForLockScreen(true, card, { showSeekBackward: true, isLiveStream: false });
         ownsLockScreen = true;
       }
     },

@@ -6,7 +6,9 @@ import { TransferError, transfer } from '@/features/media/transfer';
 import { derive, type Watchable } from '@/lib/watchable';
 import type { Services } from '@/services/services';
 import type { Records } from '@/storage/records';
-import { type Download, downloadSchema, hasRoomFor, isPending, pathsOf } from './download';
+import { type Download, downloadSchema, isPending, pathsOf } from './download';
+
+const INTERRUPTED = 'The download was interrupted';
 
 export type Downloads = ReturnType<typeof createDownloads>;
 
@@ -35,11 +37,7 @@ export function createDownloads(
     media.prune('downloads', () => Object.values(stored.getState()).flatMap(pathsOf));
 
   async function fetchFiles({ story, chapter }: Download, signal: AbortSignal) {
-    const { files } = services;
-    if (!hasRoomFor(chapter.bytes, await files.freeBytes())) {
-      throw new TransferError('Not enough storage');
-    }
-    const into = { folder: files.downloads, signal };
+    const into = { folder: services.files.downloads, signal };
     await transfer(services, {
       ...into,
       path: chapter.audioPath,
@@ -53,14 +51,22 @@ export function createDownloads(
   async function run(download: Download, signal: AbortSignal) {
     const { id } = download.chapter;
     receivedBytes.setState(0, true);
+    let wasInBackground = false;
+    const stopWatching = services.lifecycle.onBackground(() => {
+      wasInBackground = true;
+    });
     void stored.save(id, { ...download, state: 'downloading' });
     const error = await fetchFiles(download, signal).then(
       () => null,
-      (cause) => (cause instanceof TransferError ? cause.message : 'The download was interrupted'),
+      (cause) => (cause instanceof TransferError ? cause.message : INTERRUPTED),
     );
+    stopWatching();
     await sweep();
     if (signal.aborted) return;
-    void stored.save(id, { ...download, state: error ? 'failed' : 'done', error });
+    // iOS cuts the connections of an app that it suspends. That is no failure to show anyone.
+    if (error === INTERRUPTED && wasInBackground)
+      void stored.save(id, { ...download, state: 'queued' });
+    else void stored.save(id, { ...download, state: error ? 'failed' : 'done', error });
     // If the host is gone, the rest of the queue waits for it instead of failing too.
     if (error) await catalog.refresh();
   }

@@ -7,7 +7,8 @@ import { placeSchema } from './place';
 const placesSchema = z.record(z.string(), placeSchema);
 const learnedSchema = z.record(z.string(), z.number());
 const markSchema = z.object({ chapterId: z.string(), positionMs: z.int(), at: z.number() });
-const checkpointSchema = z.nullable(markSchema);
+/** `follows` is the `updatedAt` of the place that it is ahead of. Any later save outdates it. */
+const checkpointSchema = z.nullable(z.extend(markSchema, { follows: z.nullable(z.number()) }));
 
 export type Progress = ReturnType<typeof createProgress>;
 
@@ -18,6 +19,9 @@ export function createProgress({ clock }: Services, records: Records) {
   /** The regular save goes here, so that its size doesn't grow with the child's history. */
   const checkpoint = (id: string) =>
     records.cell(childKey(id, 'open-chapter'), checkpointSchema, null);
+
+  const updatedAt = (profileId: string, chapterId: string) =>
+    places(profileId).getState()[chapterId]?.updatedAt ?? null;
 
   async function settle(profileId: string, mark: z.infer<typeof markSchema>, completed: boolean) {
     const open = checkpoint(profileId);
@@ -40,13 +44,15 @@ export function createProgress({ clock }: Services, records: Records) {
     },
 
     checkpoint(profileId: string, chapterId: string, positionMs: number) {
-      void checkpoint(profileId).save({ chapterId, positionMs, at: clock.now() });
+      const follows = updatedAt(profileId, chapterId);
+      void checkpoint(profileId).save({ chapterId, positionMs, at: clock.now(), follows });
     },
 
     /** Takes in the checkpoint of a run that was killed. */
     recover(profileId: string) {
       const mark = checkpoint(profileId).getState();
-      if (mark) void settle(profileId, mark, false);
+      if (mark && mark.follows === updatedAt(profileId, mark.chapterId))
+        void settle(profileId, mark, false);
     },
 
     setLearned(profileId: string, duaId: string, isLearned: boolean) {

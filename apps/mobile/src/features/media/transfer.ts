@@ -1,5 +1,6 @@
 import { fitsPath } from '@fanoos/catalog';
 import { withDeadline } from '@/lib/deadline';
+import { MEGABYTE } from '@/lib/numbers';
 import type { Folder } from '@/services/files';
 import type { Services } from '@/services/services';
 
@@ -10,6 +11,7 @@ export const partNameOf = (mediaPath: string) => `${fileNameOf(mediaPath)}.part`
 /** A failure whose message is fit to show. */
 export class TransferError extends Error {}
 
+const SPARE_BYTES = 50 * MEGABYTE;
 const WRONG_FILE = 'The file didn’t arrive correctly';
 
 interface TransferRequest {
@@ -38,12 +40,15 @@ function startOf(response: Response, heldBytes: number, bytes: number | undefine
 
 /** Brings one media file into a folder, going on from the bytes already held. */
 export async function transfer(
-  { clock, content, cryptography }: Services,
+  { clock, content, cryptography, files }: Services,
   { path, folder, signal: cancel, bytes, onProgress }: TransferRequest,
 ): Promise<void> {
   const part = partNameOf(path);
   const sizes = await folder.list();
   if (fileNameOf(path) in sizes) return;
+  // A phone that won't tell its free space gets to try.
+  const freeBytes = (await files.freeBytes()) ?? Number.POSITIVE_INFINITY;
+  if (freeBytes < (bytes ?? 0) + SPARE_BYTES) throw new TransferError('Not enough storage');
   let held = sizes[part] ?? 0;
   onProgress?.(held);
 

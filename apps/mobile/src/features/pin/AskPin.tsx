@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { Button } from '@/components/Button';
 import { BackButton } from '@/components/TopBar';
 import { useApp } from '@/core/app-context';
@@ -50,6 +51,7 @@ export function AskPin({ title, hint, hasBack = true, onRight }: AskPinProps) {
       onEntered={async (pin) => {
         const verdict = await gate.tryPin(pin);
         setProblem(gate.lockSecondsLeft.getState() > 0 ? undefined : problems[verdict]);
+        if (verdict === 'wrong') AccessibilityInfo.announceForAccessibility('Wrong PIN');
         if (verdict === 'right') onRight?.();
       }}
     />

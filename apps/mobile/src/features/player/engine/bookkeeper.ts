@@ -2,12 +2,11 @@ import type { Meter } from '@/features/listening/meter';
 import { COMPLETE_AT, fractionOf } from '@/features/listening/place';
 import type { Progress } from '@/features/listening/progress';
 import { SECOND } from '@/lib/numbers';
-import { STATUS_INTERVAL_MS } from '@/services/audio';
 import type { TimerKeeper } from './timer-keeper';
 import type { Track } from './track';
 
-/** One status early, so that no more than 10 s is ever unsaved. */
-const SAVE_EVERY_MS = 10 * SECOND - STATUS_INTERVAL_MS;
+/** Sessions are kept in whole seconds, so this is what keeps a kill from costing more than 10. */
+const SAVE_EVERY_MS = 9 * SECOND;
 
 /** Writes down what was heard: the child's time, their place in the chapter, and the timer. */
 export function createBookkeeper(meter: Meter, progress: Progress, timer: TimerKeeper) {

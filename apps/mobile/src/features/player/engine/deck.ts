@@ -16,11 +16,13 @@ export interface DeckListener {
   moved(positionMs: number, heardMs: number): void;
   /** Whoever caused it: the app, the lock screen, a call or the network. */
   became(activity: Activity): void;
+  /** The deck is empty again. */
+  failed(uri: string): void;
 }
 
 /**
  * Turns the main channel's raw statuses into facts about the loaded track. Statuses arrive late,
- * so those that describe the previous track or position are dropped here.
+ * so those that describe a position from before a seek are dropped here.
  */
 export function createDeck(channel: Channel, clock: Clock, listener: DeckListener) {
   let source: { uri: string; durationMs: number | null } | null = null;
@@ -39,8 +41,9 @@ export function createDeck(channel: Channel, clock: Clock, listener: DeckListene
   }
 
   function fail() {
+    const uri = source?.uri;
     unload();
-    listener.became('failed');
+    if (uri) listener.failed(uri);
   }
 
   function become(next: Activity) {
@@ -110,8 +113,6 @@ export function createDeck(channel: Channel, clock: Clock, listener: DeckListene
     const loopMs = durationMs === null ? status.durationMs : null;
     const heardMs = wasSounding ? heardBetween(last, reading, loopMs) : 0;
     const isNewSound = status.activity === 'sounding' && activity !== 'sounding';
-    // Android drops audio focus while it buffers.
-    if (isNewSound && expectsSound) channel.play();
     if (isNewSound || (expectsSound && heardMs > 0)) watch();
     last = reading;
     listener.moved(reading.positionMs, heardMs);

@@ -9,7 +9,7 @@ import type { Records } from '@/storage/records';
 import { createAdmission, type Surroundings } from './admission';
 import { createBookkeeper } from './bookkeeper';
 import { createDeck } from './deck';
-import { mix } from './mix';
+import { createMixer } from './mix';
 import { currentTrack, isRunning, type Playback, silence } from './playback';
 import { noTimer, timerForLoop } from './sleep-timer';
 import { createSoundLayer } from './sound-layer';
@@ -17,7 +17,7 @@ import { createTimerKeeper } from './timer-keeper';
 
 /**
  * Moves playback from state to state. Everything that must happen with the screen locked hangs on
- * the deck's two events, never on a timer or on React.
+ * the deck's events, never on a timer or on React.
  */
 export function createEngine({ audio, clock }: Services, records: Records, around: Surroundings) {
   const { catalog, media, meter, profiles, progress } = around;
@@ -27,7 +27,8 @@ export function createEngine({ audio, clock }: Services, records: Records, aroun
   const admission = createAdmission(around);
   const books = createBookkeeper(meter, progress, timer);
   const layer = createSoundLayer(audio.layer, around, admission);
-  const deck = createDeck(audio.main, clock, { moved, became });
+  const deck = createDeck(audio.main, clock, { moved, became, failed });
+  const mix = createMixer();
 
   /** Why the current track may not sound now. */
   function refusal(): Refusal | null {
@@ -121,7 +122,7 @@ export function createEngine({ audio, clock }: Services, records: Records, aroun
     cue(playback().index + 1, 0, isRunning(playback()) && !stopsHere);
   }
 
-  async function failed() {
+  async function failed(uri: string) {
     const before = playback();
     const track = currentTrack(before);
     if (!track) return;
@@ -129,18 +130,17 @@ export function createEngine({ audio, clock }: Services, records: Records, aroun
     if (before.isWindDown && before.index + 1 < before.queue.length) {
       return cue(before.index + 1, 0, isRunning(before));
     }
-    const wasOnDevice = admission.isOnDevice(track);
-    rest({ problem: wasOnDevice ? 'unplayable' : 'offline' });
+    rest({ problem: admission.isOnDevice(track) ? 'unplayable' : 'offline' });
     await media.rescan();
-    const hasOtherSource = admission.isOnDevice(track) !== wasOnDevice;
+    // The file may have vanished, or finished downloading, since it was loaded.
+    const hasOtherSource = media.uri(track.audioPath) !== uri;
     if (hasOtherSource && playback().problem && currentTrack(playback()) === track) {
       cue(before.index, before.positionMs, isRunning(before));
     }
   }
 
   function became(activity: Activity) {
-    if (activity === 'failed') void failed();
-    else if (activity === 'ended') ended();
+    if (activity === 'ended') ended();
     else if (activity === 'sounding') sounded();
     else if (!isRunning(playback())) update(activity === 'paused' ? { isHushed: false } : {});
     else if (activity === 'paused') rest();

@@ -1,0 +1,44 @@
+import { Phone } from '@/test/phone';
+import { eraseEverything } from './erase';
+
+async function livedIn() {
+  const phone = await Phone.withFamily();
+  await phone.set({ subscription: 'yearly' });
+  const [{ story, chapter }] = phone.story('well', 'micro');
+  phone.app.downloads.add(story, [chapter]);
+  await phone.play(phone.soundscape('rain'));
+  await phone.pass(20);
+  expect([phone.files.downloads.data.size, phone.files.cache.data.size]).toEqual([3, 1]);
+  await phone.app.close();
+  return phone;
+}
+
+const leftovers = ({ secrets, files }) =>
+  [secrets, files.downloads, files.cache].flatMap(({ data }) => [...data.keys()]);
+
+test('Delete all data leaves nothing, and Premium comes back from the store', async () => {
+  const phone = await livedIn();
+  await eraseEverything(phone.services);
+  await phone.pass(20);
+  expect([...phone.storage.data.keys(), ...leftovers(phone)]).toEqual([]);
+  expect(phone.files.hasCachedImages).toBe(false);
+  expect(phone.main.lockScreenCard).toEqual({ title: 'Fanoos', artist: '' });
+
+  const app = await phone.launch();
+  expect(app.stage.getState()).toBe('welcome');
+  expect(app.hasPremium.getState()).toBe(true);
+});
+
+test.each(['storage', 'secrets'])(
+  'cut short in %s, it is finished by the next launch',
+  async (device) => {
+    const phone = await livedIn();
+    phone[device].fails = (action) => action === 'remove';
+    await expect(eraseEverything(phone.services)).rejects.toThrow();
+    phone[device].fails = () => false;
+
+    expect((await phone.launch()).stage.getState()).toBe('welcome');
+    expect(leftovers(phone)).toEqual([]);
+    expect([...phone.storage.data.keys()].sort()).toEqual(['catalog', 'entitlement']);
+  },
+);

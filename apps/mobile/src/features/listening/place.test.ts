@@ -1,0 +1,23 @@
+import { chapterToContinue, resumePosition } from './place';
+
+const chapters = ['one', 'two'].map((id) => ({ id, durationSec: 100 }));
+const at = (seconds, updatedAt, completedAt = null) => ({
+  positionMs: seconds * 1000,
+  updatedAt,
+  completedAt,
+});
+
+test.each([
+  ['nothing begun', {}, undefined],
+  ['half-way through', { one: at(50, 1) }, 'one'],
+  ['a chapter heard to its end', { one: at(0, 1, 1) }, 'two'],
+  ['a timer that ended in the closing seconds', { one: at(97, 1, 1) }, 'two'],
+  ['the whole story heard', { one: at(0, 1, 1), two: at(0, 2, 2) }, undefined],
+  ['a replay under way', { one: at(30, 3, 1), two: at(0, 2, 2) }, 'one'],
+])('with %s', (_, places, expected) => {
+  expect(chapterToContinue(chapters, places)?.id).toBe(expected);
+});
+
+test('a place past the end of a shorter new recording starts again', () => {
+  expect(resumePosition(chapters[0], at(140, 1))).toBe(0);
+});

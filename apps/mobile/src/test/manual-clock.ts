@@ -1,0 +1,26 @@
+export function createManualClock(start: string) {
+  let monotonic = 0;
+  let offset = new Date(start).getTime();
+  const timers = new Set<{ at: number; run: () => void }>();
+
+  return {
+    /** As on a locked Android phone. */
+    timersFrozen: false,
+    now: () => offset + monotonic,
+    monotonic: () => monotonic,
+    after(ms, run) {
+      const timer = { at: monotonic + ms, run };
+      timers.add(timer);
+      return () => void timers.delete(timer);
+    },
+    setTime(time) {
+      offset = new Date(time).getTime() - monotonic;
+    },
+    advance(ms) {
+      monotonic += ms;
+      if (this.timersFrozen) return;
+      for (const timer of [...timers])
+        if (timer.at <= monotonic && timers.delete(timer)) timer.run();
+    },
+  };
+}

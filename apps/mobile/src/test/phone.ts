@@ -1,0 +1,177 @@
+import { createStore } from 'zustand/vanilla';
+import { type App, openApp } from '@/core/open-app';
+import { chapterTrack, duaTrack, soundscapeTrack } from '@/features/player/engine/track';
+import { createAudioOutput, STATUS_INTERVAL_MS } from '@/services/audio';
+import { createContentHost } from '@/services/content';
+import { amina } from '../../../../dev/sample-family';
+import { createFakeHost } from '../../../../dev/stand-ins/fake-host';
+import { fixedCatalog } from '../../../../dev/stand-ins/fixed-catalog';
+import { createLocalStore } from '../../../../dev/stand-ins/local-store';
+import { switchedNetwork, withHostSwitches } from '../../../../dev/stand-ins/switched-host';
+import { defaultSwitches } from '../../../../dev/switches';
+import { createManualClock } from './manual-clock';
+import {
+  createMemoryFiles,
+  createMemoryStorage,
+  createSignal,
+  nodeCryptography,
+} from './memory-devices';
+import { SimulatedPlayer } from './simulated-player';
+
+const { setImmediate: nextTurn } = require('node:timers/promises');
+
+/** The whole app on stand-ins, with a clock that moves only when told to. */
+export class Phone {
+  app: App;
+  storage = createMemoryStorage();
+  secrets = createMemoryStorage();
+  files = createMemoryFiles();
+  switches = createStore(() => defaultSwitches);
+  healthyHost = createFakeHost(() => this.manifest);
+  /** Tests replace it to bend a reply. */
+  host = this.healthyHost;
+  requests = [];
+  /** What came out of the speaker, a step at a time. */
+  sounded = [];
+  isStalled = false;
+  isInCall = false;
+  confirmsPurchase = true;
+
+  constructor({ platform = 'android', time = '2027-01-06T12:00:00', chapterSec = 300 } = {}) {
+    this.platform = platform;
+    this.clock = createManualClock(time);
+    this.manifest = fixedCatalog(chapterSec);
+  }
+
+  /** A phone that is past the first run, with the first of these children listening. */
+  static async withFamily(children = [{}], options = {}) {
+    const phone = new Phone(options);
+    const { gate, profiles } = await phone.launch();
+    await gate.setPin('1234');
+    for (const child of children) await profiles.add({ ...amina, ...child });
+    gate.shut();
+    profiles.choose(phone.childId());
+    await phone.settle();
+    return phone;
+  }
+
+  supplyOf(uri) {
+    if (uri.startsWith('file:')) return this.files.exists(uri) ? 'flowing' : 'none';
+    if (this.switches.getState().host === 'offline') return 'none';
+    return this.isStalled ? 'stalled' : 'flowing';
+  }
+
+  /** Kills whatever is running, without warning, and starts the app. */
+  async launch() {
+    const life = {};
+    this.life = life;
+    const whileAlive = (device) =>
+      new Proxy(device, {
+        get: (_, name) => (this.life === life ? device[name] : () => new Promise(() => {})),
+      });
+    const { getState, setState } = this.switches;
+    const subscribe = (hear) => this.switches.subscribe((...s) => this.life === life && hear(...s));
+    const switches = { getState, setState, subscribe };
+    this.players = [new SimulatedPlayer(this), new SimulatedPlayer(this)];
+    [this.main, this.layer] = this.players;
+    this.foreground = createSignal();
+    this.background = createSignal();
+    const unclaimed = [...this.players];
+    const send = (url, init) => {
+      this.requests.push({ url, ...init.headers });
+      return this.host(url, init);
+    };
+    this.services = {
+      audio: createAudioOutput({
+        createAudioPlayer: () => unclaimed.shift(),
+        setAudioModeAsync() {},
+      }),
+      clock: {
+        ...this.clock,
+        after: (ms, run) => this.clock.after(ms, () => this.life === life && run()),
+      },
+      content: createContentHost('https://content.invalid', withHostSwitches(send, switches)),
+      cryptography: nodeCryptography,
+      files: { ...this.files, downloads: whileAlive(this.files.downloads) },
+      lifecycle: { onForeground: this.foreground.on, onBackground: this.background.on },
+      network: switchedNetwork({ isConnected: () => true, onChange: () => () => {} }, switches),
+      purchases: createLocalStore(switches, this.clock.now, async () => this.confirmsPurchase),
+      secrets: whileAlive(this.secrets),
+      storage: whileAlive(this.storage),
+    };
+    this.app = await openApp(this.services);
+    await this.settle();
+    return this.app;
+  }
+
+  /** Lets promises and statuses land, without any time passing. */
+  async settle() {
+    do {
+      for (const player of this.players) player.deliver();
+      await nextTurn();
+    } while (this.players.some(({ pending }) => pending.length > 0));
+  }
+
+  async pass(seconds) {
+    for (let step = 0; step < Math.round((seconds * 1000) / STATUS_INTERVAL_MS); step++) {
+      const [main, layer] = this.players.map((player) => {
+        const { uri, volume } = player;
+        return player.advance(STATUS_INTERVAL_MS) > 0 ? { uri, volume } : null;
+      });
+      this.clock.advance(STATUS_INTERVAL_MS);
+      const childId = this.app.profiles.active.getState()?.id;
+      if (main || layer) this.sounded.push({ at: this.clock.monotonic(), childId, main, layer });
+      await this.settle();
+    }
+  }
+
+  async set(switches) {
+    this.switches.setState(switches);
+    await this.settle();
+  }
+
+  async startCall() {
+    this.isInCall = true;
+    this.interrupted = this.players.filter((player) => player.isSounding);
+    for (const player of this.interrupted) player.setPlaying(false);
+    await this.settle();
+  }
+
+  async endCall() {
+    this.isInCall = false;
+    for (const player of this.interrupted) player.setPlaying(true);
+    await this.settle();
+  }
+
+  story(id = 'ship', kind = 'full') {
+    const story = this.app.library.getState().storyById.get(id);
+    return story.chapters[kind].map((chapter) => chapterTrack(story, chapter));
+  }
+
+  soundscape = (id) => [soundscapeTrack(this.manifest.soundscapes.find((item) => item.id === id))];
+  dua = (id) => [duaTrack(this.manifest.duas.find((item) => item.id === id))];
+
+  /** Returns once the first sound is about to play. */
+  async play(queue = this.story(), index = 0) {
+    const refusal = this.app.player.play(queue, index);
+    await this.pass(0.2);
+    return refusal;
+  }
+
+  get playback() {
+    return this.app.player.state.getState();
+  }
+
+  childId = (index = 0) => this.app.profiles.all.getState()[index].id;
+  place = (chapterId, child = 0) =>
+    this.app.progress.places(this.childId(child)).getState()[chapterId];
+
+  sessions(child = 0) {
+    return [...this.storage.data]
+      .filter(([key]) => key.startsWith(`child/${this.childId(child)}/sessions/`))
+      .flatMap(([, text]) => JSON.parse(text).data);
+  }
+
+  bookedSeconds = (child = 0) =>
+    this.sessions(child).reduce((sum, { seconds }) => sum + seconds, 0);
+}
