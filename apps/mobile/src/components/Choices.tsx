@@ -22,6 +22,8 @@ export interface ChoiceProps<T> {
 /** Presets as pills, which wrap or scroll sideways. */
 export function Pills<T>(props: ChoiceProps<T> & { scrolls?: boolean }) {
   const { label, options, value, onChange, scrolls } = props;
+  // A strip stands high on the screen, where a plain pill is lost against the sky.
+  const restingKind = scrolls ? 'raised' : 'plain';
   const group = (
     <View role="radiogroup" aria-label={label} style={scrolls ? layout.tightRow : layout.wrap}>
       {options.map((option) => (
@@ -30,7 +32,7 @@ export function Pills<T>(props: ChoiceProps<T> & { scrolls?: boolean }) {
           role="radio"
           aria-checked={option.value === value}
           size="small"
-          kind={option.value === value ? 'action' : 'plain'}
+          kind={option.value === value ? 'action' : restingKind}
           label={option.label}
           icon={option.icon}
           onPress={() => onChange(option.value)}

@@ -8,13 +8,13 @@ export interface RoundButtonProps extends TouchProps {
   label: string;
   icon?: IconName;
   size?: number;
-  ground?: 'action' | 'raised' | 'card' | 'veil' | 'none';
+  ground?: 'action' | 'glass' | 'card' | 'veil' | 'none';
   tone?: Tone;
   children?: ReactNode;
 }
 
 export function RoundButton(props: RoundButtonProps) {
-  const { label, icon, size: ownSize, ground = 'raised', tone, children, style, ...touch } = props;
+  const { label, icon, size: ownSize, ground = 'glass', tone, children, style, ...touch } = props;
   const palette = usePalette();
   const size = ownSize ?? target.normal;
   return (

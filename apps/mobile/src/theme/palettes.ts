@@ -8,6 +8,8 @@ export const night = {
   card: '#1C2547',
   /** A card on the sky, or a control on a card. */
   raised: '#28325C',
+  /** Under a round button, on a sky of any colour. */
+  glass: 'rgba(243, 234, 219, 0.09)',
   bar: '#161E3E',
   line: '#303A63',
   /** Only Paper outlines its cards. */
@@ -30,6 +32,7 @@ export const paper: Palette = {
   ground: '#FAF6EF',
   card: '#FFFFFF',
   raised: '#F1EADD',
+  glass: '#F1EADD',
   bar: '#FFFFFF',
   line: '#E6DDCE',
   cardEdge: '#E6DDCE',

@@ -28,7 +28,7 @@ function SleepTimerSheet({ onClose }: { onClose: () => void }) {
     .map((value) => ({ value, label: labelOf(value) }));
   return (
     <Sheet title="Sleep timer" onClose={onClose}>
-      <Type tone="quiet">The sound fades away softly, and your place is kept.</Type>
+      <Type tone="quiet">The sound fades, and your place is kept.</Type>
       <Pills
         label="Stop after"
         options={options}

@@ -22,6 +22,7 @@ export function ProfilePickerScreen() {
   const handOver = useHandOver();
   const { tileWidth } = useGrid(children.length > 3 ? 104 : 136, maxWidth.form);
   const size = Math.min(132, tileWidth - space.xl);
+  const nameVariant = tileWidth < 136 ? 'label' : 'button';
   const tile = [styles.tile, { width: tileWidth }];
 
   const pick = (id: string) => {
@@ -48,7 +49,7 @@ export function ProfilePickerScreen() {
           {children.map(({ id, name, avatar }) => (
             <Touch key={id} aria-label={name} onPress={() => pick(id)} style={[tile, styles.child]}>
               <Avatar name={avatar} size={size} />
-              <Type variant="button" centred numberOfLines={2} style={styles.name}>
+              <Type variant={nameVariant} centred numberOfLines={2} style={styles.name}>
                 {name}
               </Type>
             </Touch>
@@ -62,7 +63,7 @@ export function ProfilePickerScreen() {
               <View style={[layout.centre, { height: size }]}>
                 <Icon name="add" size={44} tone="quiet" />
               </View>
-              <Type variant="button" tone="quiet">
+              <Type variant={nameVariant} tone="quiet">
                 Add
               </Type>
             </Touch>

@@ -49,7 +49,9 @@ export function createProfiles({ clock, cryptography }: Services, records: Recor
     async add(fields: ProfileFields): Promise<boolean> {
       if (all.getState().length >= MAX_PROFILES) return false;
       const id = cryptography.uuid();
-      return stored.commit(id, profileSchema.parse({ ...fields, id, createdAt: clock.now() }));
+      // Cards stand in this order, and a child finds theirs by its place.
+      const createdAt = Math.max(clock.now(), (all.getState().at(-1)?.createdAt ?? 0) + 1);
+      return stored.commit(id, profileSchema.parse({ ...fields, id, createdAt }));
     },
 
     edit: (id: string, fields: Partial<ProfileFields>) =>

@@ -59,7 +59,11 @@ export function ReadAlong({
   }
   if (transcript === 'missing') {
     return (
-      <StateView scene="offline" title="The words can’t load" message="You can still listen." />
+      <StateView
+        scene="offline"
+        title="The words can’t load"
+        message="The story can play without them."
+      />
     );
   }
   return <Sentences key={path} segments={transcript} onPlayFrom={onPlayFrom} />;

@@ -4,14 +4,16 @@ import { useApp } from '@/core/app-context';
 
 type Transcript = Segment[] | 'loading' | 'missing';
 
+/** One that is missing is asked for again whenever the sound starts. */
 export function useTranscript(path: string): Transcript {
-  const { catalog, media } = useApp();
+  const { media, player } = useApp();
   const [loaded, setLoaded] = useState<{ path: string; transcript: Transcript }>();
 
   useEffect(() => {
     const controller = new AbortController();
+    let isMissing = false;
     const show = (transcript: Transcript) => {
-      if (transcript !== 'missing') stopRetrying();
+      isMissing = transcript === 'missing';
       if (!controller.signal.aborted) setLoaded({ path, transcript });
     };
     const load = () =>
@@ -19,13 +21,15 @@ export function useTranscript(path: string): Transcript {
         .readJson(path, controller.signal)
         .then((json) => show(transcriptSchema.parse(json)))
         .catch(() => show('missing'));
-    const stopRetrying = catalog.online.subscribe((isOnline) => isOnline && load());
+    const stopRetrying = player.state.subscribe(({ phase }, before) => {
+      if (isMissing && phase === 'playing' && before.phase !== 'playing') void load();
+    });
     void load();
     return () => {
       controller.abort();
       stopRetrying();
     };
-  }, [catalog, media, path]);
+  }, [media, player, path]);
 
   return loaded?.path === path ? loaded.transcript : 'loading';
 }

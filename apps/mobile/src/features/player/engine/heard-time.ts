@@ -1,8 +1,6 @@
 import { SECOND } from '@/lib/numbers';
-import { STATUS_INTERVAL_MS } from '@/services/audio';
 
-const ON_TIME_MS = 2 * STATUS_INTERVAL_MS;
-const LONGEST_STEP_MS = 5 * SECOND;
+const LONGEST_STEP_MS = 20 * SECOND;
 
 export interface Reading {
   /** On the monotonic clock. */
@@ -16,6 +14,7 @@ export function heardBetween(from: Reading, to: Reading, loopMs: number | null):
   const wrappedMs = to.positionMs < from.positionMs ? (loopMs ?? 0) : 0;
   const movedMs = to.positionMs - from.positionMs + wrappedMs;
   if (movedMs <= 0) return 0;
-  // iOS reports no stall, so a late reading counts only as far as the audio really moved.
-  return elapsedMs <= ON_TIME_MS ? elapsedMs : Math.min(elapsedMs, movedMs, LONGEST_STEP_MS);
+  // iOS reports no stall. It shows as audio that moved far less than the clock.
+  const hasStalled = movedMs <= elapsedMs / 2;
+  return Math.min(hasStalled ? movedMs : elapsedMs, LONGEST_STEP_MS);
 }

@@ -1,0 +1,156 @@
+import { expect, type Page } from '@playwright/test';
+import { API_URL } from '../hosts';
+
+export const PIN = '1234';
+export const WEDNESDAY_NOON = '2027-01-06T12:00:00Z';
+export const YUSUF = { name: 'Yusuf', avatar: 'whale', age: 9, bedtime: '20:30' };
+
+/** The app as a person uses it, plus the dev entry's switches. */
+export class Fanoos {
+  hasBrokenNetwork = false;
+
+  constructor(readonly page: Page) {}
+
+  /** Opens the app with a family already set up. Each child is Amina, 5, but for the fields given. */
+  async start({ children = [{}], hasHistory = false, ...switches } = {}) {
+    await this.page.goto('/');
+    await this.set(switches);
+    await this.page.evaluate((family) => fanoosDev.seed(family), { children, hasHistory });
+    await expect(this.button('Switch child')).toBeVisible();
+  }
+
+  /** The real first run. */
+  async setUp(name: string, age: number) {
+    await this.page.goto('/');
+    await this.tap('Set up for your family');
+    await this.enterPin();
+    await this.enterPin();
+    await this.role('textbox', 'Name').fill(name);
+    await this.choose(String(age));
+    await this.tap('Save', name);
+  }
+
+  /** A link that arrives while the app is running. */
+  followLink(url: string) {
+    return this.page.evaluate((to) => {
+      history.pushState(null, '', to);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, url);
+  }
+
+  /** A browser has no text-size setting for the app to follow, so this scales what is on screen. */
+  doubleTextSize() {
+    return this.page.locator('div[dir=auto]:not([aria-hidden])').evaluateAll((texts) => {
+      for (const text of texts) {
+        const { fontSize, lineHeight } = getComputedStyle(text);
+        Object.assign(text.style, {
+          fontSize: `calc(2 * ${fontSize})`,
+          lineHeight: `calc(2 * ${lineHeight})`,
+        });
+      }
+    });
+  }
+
+  set(switches) {
+    return this.page.evaluate((changes) => fanoosDev.set(changes), switches);
+  }
+
+  setClock(time: string) {
+    return this.set({ clockOffsetMs: Date.parse(time) - Date.now() });
+  }
+
+  async setOffline(isOffline: boolean) {
+    this.hasBrokenNetwork = true;
+    await this.page.context().setOffline(isOffline);
+  }
+
+  async breakHost(pattern = '**', status = 500) {
+    this.hasBrokenNetwork = true;
+    const headers = { 'Access-Control-Allow-Origin': '*' };
+    await this.page.route(`${API_URL}/${pattern}`, (route) => route.fulfill({ status, headers }));
+  }
+
+  async setVisibility(state: 'hidden' | 'visible') {
+    await this.page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+  }
+
+  role(role, name?: string | RegExp) {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  button(name: string | RegExp) {
+    return this.role('button', name);
+  }
+
+  heading(name: string | RegExp) {
+    return this.role('heading', name);
+  }
+
+  text(text: string | RegExp) {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  async tap(...names: (string | RegExp)[]) {
+    for (const name of names) await this.button(name).click();
+  }
+
+  choose(name: string | RegExp) {
+    return this.role('radio', name).click();
+  }
+
+  async enterPin(pin = PIN) {
+    await expect(this.role('img', '0 of 4 digits')).toBeVisible();
+    await this.tap(...pin);
+  }
+
+  async openParentZone() {
+    await this.tap('Parent Zone');
+    await this.enterPin();
+    await expect(this.heading('Parent Zone')).toBeVisible();
+  }
+
+  async playStory(title: string) {
+    await this.tap(new RegExp(`^${title},`), 'Play');
+    await this.expectSound();
+  }
+
+  /** The real audio elements that are playing. */
+  sounds() {
+    return this.page.evaluate(() =>
+      window.audioElements
+        .filter((element) => !element.paused && element.src)
+        .map(({ src, volume, currentTime, loop }) => ({ src, volume, currentTime, loop })),
+    );
+  }
+
+  async expectSound() {
+    await expect.poll(async () => (await this.sounds()).length).toBeGreaterThan(0);
+    await expect(async () => {
+      const [before] = await this.sounds();
+      await this.page.waitForTimeout(400);
+      const [after] = await this.sounds();
+      expect(after.currentTime).toBeGreaterThan(before.currentTime);
+      expect(after.volume).toBeGreaterThan(0);
+    }).toPass({ timeout: 15_000 });
+  }
+
+  async expectSilence() {
+    await expect.poll(() => this.sounds(), { timeout: 30_000 }).toEqual([]);
+  }
+
+  async scrubTo(fraction: number) {
+    const slider = this.role('slider', 'Position');
+    const { width, height } = await slider.boundingBox();
+    await slider.click({ position: { x: width * fraction, y: height / 2 } });
+  }
+
+  /** Everything that the app has stored, as text. */
+  stored() {
+    return this.page.evaluate(() =>
+      Object.fromEntries(Object.entries(localStorage).filter(([key]) => !key.startsWith('dev/'))),
+    );
+  }
+}
