@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sceneGrounds, scenes } from '@/theme/art';
-import { layout, space } from '@/theme/scale';
+import { layout, SHORT_HEIGHT, space } from '@/theme/scale';
 import { Screen } from './Screen';
 
 const GROUND = sceneGrounds.welcome;
@@ -18,7 +18,9 @@ interface ScenePageProps {
 export function ScenePage({ scene, action, children }: ScenePageProps) {
   const { width, height } = useWindowDimensions();
   const isWide = width > height;
-  const picture = isWide ? { width: width / 2 } : { height: height * (height < 640 ? 0.48 : 0.56) };
+  const picture = isWide
+    ? { width: width / 2 }
+    : { height: height * (height < SHORT_HEIGHT ? 0.48 : 0.56) };
   return (
     <Screen sky={GROUND} ground={GROUND} bleeds={['top']}>
       <View style={[layout.fill, isWide && styles.sideBySide]}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { clamp } from '@/lib/numbers';
 import { layout, maxWidth, space, TABLET_WIDTH, target } from '@/theme/scale';
 import { Button } from './Button';
 import { Type } from './Type';
@@ -12,7 +13,7 @@ export function useGrid(leastTileWidth = 136, widest = maxWidth.browse) {
   const { width: windowWidth } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const width = Math.min(windowWidth - left - right, widest) - 2 * space.lg;
-  const least = windowWidth >= TABLET_WIDTH ? leastTileWidth * 1.25 : leastTileWidth;
+  const least = leastTileWidth * clamp(windowWidth / TABLET_WIDTH, 1, 1.6);
   const columns = Math.max(1, Math.floor((width + TILE_GAP) / (least + TILE_GAP)));
   const tileWidth = Math.floor((width - TILE_GAP * (columns - 1)) / columns);
   /** A little narrower, so that the next tile peeps in and invites a swipe. */

@@ -1,5 +1,3 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
-
 export function createMemoryStorage() {
   const data = new Map<string, string>();
   const storage = {
@@ -64,12 +62,6 @@ export function createMemoryFiles() {
   };
   return files;
 }
-
-export const nodeCryptography = {
-  uuid: randomUUID,
-  saltHex: async () => randomBytes(16).toString('hex'),
-  sha256Hex: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
-};
 
 export function createSignal() {
   const listeners = new Set<() => void>();

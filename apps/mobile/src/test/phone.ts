@@ -10,12 +10,8 @@ import { createLocalStore } from '../../../../dev/stand-ins/local-store';
 import { switchedNetwork, withHostSwitches } from '../../../../dev/stand-ins/switched-host';
 import { defaultSwitches } from '../../../../dev/switches';
 import { createManualClock } from './manual-clock';
-import {
-  createMemoryFiles,
-  createMemoryStorage,
-  createSignal,
-  nodeCryptography,
-} from './memory-devices';
+import { createMemoryFiles, createMemoryStorage, createSignal } from './memory-devices';
+import { nodeCryptography } from './node-cryptography';
 import { SimulatedPlayer } from './simulated-player';
 
 const { setImmediate: nextTurn } = require('node:timers/promises');

@@ -9,7 +9,7 @@ export const night = {
   /** A card on the sky, or a control on a card. */
   raised: '#28325C',
   /** Under a round button, on a sky of any colour. */
-  glass: 'rgba(243, 234, 219, 0.09)',
+  glass: 'rgba(160, 178, 255, 0.13)',
   bar: '#161E3E',
   line: '#303A63',
   /** Only Paper outlines its cards. */

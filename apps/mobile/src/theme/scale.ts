@@ -14,6 +14,8 @@ export const target = { normal: 48, large: 64 };
 export const maxWidth = { form: 680, browse: 1120 };
 
 export const TABLET_WIDTH = 700;
+/** Below this, screens tighten so that their controls need no scrolling. */
+export const SHORT_HEIGHT = 700;
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },

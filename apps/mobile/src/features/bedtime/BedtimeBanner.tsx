@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RoundButton } from '@/components/RoundButton';
 import { Type } from '@/components/Type';
 import { useApp } from '@/core/app-context';
@@ -11,12 +11,13 @@ import { useLearned, usePlaces } from '@/features/listening/useListening';
 import { isRunning } from '@/features/player/engine/playback';
 import { useChild, useLayer, usePreferences } from '@/features/profiles/useChild';
 import { sceneGrounds, scenes } from '@/theme/art';
-import { radius, space, target } from '@/theme/scale';
+import { radius, space, TABLET_WIDTH, target } from '@/theme/scale';
 import { describeWindDown, planWindDown } from './wind-down';
 
 export function BedtimeBanner() {
   const { player } = useApp();
   const { id } = useChild();
+  const isTablet = useWindowDimensions().width >= TABLET_WIDTH;
   const refusalOf = useRefusal();
   const answerRefusal = useAnswerRefusal();
   const listener = {
@@ -35,7 +36,7 @@ export function BedtimeBanner() {
   };
 
   return (
-    <View style={styles.banner}>
+    <View style={[styles.banner, isTablet && styles.roomy]}>
       <Image accessibilityLabel="" source={scenes.bedtime} style={styles.scene} />
       <View style={styles.words}>
         <Type role="heading" variant="title">
@@ -65,6 +66,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: sceneGrounds.bedtime,
   },
+  roomy: { gap: space.lg, padding: space.huge },
   scene: { position: 'absolute', top: 0, right: 0, bottom: 0, aspectRatio: 2 },
   words: { maxWidth: '60%' },
 });

@@ -11,6 +11,7 @@ import { refusalMarks, useRefusal } from '@/features/access/useAccess';
 import { NotFoundScreen } from '@/features/catalog/NotFoundScreen';
 import { useLibrary } from '@/features/catalog/useLibrary';
 import { useLearned } from '@/features/listening/useListening';
+import { Picture } from '@/features/media/Picture';
 import { Chip } from '@/features/player/Chip';
 import { duaTrack } from '@/features/player/engine/track';
 import { NowPlayingBar } from '@/features/player/NowPlayingBar';
@@ -18,7 +19,7 @@ import { PlayButton } from '@/features/player/PlayButton';
 import { ProblemBanner } from '@/features/player/ProblemBanner';
 import { useControls, usePlayback } from '@/features/player/usePlayback';
 import { useChild } from '@/features/profiles/useChild';
-import { layout, space } from '@/theme/scale';
+import { layout, SHORT_HEIGHT, space } from '@/theme/scale';
 import { DuaText } from './DuaText';
 import { recitalOf } from './recital';
 
@@ -32,15 +33,20 @@ function DuaView({ dua }: { dua: Dua }) {
   const phase = usePlayback((playback) => playback.phase);
   const isUnderWay = mode !== null && phase !== 'ended';
   const isPractising = isUnderWay && mode === 'practice';
-  const size = useWindowDimensions().height < 700 ? 64 : 88;
+  const isShort = useWindowDimensions().height < SHORT_HEIGHT;
+  const size = isShort ? 64 : 88;
 
   return (
     <Screen bleeds={mode ? [] : ['bottom']}>
       {mode && phase === 'playing' && <StayAwake />}
       <View style={layout.formColumn}>
-        <TopBar overline="Du’a" title={dua.title} />
+        <TopBar
+          overline="Du’a"
+          title={dua.title}
+          trailing={isShort && <Picture path={dua.picturePath} size={48} />}
+        />
       </View>
-      <DuaText dua={dua} litPhrase={phrase} />
+      <DuaText dua={dua} litPhrase={phrase} hasPicture={!isShort} />
       <View style={[layout.formColumn, layout.gutter, styles.controls]}>
         {mode && <ProblemBanner />}
         <View style={layout.centre}>

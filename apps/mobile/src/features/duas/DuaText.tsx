@@ -8,8 +8,14 @@ import { dotted } from '@/lib/wording';
 import { night } from '@/theme/palettes';
 import { layout, radius, space } from '@/theme/scale';
 
+interface DuaTextProps {
+  dua: Dua;
+  litPhrase: number;
+  hasPicture: boolean;
+}
+
 /** Each phrase has its transliteration beneath it, so both are in sight however long the du'a. */
-export function DuaText({ dua, litPhrase }: { dua: Dua; litPhrase: number }) {
+export function DuaText({ dua, litPhrase, hasPicture }: DuaTextProps) {
   const { scrollProps, placeRow } = useFollowScroll(litPhrase);
   return (
     <ScrollView
@@ -19,7 +25,7 @@ export function DuaText({ dua, litPhrase }: { dua: Dua; litPhrase: number }) {
       aria-label="Du’a text"
       contentContainerStyle={[layout.formColumn, layout.gutter]}
     >
-      <Picture path={dua.picturePath} style={styles.picture} />
+      {hasPicture && <Picture path={dua.picturePath} style={styles.picture} />}
       <View style={[styles.paper, styles.head]} />
       {dua.phrases.map(({ arabic, transliteration, count, startMs }, index) => (
         <View

@@ -14,7 +14,7 @@ import { browse, LayerShelf } from './LayerShelf';
 
 /** For a child who reads nothing: every way on is a picture. */
 export function LittleHome() {
-  const { tileWidth } = useGrid();
+  const { width, tileWidth } = useGrid();
   const stories = useStories('full').filter(({ ageLayer }) => ageLayer === 'little');
   return (
     <Shelves>
@@ -24,7 +24,7 @@ export function LittleHome() {
             <Image
               accessibilityLabel=""
               source={categoryPictures[category]}
-              style={styles.picture}
+              style={{ height: Math.min(width / 3.8, 210), borderRadius: radius.card }}
             />
             <Type variant="caption" centred>
               {categoryNames[category]}
@@ -49,6 +49,5 @@ export function LittleHome() {
 
 const styles = StyleSheet.create({
   categories: { flexDirection: 'row', gap: TILE_GAP },
-  category: { flex: 1, gap: space.xs, maxWidth: 260 },
-  picture: { aspectRatio: 1.2, borderRadius: radius.card },
+  category: { flex: 1, gap: space.xs },
 });

@@ -13,7 +13,7 @@ const foldedSchema = z.record(z.iso.date(), z.array(z.int()).check(z.length(7)))
 export type History = ReturnType<typeof createHistory>;
 
 /** Every child's listening sessions, stored by week. */
-export function createHistory({ clock }: Services, records: Records) {
+export function createHistory({ clock }: Pick<Services, 'clock'>, records: Records) {
   const weekPrefix = (id: string) => childKey(id, 'sessions/');
   const week = (id: string, monday: Day) =>
     records.cell(weekPrefix(id) + monday, sessionsSchema, []);

@@ -13,7 +13,7 @@ const checkpointSchema = z.nullable(z.extend(markSchema, { follows: z.nullable(z
 export type Progress = ReturnType<typeof createProgress>;
 
 /** Each child's place in every chapter, and the du'as they have learned. */
-export function createProgress({ clock }: Services, records: Records) {
+export function createProgress({ clock }: Pick<Services, 'clock'>, records: Records) {
   const places = (id: string) => records.cell(childKey(id, 'progress'), placesSchema, {});
   const learned = (id: string) => records.cell(childKey(id, 'learned'), learnedSchema, {});
   /** The regular save goes here, so that its size doesn't grow with the child's history. */

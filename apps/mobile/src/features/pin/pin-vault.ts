@@ -10,7 +10,10 @@ export const pinSchema = z.string().check(z.length(PIN_LENGTH), z.regex(/^\d+$/)
 const secretSchema = z.object({ pinHash: z.string(), pinSalt: z.string() });
 
 /** Keeps a salted hash of the PIN in the phone's secure store. */
-export function createPinVault({ cryptography, secrets }: Services) {
+export function createPinVault({
+  cryptography,
+  secrets,
+}: Pick<Services, 'cryptography' | 'secrets'>) {
   const hash = (pin: string, salt: string) =>
     cryptography.sha256Hex(new TextEncoder().encode(`${salt}:${pin}`));
 

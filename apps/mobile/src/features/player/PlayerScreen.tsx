@@ -6,7 +6,7 @@ import { StayAwake } from '@/components/StayAwake';
 import { useApp } from '@/core/app-context';
 import { useLayer, usePreferences } from '@/features/profiles/useChild';
 import { ReadAlong } from '@/features/read-along/ReadAlong';
-import { layout, space, TABLET_WIDTH } from '@/theme/scale';
+import { layout, SHORT_HEIGHT, space, TABLET_WIDTH } from '@/theme/scale';
 import { Chip } from './Chip';
 import { CoverPane } from './CoverPane';
 import { currentTrack, isRunning } from './engine/playback';
@@ -39,7 +39,7 @@ export function PlayerScreen() {
   const isChapter = track.type === 'chapter';
   const showsText = isChapter && readAlong;
   const showsCover = !showsText || width >= TABLET_WIDTH;
-  const isCompact = height < 700;
+  const isCompact = height < SHORT_HEIGHT;
 
   return (
     <Screen sky={isChapter && !showsText ? track.story.tint : undefined}>

@@ -140,5 +140,5 @@ const styles = StyleSheet.create({
   hero: { padding: 0, gap: 0, overflow: 'hidden' },
   lanterns: { aspectRatio: 2.8 },
   benefits: { padding: space.md },
-  benefit: { flexGrow: 1, flexBasis: 140 },
+  benefit: { flexGrow: 1, flexBasis: 140, minWidth: '45%' },
 });

@@ -14,7 +14,10 @@ const familySchema = z.object({
 
 export type Profiles = ReturnType<typeof createProfiles>;
 
-export function createProfiles({ clock, cryptography }: Services, records: Records) {
+export function createProfiles(
+  { clock, cryptography }: Pick<Services, 'clock' | 'cryptography'>,
+  records: Records,
+) {
   const stored = records.collection(PREFIX, profileSchema);
   const family = records.cell('family', familySchema, {
     activeProfileId: null,
