@@ -155,6 +155,9 @@ test('the form shows errors at the field, and asks before losing what was typed'
   await expect(app.role('alert')).toBeInViewport();
   await app.tap('Back', 'Keep editing');
   await app.role('textbox', 'Name').fill(' Zayd ');
+  await app.setVisibility('hidden');
+  await app.setVisibility('visible');
+  await app.enterPin();
   await app.tap('Save');
   await expect(app.button(/^Zayd, 5.*8:00 pm/)).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { usePalette } from '@/theme/palettes';
 import { layout, radius, space, target } from '@/theme/scale';
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
 import { Touch } from './Touch';
 import { Type } from './Type';
 
@@ -75,7 +75,6 @@ export function Segmented<T>({ label, options, value, onChange }: ChoiceProps<T>
             onPress={() => onChange(option.value)}
             style={[layout.tightRow, styles.segment, isChosen && { backgroundColor: palette.line }]}
           >
-            {option.icon && <Icon name={option.icon} size={18} tone={tone} />}
             <Type variant="label" tone={tone} centred style={layout.shrink}>
               {option.label}
             </Type>

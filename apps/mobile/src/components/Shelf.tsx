@@ -41,7 +41,7 @@ export function Shelf({ title, link, shape = 'row', children }: ShelfProps) {
         )}
       </View>
       {shape === 'grid' ? (
-        <TileGrid>{children}</TileGrid>
+        <View style={[layout.gutter, styles.grid]}>{children}</View>
       ) : (
         <ScrollView
           horizontal
@@ -53,10 +53,6 @@ export function Shelf({ title, link, shape = 'row', children }: ShelfProps) {
       )}
     </View>
   );
-}
-
-export function TileGrid({ children }: { children: ReactNode }) {
-  return <View style={[layout.gutter, styles.grid]}>{children}</View>;
 }
 
 /** The scrolling body of a screen that a child browses. */

@@ -40,7 +40,8 @@ function activityOf(status: ExpoAudio.AudioStatus, player: ExpoAudio.AudioPlayer
   // Android reports `playing` while it buffers; a browser reports neither.
   if (!status.isLoaded || status.isBuffering || status.duration <= 0) return 'waiting';
   if (status.playing) return 'sounding';
-  return player.paused ? 'paused' : 'waiting';
+  // The status may be older than our last play().
+  return player.paused && !player.isBuffering ? 'paused' : 'waiting';
 }
 
 function channelOf(player: ExpoAudio.AudioPlayer): Channel {

@@ -14,10 +14,13 @@ export async function openDisk(storage: KeyValueStorage) {
   const unreadable = new Set<string>();
   await Promise.all(
     storedKeys.map((key) =>
-      storage.get(key).then(
-        (text) => text !== null && texts.set(key, text),
-        () => unreadable.add(key),
-      ),
+      storage
+        .get(key)
+        .catch(() => storage.get(key))
+        .then(
+          (text) => text !== null && texts.set(key, text),
+          () => unreadable.add(key),
+        ),
     ),
   );
 
@@ -32,7 +35,10 @@ export async function openDisk(storage: KeyValueStorage) {
 
   async function flush() {
     for (const [key, text] of [...unsaved]) {
-      if (awaitsItsCopy(key) || (text !== null && unreadable.has(key))) continue;
+      if (awaitsItsCopy(key) || (text !== null && unreadable.has(key))) {
+        health.setState({ failing: true });
+        continue;
+      }
       try {
         await (text === null ? storage.remove([key]) : storage.set(key, text));
         if (unsaved.get(key) === text) unsaved.delete(key);

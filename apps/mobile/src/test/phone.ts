@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { type App, openApp } from '@/core/open-app';
-import { chapterTrack, duaTrack, soundscapeTrack } from '@/features/player/engine/track';
+import { duaTrack, queueOf, soundscapeTrack } from '@/features/player/engine/track';
 import { createAudioOutput, STATUS_INTERVAL_MS } from '@/services/audio';
 import { createContentHost } from '@/services/content';
 import { amina } from '../../../../dev/sample-family';
@@ -141,7 +141,7 @@ export class Phone {
 
   story(id = 'ship', kind = 'full') {
     const story = this.app.library.getState().storyById.get(id);
-    return story.chapters[kind].map((chapter) => chapterTrack(story, chapter));
+    return queueOf(story, kind);
   }
 
   soundscape = (id) => [soundscapeTrack(this.manifest.soundscapes.find((item) => item.id === id))];

@@ -31,13 +31,17 @@ export class SimulatedPlayer {
     return this.isSounding;
   }
 
+  get isBuffering() {
+    return this.state === 'loading' || this.state === 'stalled';
+  }
+
   get paused() {
     return this.world.platform === 'ios' ? !this.playWhenReady : !this.isSounding;
   }
 
   report(extra = {}) {
     const isLoaded = this.state === 'ready' || this.state === 'ended';
-    const isBuffering = this.state === 'loading' || this.state === 'stalled';
+    const { isBuffering } = this;
     const isAndroid = this.world.platform === 'android';
     this.pending.push({
       currentTime: this.currentTime,
@@ -117,8 +121,9 @@ export class SimulatedPlayer {
     } else if (supply === 'stalled') {
       if (this.state !== 'ready') return 0;
       this.state = 'stalled';
+      if (this.world.platform === 'ios') return 0;
       this.hasAudioFocus = false;
-      if (this.world.platform === 'android') this.report();
+      this.report();
     } else if (this.state !== 'ready') {
       this.state = 'ready';
       this.report();

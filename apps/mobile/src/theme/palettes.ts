@@ -10,7 +10,6 @@ export const night = {
   raised: '#28325C',
   /** Under a round button, on a sky of any colour. */
   glass: 'rgba(160, 178, 255, 0.13)',
-  bar: '#161E3E',
   line: '#303A63',
   /** Only Paper outlines its cards. */
   cardEdge: 'transparent',
@@ -33,7 +32,6 @@ export const paper: Palette = {
   card: '#FFFFFF',
   raised: '#F1EADD',
   glass: '#F1EADD',
-  bar: '#FFFFFF',
   line: '#E6DDCE',
   cardEdge: '#E6DDCE',
   text: '#2A2118',

@@ -1,12 +1,7 @@
 import type { AgeLayer } from '@fanoos/catalog';
 import type { Library } from '@/features/catalog/library';
 import type { Places } from '@/features/listening/place';
-import {
-  chapterTrack,
-  duaTrack,
-  soundscapeTrack,
-  type Track,
-} from '@/features/player/engine/track';
+import { duaTrack, queueOf, soundscapeTrack, type Track } from '@/features/player/engine/track';
 
 interface Listener {
   layer: AgeLayer;
@@ -28,7 +23,7 @@ export function planWindDown(
   const heardAt = ({ id }: Track) => places[id]?.updatedAt ?? 0;
   const duas = library.duas.filter((dua) => dua.occasion === 'sleep').map((dua) => duaTrack(dua));
   const micros = library.stories
-    .flatMap((story) => story.chapters.micro.map((chapter) => chapterTrack(story, chapter)))
+    .flatMap((story) => queueOf(story, 'micro'))
     .sort((a, b) => heardAt(a) - heardAt(b));
   return [
     // The same du'a comes back every night until it is learned.

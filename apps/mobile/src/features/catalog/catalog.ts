@@ -21,6 +21,7 @@ export function createCatalog({ clock, content, network }: Services, records: Re
   const online = createStore(() => network.isConnected());
   let attempt: { controller: AbortController; done: Promise<void> } | null = null;
   let retryMs = FIRST_RETRY_MS;
+  let retryAt = 0;
   let cancelRetry = () => {};
 
   async function fetchManifest(signal: AbortSignal) {
@@ -44,6 +45,7 @@ export function createCatalog({ clock, content, network }: Services, records: Re
   function settle(reached: boolean) {
     attempt = null;
     if (!reached) cancelRetry = clock.after(retryMs, refresh);
+    retryAt = clock.monotonic() + retryMs;
     retryMs = reached ? FIRST_RETRY_MS : Math.min(retryMs * 2, LONGEST_RETRY_MS);
     online.setState(reached, true);
   }
@@ -66,5 +68,10 @@ export function createCatalog({ clock, content, network }: Services, records: Re
     await attempt.done;
   }
 
-  return { cached, online, refresh, stop };
+  /** For the player to call, since the retry's own timer stops on a locked Android phone. */
+  function retryIfDue() {
+    if (!online.getState() && clock.monotonic() >= retryAt) void refresh();
+  }
+
+  return { cached, online, refresh, retryIfDue, stop };
 }

@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 import { RoundButton } from '@/components/RoundButton';
 import { Screen } from '@/components/Screen';
-import { StayAwake } from '@/components/StayAwake';
 import { TopBar } from '@/components/TopBar';
 import { useApp } from '@/core/app-context';
 import { refusalMarks, useRefusal } from '@/features/access/useAccess';
@@ -19,6 +18,7 @@ import { PlayButton } from '@/features/player/PlayButton';
 import { ProblemBanner } from '@/features/player/ProblemBanner';
 import { useControls, usePlayback } from '@/features/player/usePlayback';
 import { useChild } from '@/features/profiles/useChild';
+import { AwakeWhileSounding } from '@/features/read-along/AwakeWhileSounding';
 import { layout, SHORT_HEIGHT, space } from '@/theme/scale';
 import { DuaText } from './DuaText';
 import { recitalOf } from './recital';
@@ -38,7 +38,7 @@ function DuaView({ dua }: { dua: Dua }) {
 
   return (
     <Screen bleeds={mode ? [] : ['bottom']}>
-      {mode && phase === 'playing' && <StayAwake />}
+      {mode && <AwakeWhileSounding />}
       <View style={layout.formColumn}>
         <TopBar
           overline="Du’a"

@@ -77,7 +77,7 @@ export function HomeTabs() {
 }
 
 const styles = StyleSheet.create({
-  bar: { backgroundColor: night.bar, borderTopWidth: 1, borderTopColor: night.line },
+  bar: { backgroundColor: night.ground, borderTopWidth: 1, borderTopColor: night.line },
   tabs: { flexDirection: 'row' },
   tab: { flex: 1, minHeight: target.large },
   scene: { backgroundColor: 'transparent' },

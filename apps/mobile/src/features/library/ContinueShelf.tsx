@@ -17,13 +17,13 @@ import {
 } from '@/features/listening/place';
 import { usePlaces } from '@/features/listening/useListening';
 import { Picture } from '@/features/media/Picture';
+import { queueOf } from '@/features/player/engine/track';
 import { useControls } from '@/features/player/usePlayback';
 import { useChild, useLayer } from '@/features/profiles/useChild';
 import { dotted, percentText } from '@/lib/wording';
 import { scenes } from '@/theme/art';
 import { night } from '@/theme/palettes';
 import { layout, radius, space } from '@/theme/scale';
-import { queueOf } from './useStories';
 
 const MOST_SHOWN = 6;
 

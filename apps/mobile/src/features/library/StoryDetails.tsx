@@ -18,12 +18,13 @@ import { DuaCard } from '@/features/duas/DuaCard';
 import { chapterToContinue } from '@/features/listening/place';
 import { usePlaces } from '@/features/listening/useListening';
 import { ChapterList } from '@/features/player/ChapterList';
+import { queueOf } from '@/features/player/engine/track';
 import { useControls } from '@/features/player/usePlayback';
 import { useChild, useLayer } from '@/features/profiles/useChild';
 import { dotted } from '@/lib/wording';
 import { arabicType } from '@/theme/fonts';
 import { layout, space, target } from '@/theme/scale';
-import { lengthOf, queueOf } from './useStories';
+import { lengthOf } from './useStories';
 
 interface StoryDetailsProps {
   story: LibraryStory;

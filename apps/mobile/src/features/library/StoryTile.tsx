@@ -6,10 +6,11 @@ import { layerBadges } from '@/features/catalog/labels';
 import type { LibraryStory } from '@/features/catalog/library';
 import { isFinished } from '@/features/listening/place';
 import { usePlaces } from '@/features/listening/useListening';
+import { queueOf } from '@/features/player/engine/track';
 import { useControls } from '@/features/player/usePlayback';
 import { useChild, useLayer } from '@/features/profiles/useChild';
 import { counted, dotted } from '@/lib/wording';
-import { lengthOf, queueOf, useStoryRefusal } from './useStories';
+import { lengthOf, useStoryRefusal } from './useStories';
 
 const FINISHED = { icon: 'checkmark', label: 'Finished', tone: 'done' } as const;
 

@@ -2,7 +2,6 @@ import type { ChapterKind } from '@fanoos/catalog';
 import { useRefusal } from '@/features/access/useAccess';
 import type { LibraryStory } from '@/features/catalog/library';
 import { useLibrary } from '@/features/catalog/useLibrary';
-import { chapterTrack } from '@/features/player/engine/track';
 import { useLayer } from '@/features/profiles/useChild';
 import { sum } from '@/lib/numbers';
 import { lengthText } from '@/lib/wording';
@@ -10,9 +9,6 @@ import { orderStories } from './ordering';
 
 /** The most stories on one of Home's shelves. The Story List has them all. */
 export const SHELF_LENGTH = 12;
-
-export const queueOf = (story: LibraryStory, kind: ChapterKind) =>
-  story.chapters[kind].map((chapter) => chapterTrack(story, chapter));
 
 export const lengthOf = (story: LibraryStory, kind: ChapterKind) =>
   lengthText(sum(story.chapters[kind].map(({ durationSec }) => durationSec)));

@@ -50,7 +50,11 @@ export function createHistory({ clock }: Pick<Services, 'clock'>, records: Recor
 
     async foldOldWeeks(profileId: string) {
       const oldestKept = shiftDay(weekOf(dayOf(clock.now())), -7 * WEEKS_KEPT_WHOLE);
-      const old = wholeWeeks(profileId).filter((monday) => monday < oldestKept);
+      // The newest stay whole whatever the date says, or setting it ahead would fold this week.
+      const old = wholeWeeks(profileId)
+        .sort()
+        .slice(0, -WEEKS_KEPT_WHOLE)
+        .filter((monday) => monday < oldestKept);
       if (old.length === 0) return;
       const totals = Object.fromEntries(
         old.map((monday) => [monday, dailySeconds(monday, week(profileId, monday).getState())]),

@@ -65,7 +65,7 @@ test('a limit lowered below today’s use holds at once, and ten more minutes la
   await phone.app.profiles.edit(phone.childId(), { dailyLimitMin: 10 });
   expect(stageOf(phone)).toBe('goodnight');
 
-  phone.app.meter.giveMoreToday(phone.childId());
+  phone.app.meter.giveMoreToday(phone.app.profiles.active.getState());
   expect(stageOf(phone)).toBe('listening');
   await phone.play();
   await phone.pass(11 * 60);
@@ -81,5 +81,24 @@ test('a soundscape counts toward the limit', async () => {
   const phone = await limited();
   await phone.play(phone.soundscape('rain'));
   await phone.pass(610);
+  expect(stageOf(phone)).toBe('goodnight');
+});
+
+test('setting the date months ahead and back wins no time', async () => {
+  const phone = await limited();
+  await phone.pass(610);
+  phone.clock.setTime('2027-06-01T12:00');
+  await phone.launch();
+  phone.clock.setTime('2027-01-06T13:00');
+  await phone.launch();
+  expect(stageOf(phone)).toBe('goodnight');
+});
+
+test('a limit changed afterwards outranks ten more minutes', async () => {
+  const phone = await Phone.withFamily([{ dailyLimitMin: 15 }], { chapterSec: 1000 });
+  await phone.play();
+  await phone.pass(910);
+  phone.app.meter.giveMoreToday(phone.app.profiles.active.getState());
+  await phone.app.profiles.edit(phone.childId(), { dailyLimitMin: 10 });
   expect(stageOf(phone)).toBe('goodnight');
 });

@@ -52,9 +52,9 @@ export function createMeter({ clock, cryptography }: Services, records: Records,
       );
     },
 
-    giveMoreToday(profileId: string) {
+    giveMoreToday(profile: Profile) {
       const today = dayOf(clock.now());
-      void extension(profileId).save(extensionFrom(usedMs(profileId, today), today));
+      void extension(profile.id).save(extensionFrom(profile, usedMs(profile.id, today), today));
       extensionsGiven.setState((count) => count + 1, true);
     },
   };

@@ -11,7 +11,8 @@ test.each([
   ['nothing begun', {}, undefined],
   ['half-way through', { one: at(50, 1) }, 'one'],
   ['a chapter heard to its end', { one: at(0, 1, 1) }, 'two'],
-  ['a timer that ended in the closing seconds', { one: at(97, 1, 1) }, 'two'],
+  ['a timer that ended in the closing seconds', { one: at(97, 1, 1) }, 'one'],
+  ['a story left in its closing seconds', { two: at(97, 1, 1) }, undefined],
   ['the whole story heard', { one: at(0, 1, 1), two: at(0, 2, 2) }, undefined],
   ['a replay under way', { one: at(30, 3, 1), two: at(0, 2, 2) }, 'one'],
 ])('with %s', (_, places, expected) => {

@@ -20,9 +20,7 @@ export const fractionOf = (chapter: Chapter, positionMs: number) =>
 
 /** Where Play starts this chapter: at the saved position, or from 0 once it has been heard out. */
 export function resumePosition(chapter: Chapter, place: Place | undefined): number {
-  if (!place) return 0;
-  const heardOutAt = place.completedAt === null ? 1 : COMPLETE_AT;
-  return fractionOf(chapter, place.positionMs) >= heardOutAt ? 0 : place.positionMs;
+  return place && fractionOf(chapter, place.positionMs) < 1 ? place.positionMs : 0;
 }
 
 export const isFinished = (chapters: Chapter[], places: Places) =>
@@ -38,6 +36,9 @@ export function chapterToContinue(chapters: Chapter[], places: Places): Chapter 
   const latest = chapters[index];
   if (!latest) return null;
   const place = places[latest.id];
-  const heardOut = place?.completedAt != null && resumePosition(latest, place) === 0;
-  return heardOut ? (chapters[index + 1] ?? null) : latest;
+  if (place?.completedAt == null) return latest;
+  const fraction = fractionOf(latest, resumePosition(latest, place));
+  const next = chapters[index + 1] ?? null;
+  // A story left in its closing seconds is over too.
+  return fraction === 0 || (!next && fraction >= COMPLETE_AT) ? next : latest;
 }

@@ -2,8 +2,6 @@ import * as z from 'zod/mini';
 import { type Day, daysOfWeek } from '@/lib/calendar';
 import { sum } from '@/lib/numbers';
 
-export const SHORTEST_SESSION_SEC = 5;
-
 export const sessionSchema = z.object({
   id: z.string(),
   itemId: z.string(),

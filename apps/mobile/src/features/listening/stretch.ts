@@ -1,7 +1,9 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { type Day, dayOf } from '@/lib/calendar';
 import { SECOND, sum } from '@/lib/numbers';
-import { type HeardItem, type Session, SHORTEST_SESSION_SEC } from './session';
+import type { HeardItem, Session } from './session';
+
+const SHORTEST_SESSION_SEC = 5;
 
 /** Unbroken listening to one item, with a part for each local day that it touches. */
 export interface Stretch extends HeardItem {

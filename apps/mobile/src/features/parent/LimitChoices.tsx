@@ -19,7 +19,7 @@ export function LimitChoices({ child }: { child: Profile }) {
       <Button
         label="Ten more minutes today"
         onPress={() => {
-          meter.giveMoreToday(child.id);
+          meter.giveMoreToday(child);
           handOver(child.id);
         }}
       />

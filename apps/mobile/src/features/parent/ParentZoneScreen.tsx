@@ -43,6 +43,7 @@ export function ParentZoneScreen() {
   const isAtLimit = useStore(app.stage) === 'goodnight';
   const { failing } = useStore(app.storageHealth);
   const { plan } = useStore(app.premium.entitlement);
+  const hasPremium = useStore(app.hasPremium);
   const usedBytes = useStorageUsed();
   const leave = useGoBack();
   return (
@@ -57,7 +58,7 @@ export function ParentZoneScreen() {
         <Banner
           icon="alert-circle"
           tone="danger"
-          message="Fanoos can’t save on this device just now. Free some space and it will catch up."
+          message="Fanoos can’t save on this device just now. Check that it has free space."
         />
       )}
       {isAtLimit && listener && <LimitChoices child={listener} />}
@@ -76,7 +77,7 @@ export function ParentZoneScreen() {
             icon="star-outline"
             title="Subscription"
             detail="Buy, restore or cancel"
-            value={planNames[plan]}
+            value={hasPremium || plan === 'none' ? planNames[plan] : 'Not active'}
             onPress={opens('/parent/subscription')}
           />
           <Row

@@ -73,7 +73,7 @@ test('the gate shuts after two idle minutes and in the background, except under 
   await gate.tryPin('1234');
   await gate.holdOpenDuring(async () => {
     phone.background.fire();
-    await phone.pass(200);
+    await phone.pass(100);
     phone.foreground.fire();
   });
   expect(isOpen(phone)).toBe(true);
@@ -129,4 +129,11 @@ test('a PIN set offline survives a relaunch before the first child is added', as
   phone.switches.setState({ host: 'offline' });
   await (await phone.launch()).gate.setPin('1234');
   expect((await phone.launch()).stage.getState()).toBe('first-child');
+});
+
+test('a store sheet left open for hours ends at a shut gate', async () => {
+  const phone = await Phone.withFamily();
+  await phone.app.gate.tryPin('1234');
+  await phone.app.gate.holdOpenDuring(async () => phone.clock.advance(8 * 3_600_000));
+  expect(isOpen(phone)).toBe(false);
 });

@@ -8,8 +8,6 @@ import { createPinVault, PIN_SECRET } from './pin-vault';
 
 const IDLE_MS = 2 * MINUTE;
 
-export type Gate = Awaited<ReturnType<typeof createGate>>;
-
 /** The one gate in front of everything that is for parents. It is always shut at launch. */
 export async function createGate(services: Services, records: Records) {
   const { clock, secrets } = services;
@@ -87,13 +85,16 @@ export async function createGate(services: Services, records: Records) {
 
     /** On Android the store's sheet sends the app to the background. */
     async holdOpenDuring<T>(storeSheet: () => Promise<T>): Promise<T> {
+      const shownAt = clock.now();
       underStoreSheet = true;
       cancelIdle();
       try {
         return await storeSheet();
       } finally {
         underStoreSheet = false;
-        noteActivity();
+        // Whoever closes an abandoned sheet may not be the parent.
+        if (Math.abs(clock.now() - shownAt) > IDLE_MS) shut();
+        else noteActivity();
       }
     },
 

@@ -2,14 +2,13 @@ import { Redirect } from 'expo-router';
 import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Screen } from '@/components/Screen';
-import { StayAwake } from '@/components/StayAwake';
 import { useApp } from '@/core/app-context';
 import { useLayer, usePreferences } from '@/features/profiles/useChild';
 import { ReadAlong } from '@/features/read-along/ReadAlong';
 import { layout, SHORT_HEIGHT, space, TABLET_WIDTH } from '@/theme/scale';
 import { Chip } from './Chip';
 import { CoverPane } from './CoverPane';
-import { currentTrack, isRunning } from './engine/playback';
+import { currentTrack, loopVolumeOf } from './engine/playback';
 import { LayerChip } from './LayerChip';
 import { PlayerTopBar } from './PlayerTopBar';
 import { ProblemBanner } from './ProblemBanner';
@@ -23,7 +22,7 @@ export function PlayerScreen() {
   const { player } = useApp();
   const { resume } = useControls();
   const track = usePlayback(currentTrack);
-  const running = usePlayback(isRunning);
+  const loopVolume = usePlayback(loopVolumeOf);
   const isReader = useLayer() === 'reader';
   const readAlong = usePreferences().readAlong ?? isReader;
   const { width, height } = useWindowDimensions();
@@ -43,7 +42,6 @@ export function PlayerScreen() {
 
   return (
     <Screen sky={isChapter && !showsText ? track.story.tint : undefined}>
-      {showsText && running && <StayAwake />}
       <View style={[layout.fill, layout.browseColumn]}>
         <PlayerTopBar track={track} showsText={showsText} showsTitle={!showsCover} />
         <View style={styles.panes}>
@@ -59,7 +57,7 @@ export function PlayerScreen() {
         <ProblemBanner />
         <View style={styles.slider}>
           {track.durationMs === null ? (
-            <VolumeSlider of="soundscapeVolume" />
+            <VolumeSlider of={loopVolume} />
           ) : (
             <Scrubber durationMs={track.durationMs} />
           )}

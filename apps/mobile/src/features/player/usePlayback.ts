@@ -6,6 +6,9 @@ import { useAnswerRefusal, type Wanted } from '@/features/access/useAccess';
 import { currentTrack, isRunning, type Playback } from './engine/playback';
 import type { Track } from './engine/track';
 
+/** Drawing the player takes long enough to delay the sound, so the sound sets off first. */
+const SOUND_HEAD_START_MS = 70;
+
 /** The position changes five times a second, so pick no more than the component shows. */
 export function usePlayback<T>(pick: (playback: Playback) => T): T {
   return useStore(useApp().player.state, pick);
@@ -33,7 +36,7 @@ export function useControls() {
     resume: () => answer(player.resume()),
     next: () => answer(player.next()),
     playAndOpen(queue: Track[], index = 0) {
-      if (play(queue, index)) router.navigate('/player');
+      if (play(queue, index)) setTimeout(() => router.navigate('/player'), SOUND_HEAD_START_MS);
     },
   };
 }

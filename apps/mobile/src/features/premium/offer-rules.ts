@@ -5,7 +5,8 @@ import type { Entitlement } from './entitlement';
 
 /** A second subscription would be billed beside the first, and nothing adds to Lifetime. */
 export const canBuy = (plan: Plan, owned: Entitlement) =>
-  owned.plan !== 'lifetime' && (plan === 'lifetime' || owned.subscription === null);
+  owned.plan !== 'lifetime' &&
+  (plan === 'lifetime' || (owned.subscription === null && !owned.active));
 
 /** What Premium adds, counted from the catalog. */
 export function benefitsOf({ stories, soundscapes, duas }: Library) {

@@ -79,3 +79,30 @@ test('what Premium adds is counted from the catalog', async () => {
     'Offline downloads',
   ]);
 });
+
+test('Restore stands over a recheck that the store’s sign-in set off', async () => {
+  const phone = await Phone.withFamily();
+  const { purchases } = phone.services;
+  purchases.restore = async () => {
+    phone.foreground.fire();
+    await phone.set({ lifetime: 'shared' });
+    return purchases.getEntitlement();
+  };
+  expect(await phone.app.premium.restore()).toBe('restored');
+});
+
+test('a purchase that can’t be read back is not passed off as failed', async () => {
+  const phone = await Phone.withFamily();
+  phone.services.purchases.getEntitlement = () => Promise.reject(new Error('Offline'));
+  expect(await phone.app.premium.buy('yearly')).toBe('unconfirmed');
+});
+
+test('a lapse locks a chapter that has already ended', async () => {
+  const phone = await Phone.withFamily();
+  await phone.set({ subscription: 'monthly' });
+  await phone.play(phone.story('well', 'micro'));
+  await phone.pass(25);
+  await phone.set({ subscription: null });
+  phone.app.player.seek(0);
+  expect(phone.app.player.resume()).toBe('premium');
+});

@@ -42,14 +42,17 @@ export function createPremium(
     offers: () => purchases.getPlans(),
     manage: () => purchases.manage(),
 
-    async buy(plan: Plan): Promise<PurchaseOutcome> {
+    async buy(plan: Plan): Promise<PurchaseOutcome | 'unconfirmed'> {
       const outcome = await purchases.buy(plan);
-      if (outcome === 'purchased') await recheck();
-      return outcome;
+      if (outcome !== 'purchased') return outcome;
+      return (await recheck()) && isActive.getState() ? outcome : 'unconfirmed';
     },
 
     async restore(): Promise<'restored' | 'nothing' | 'unreachable'> {
-      if (!(await ask(() => purchases.restore()))) return 'unreachable';
+      const restored = await purchases.restore().catch(() => null);
+      if (!restored) return 'unreachable';
+      // Its turn comes now, after any recheck that the store's sign-in set off.
+      await ask(async () => restored);
       return isActive.getState() ? 'restored' : 'nothing';
     },
   };

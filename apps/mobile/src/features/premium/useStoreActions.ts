@@ -4,6 +4,13 @@ import { useApp } from '@/core/app-context';
 import type { Plan } from '@/services/purchases';
 import { STORE_UNAVAILABLE } from './plan-words';
 
+const buyMessages = {
+  purchased: null,
+  unconfirmed: 'The purchase went through. Tap Restore to finish.',
+  cancelled: 'Purchase not completed',
+  failed: 'Purchase not completed',
+};
+
 const restoreMessages = {
   restored: 'Premium is restored',
   nothing: 'No purchase was found for this store account',
@@ -25,10 +32,7 @@ export function useStoreActions() {
   return {
     isBusy,
     message,
-    buy: (plan: Plan) =>
-      run(async () =>
-        (await premium.buy(plan)) === 'purchased' ? null : 'Purchase not completed',
-      ),
+    buy: (plan: Plan) => run(async () => buyMessages[await premium.buy(plan)]),
     restore: () => run(async () => restoreMessages[await premium.restore()]),
     manage: () =>
       run(() =>

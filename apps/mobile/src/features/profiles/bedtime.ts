@@ -4,7 +4,7 @@ const MINUTES_A_DAY = 24 * 60;
 /** A night ends at 05:00. */
 export const MORNING_MINUTE = 5 * 60;
 
-export const minuteOf = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+const minuteOf = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 /** "HH:MM", going round past midnight. */
 export const timeAt = (minute: number) =>

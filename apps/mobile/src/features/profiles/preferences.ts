@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-export const textSizes = ['small', 'medium', 'large'] as const;
+const textSizes = ['small', 'medium', 'large'] as const;
 
 const volume = z.number().check(z.gte(0), z.lte(1));
 

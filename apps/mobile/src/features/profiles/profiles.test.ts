@@ -63,7 +63,7 @@ test('deleting a child removes all of their records and nobody else’s', async 
     phone.app.profiles.choose(id);
     phone.app.progress.setLearned(id, 'lying-down', true);
     phone.app.player.prefer({ textSize: 'large' });
-    phone.app.meter.giveMoreToday(id);
+    phone.app.meter.giveMoreToday(phone.app.profiles.active.getState());
     await phone.play();
     await phone.pass(25);
   }

@@ -8,6 +8,7 @@ import type { TextSize } from '@/features/profiles/preferences';
 import { usePreferences } from '@/features/profiles/useChild';
 import { night } from '@/theme/palettes';
 import { layout } from '@/theme/scale';
+import { AwakeWhileSounding } from './AwakeWhileSounding';
 import { Sentence } from './Sentence';
 import { indexAt } from './timing';
 import { useTranscript } from './useTranscript';
@@ -33,6 +34,7 @@ function Sentences({ segments, onPlayFrom }: SentencesProps) {
       showsVerticalScrollIndicator={false}
       contentContainerStyle={layout.gutter}
     >
+      <AwakeWhileSounding />
       {segments.map((segment, index) => (
         <View key={segment.startMs} onLayout={(event) => placeRow(index, event.nativeEvent.layout)}>
           <Sentence

@@ -1,33 +1,36 @@
 import { type Segment, transcriptSchema } from '@fanoos/catalog';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useApp } from '@/core/app-context';
 
 type Transcript = Segment[] | 'loading' | 'missing';
 
-/** One that is missing is asked for again whenever the sound starts. */
+/** Sound comes first, so this waits for the player. A missing one is tried again on Play. */
 export function useTranscript(path: string): Transcript {
   const { media, player } = useApp();
   const [loaded, setLoaded] = useState<{ path: string; transcript: Transcript }>();
 
   useEffect(() => {
     const controller = new AbortController();
-    let isMissing = false;
+    let isNeeded = true;
     const show = (transcript: Transcript) => {
-      isMissing = transcript === 'missing';
-      if (!controller.signal.aborted) setLoaded({ path, transcript });
+      isNeeded = transcript === 'missing';
+      if (!controller.signal.aborted) startTransition(() => setLoaded({ path, transcript }));
     };
-    const load = () =>
+    const load = () => {
+      if (!isNeeded || player.state.getState().phase === 'loading') return;
+      isNeeded = false;
       media
         .readJson(path, controller.signal)
         .then((json) => show(transcriptSchema.parse(json)))
         .catch(() => show('missing'));
-    const stopRetrying = player.state.subscribe(({ phase }, before) => {
-      if (isMissing && phase === 'playing' && before.phase !== 'playing') void load();
-    });
-    void load();
+    };
+    const unsubscribe = player.state.subscribe(
+      (now, before) => now.phase !== before.phase && load(),
+    );
+    load();
     return () => {
       controller.abort();
-      stopRetrying();
+      unsubscribe();
     };
   }, [media, player, path]);
 

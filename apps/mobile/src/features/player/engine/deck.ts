@@ -30,8 +30,6 @@ export function createDeck(channel: Channel, clock: Clock, listener: DeckListene
   let last: Reading = { at: 0, positionMs: 0 };
   /** Set from a load or seek until the channel reports being there. */
   let target: (Reading & { seeks: number; isCue: boolean }) | null = null;
-  /** Set from Play until the first sound, when a "paused" is only old news. */
-  let starting = false;
   let expectsSound = false;
   let stopWatching = () => {};
 
@@ -48,7 +46,6 @@ export function createDeck(channel: Channel, clock: Clock, listener: DeckListene
 
   function become(next: Activity) {
     if (next === activity) return;
-    if (next === 'sounding') starting = false;
     if (next === 'paused' || next === 'ended') unwatch();
     activity = next;
     listener.became(next);
@@ -70,7 +67,6 @@ export function createDeck(channel: Channel, clock: Clock, listener: DeckListene
   }
 
   function pause() {
-    starting = false;
     unwatch();
     channel.pause();
   }
@@ -102,7 +98,6 @@ export function createDeck(channel: Channel, clock: Clock, listener: DeckListene
     const reading = { at: clock.monotonic(), positionMs: status.positionMs };
     const wasSounding = activity === 'sounding' && !target;
     if (status.durationMs === 0 || !hasArrived(status, reading.at)) return;
-    if (status.activity === 'paused' && starting) return;
 
     const { durationMs } = source;
     if (status.activity === 'ended' && activity !== 'ended') {
@@ -141,7 +136,6 @@ export function createDeck(channel: Channel, clock: Clock, listener: DeckListene
     /** False when the system refuses. */
     play(): boolean {
       activity = 'waiting';
-      starting = true;
       watch();
       return channel.play();
     },

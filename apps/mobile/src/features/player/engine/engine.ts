@@ -9,8 +9,9 @@ import type { Records } from '@/storage/records';
 import { createAdmission, type Surroundings } from './admission';
 import { createBookkeeper } from './bookkeeper';
 import { createDeck } from './deck';
+import { createLockScreen } from './lock-screen';
 import { createMixer } from './mix';
-import { currentTrack, isRunning, type Playback, silence } from './playback';
+import { canPassOver, currentTrack, isRunning, type Playback, silence } from './playback';
 import { noTimer, timerForLoop } from './sleep-timer';
 import { createSoundLayer } from './sound-layer';
 import { createTimerKeeper } from './timer-keeper';
@@ -28,6 +29,7 @@ export function createEngine({ audio, clock }: Services, records: Records, aroun
   const books = createBookkeeper(meter, progress, timer);
   const layer = createSoundLayer(audio.layer, around, admission);
   const deck = createDeck(audio.main, clock, { moved, became, failed });
+  const lockScreen = createLockScreen(audio, media);
   const mix = createMixer();
 
   /** Why the current track may not sound now. */
@@ -47,10 +49,15 @@ export function createEngine({ audio, clock }: Services, records: Records, aroun
     const isMuted = !deck.isInPlace() || (!isRunning(playback()) && refusal() !== null);
     audio.main.setVolume(isMuted ? 0 : volume.main);
     const hasLayer = isRunning(playback()) && currentTrack(playback())?.type === 'chapter';
-    layer.follow(hasLayer ? preferences.layerId : null, volume.layer);
+    layer.follow(
+      hasLayer ? preferences.layerId : null,
+      volume.layer,
+      playback().phase === 'loading',
+    );
   }
 
   function run(phase: 'loading' | 'playing') {
+    if (!isRunning(playback())) timer.resume({ byItself: phase === 'playing' });
     const child = profiles.active.getState();
     if (child && currentTrack(playback())?.type === 'soundscape') {
       const isBedtime = playback().isWindDown || isPastBedtime(child.bedtime, clock.now());
@@ -77,7 +84,7 @@ export function createEngine({ audio, clock }: Services, records: Records, aroun
     const child = profiles.active.getState();
     if (!track || !child) return pause({ phase: 'ended' });
     const refused = admission.toStart(track);
-    if (refused && playback().isWindDown && index + 1 < playback().queue.length) {
+    if (refused && canPassOver(playback(), index)) {
       return cue(index + 1, 0, andPlay);
     }
     books.begin(child.id, track);
@@ -89,8 +96,7 @@ export function createEngine({ audio, clock }: Services, records: Records, aroun
     deck.load(media.uri(track.audioPath), track.durationMs, positionMs);
     if (andPlay) run('loading');
     else rest();
-    const artworkUrl = media.uri(track.picturePath);
-    audio.showOnLockScreen({ title: track.title, artist: track.subtitle, artworkUrl });
+    lockScreen.show(track);
   }
 
   function moved(positionMs: number, heardMs: number) {
@@ -102,6 +108,7 @@ export function createEngine({ audio, clock }: Services, records: Records, aroun
     }
     timer.countDown(heardMs);
     books.heard(positionMs, heardMs);
+    catalog.retryIfDue();
     const fading = playback().limitFadeLeftMs;
     const limitFadeLeftMs =
       fading === null ? (meter.isAtLimit(child) ? LIMIT_FADE_MS : null) : fading - heardMs;
@@ -127,7 +134,7 @@ export function createEngine({ audio, clock }: Services, records: Records, aroun
     const track = currentTrack(before);
     if (!track) return;
     void catalog.refresh();
-    if (before.isWindDown && before.index + 1 < before.queue.length) {
+    if (canPassOver(before, before.index)) {
       return cue(before.index + 1, 0, isRunning(before));
     }
     rest({ problem: admission.isOnDevice(track) ? 'unplayable' : 'offline' });
@@ -151,6 +158,7 @@ export function createEngine({ audio, clock }: Services, records: Records, aroun
   function sounded() {
     if (!isRunning(playback()) && refusal()) return deck.pause();
     run('playing');
+    lockScreen.addCover();
     for (const track of playback().queue) if (track.type !== 'chapter') media.keep(track.audioPath);
   }
 

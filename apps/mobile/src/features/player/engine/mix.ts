@@ -1,6 +1,6 @@
 import { LIMIT_FADE_MS } from '@/features/listening/limit';
 import type { Preferences } from '@/features/profiles/preferences';
-import { currentTrack, nextTrack, type Playback } from './playback';
+import { currentTrack, loopVolumeOf, nextTrack, type Playback } from './playback';
 import { fadeLevel, type SleepTimer } from './sleep-timer';
 
 const FULL = { main: 1, layer: 1 };
@@ -19,7 +19,7 @@ export function createMixer() {
     // The closing words stay audible, and the soundscape slips away under them.
     const isLastWord = timer.choice === 'chapter' || !nextTrack(playback);
     const closing = isLastWord ? fadeLevel((track.durationMs ?? 0) - playback.positionMs) : 1;
-    const own = track.type === 'soundscape' ? preferences.soundscapeVolume : 1;
+    const own = track.type === 'soundscape' ? preferences[loopVolumeOf(playback)] : 1;
     const volume = {
       main: Math.min(ceiling.main, fades * own),
       layer: Math.min(ceiling.layer, fades * closing * preferences.layerVolume),

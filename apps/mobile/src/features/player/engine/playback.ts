@@ -6,7 +6,6 @@ export type Problem = Exclude<Refusal, 'limit'> | 'unplayable';
 export interface Playback {
   queue: Track[];
   index: number;
-  /** A wind-down passes over a part that can't play, where a story stops. */
   isWindDown: boolean;
   phase: 'loading' | 'playing' | 'paused' | 'ended';
   positionMs: number;
@@ -34,3 +33,11 @@ export const nextTrack = ({ queue, index }: Playback): Track | undefined => queu
 
 /** Sounding, or about to. */
 export const isRunning = ({ phase }: Playback) => phase === 'playing' || phase === 'loading';
+
+/** A wind-down passes over a part that can't play, where a story stops. */
+export const canPassOver = ({ isWindDown, queue }: Playback, index: number) =>
+  isWindDown && index + 1 < queue.length;
+
+/** After a wind-down's story, the soundscape stays as quiet as it is under one. */
+export const loopVolumeOf = ({ isWindDown }: Playback) =>
+  isWindDown ? 'layerVolume' : 'soundscapeVolume';

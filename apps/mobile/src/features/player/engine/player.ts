@@ -19,8 +19,6 @@ import type { Track } from './track';
 
 const SKIP_BACK_MS = 15 * SECOND;
 
-export type Player = ReturnType<typeof createPlayer>;
-
 /** What screens can ask of playback. Chapters, du'as and soundscapes all go through it. */
 export function createPlayer(services: Services, records: Records, around: Surroundings) {
   const { catalog, hasPremium, media, profiles, progress } = around;
@@ -29,6 +27,12 @@ export function createPlayer(services: Services, records: Records, around: Surro
   const state: Watchable<Playback> = engine.state;
   const sleepTimer: Watchable<SleepTimer> = timer.state;
   const { getState: playback } = state;
+
+  function savedPosition(track: Track): number {
+    const child = profiles.active.getState();
+    if (!child || track.type !== 'chapter' || playback().isWindDown) return 0;
+    return resumePosition(track.chapter, progress.places(child.id).getState()[track.id]);
+  }
 
   function resume(): Refusal | null {
     const { index, phase, positionMs } = playback();
@@ -44,25 +48,26 @@ export function createPlayer(services: Services, records: Records, around: Surro
   /** A refusal leaves whatever is playing alone. */
   function start(queue: Track[], index: number, isWindDown: boolean): Refusal | null {
     const track = queue[index];
-    const child = profiles.active.getState();
-    if (!track || !child) return null;
+    if (!track || !profiles.active.getState()) return null;
     const isCurrent = currentTrack(playback())?.audioPath === track.audioPath;
-    if (isCurrent && !isWindDown && playback().phase !== 'ended') return resume();
+    if (isCurrent && !isWindDown && playback().phase !== 'ended') {
+      engine.update({ queue, index, isWindDown });
+      return resume();
+    }
     const refusal = engine.admission.toStart(track);
     if (refusal) return refusal;
 
     const { choice } = sleepTimer.getState();
     if (isWindDown) timer.set(startTimer(typeof choice === 'number' ? choice : BEDTIME_MINUTES));
     else if (choice === 'off') timer.set(noTimer);
-    const place = progress.places(child.id).getState()[track.id];
     engine.state.setState({ queue, index, isWindDown });
-    engine.cue(index, track.type === 'chapter' ? resumePosition(track.chapter, place) : 0, true);
+    engine.cue(index, savedPosition(track), true);
     return null;
   }
 
   function seek(wantedMs: number) {
     const durationMs = currentTrack(playback())?.durationMs;
-    if (!durationMs) return;
+    if (!durationMs || engine.refusal() === 'premium') return;
     // The manifest rounds durations, and a seek past the real end would never arrive.
     const positionMs = Math.round(clamp(wantedMs, 0, durationMs - SECOND));
     deck.seek(positionMs);
@@ -83,11 +88,17 @@ export function createPlayer(services: Services, records: Records, around: Surro
   }
 
   dropStaleTimer();
-  profiles.active.subscribe((child, before) =>
-    child?.id === before?.id ? engine.update() : stop(),
-  );
+  profiles.active.subscribe((child, before) => {
+    if (child?.id === before?.id) return engine.update();
+    stop();
+    // The next child gets the whole timer, not what is left of it.
+    const { choice } = sleepTimer.getState();
+    if (choice !== null) timer.set(startTimer(choice));
+  });
   hasPremium.subscribe(() =>
-    engine.refusal() === 'premium' ? engine.pause() : engine.update({ problem: null }),
+    isRunning(playback()) && engine.refusal() === 'premium'
+      ? engine.pause()
+      : engine.update({ problem: null }),
   );
   catalog.online.subscribe((isOnline) => {
     if (isOnline && playback().problem === 'offline') engine.update({ problem: null });
@@ -121,7 +132,7 @@ export function createPlayer(services: Services, records: Records, around: Surro
     next(): Refusal | null {
       const track = nextTrack(playback());
       const refusal = track ? engine.admission.toStart(track) : null;
-      if (track && !refusal) engine.cue(playback().index + 1, 0, true);
+      if (track && !refusal) engine.cue(playback().index + 1, savedPosition(track), true);
       return refusal;
     },
 

@@ -1,6 +1,10 @@
-import type { Channel } from '@/services/audio';
+import { SECOND } from '@/lib/numbers';
+import { type Channel, STATUS_INTERVAL_MS } from '@/services/audio';
 import type { Admission, Surroundings } from './admission';
 import { soundscapeTrack } from './track';
+
+/** Enough to bridge two chapters. Longer, and it would sound outside the timer and the limit. */
+const MOST_ALONE_MS = 2 * SECOND;
 
 /** The soundscape under a story. It has no will of its own: it follows the main channel. */
 export function createSoundLayer(
@@ -11,9 +15,15 @@ export function createSoundLayer(
   let loadedUri: string | null = null;
   let isWanted = false;
   let hasFailed = false;
+  /** Null while the story sounds too. */
+  let aloneMs: number | null = null;
 
   const stop = channel.onStatus(({ activity }) => {
     if (activity === 'failed') hasFailed = true;
+    if (activity === 'sounding' && aloneMs !== null) {
+      aloneMs += STATUS_INTERVAL_MS;
+      if (aloneMs >= MOST_ALONE_MS) isWanted = false;
+    }
     // After a call the system resumes both players by itself.
     if (activity === 'sounding' && !isWanted) channel.pause();
   });
@@ -22,10 +32,14 @@ export function createSoundLayer(
     stop,
 
     /** Null is silence. */
-    follow(soundscapeId: string | null, volume: number) {
+    follow(soundscapeId: string | null, volume: number, isStoryWaiting: boolean) {
       const soundscape = library.getState().soundscapes.find(({ id }) => id === soundscapeId);
       const wasWanted = isWanted;
-      isWanted = soundscape !== undefined && !admission.toLayer(soundscapeTrack(soundscape));
+      aloneMs = isStoryWaiting ? (aloneMs ?? 0) : null;
+      isWanted =
+        (wasWanted || !isStoryWaiting) &&
+        soundscape !== undefined &&
+        !admission.toLayer(soundscapeTrack(soundscape));
       channel.setVolume(isWanted ? volume : 0);
       if (!soundscape || !isWanted) {
         if (wasWanted) channel.pause();

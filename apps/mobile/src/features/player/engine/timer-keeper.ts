@@ -15,6 +15,7 @@ export type TimerKeeper = ReturnType<typeof createTimerKeeper>;
 export function createTimerKeeper(clock: Clock, records: Records) {
   const saved = records.cell('sleep-timer', savedSchema, { timer: noTimer, savedAt: 0 });
   const state = createStore(() => saved.getState().timer);
+  let dropped: SleepTimer | null = null;
 
   function save() {
     const timer = state.getState();
@@ -22,6 +23,7 @@ export function createTimerKeeper(clock: Clock, records: Records) {
   }
 
   function set(timer: SleepTimer) {
+    dropped = null;
     state.setState(timer, true);
     save();
   }
@@ -32,9 +34,18 @@ export function createTimerKeeper(clock: Clock, records: Records) {
     save,
     countDown: (heardMs: number) => state.setState(countDown(state.getState(), heardMs), true),
 
-    /** Only on opening the app: sound that resumes by itself after a long call must still end. */
     dropIfStale() {
-      if (clock.now() - saved.getState().savedAt >= FORGOTTEN_AFTER_MS) set(noTimer);
+      const timer = state.getState();
+      const pausedMs = clock.now() - saved.getState().savedAt;
+      if (timer.choice === null || pausedMs < FORGOTTEN_AFTER_MS) return;
+      set(noTimer);
+      dropped = timer;
+    },
+
+    /** A long call can end back in the app, and sound that resumes by itself must still end. */
+    resume({ byItself }: { byItself: boolean }) {
+      if (byItself && dropped) set(dropped);
+      dropped = null;
     },
   };
 }

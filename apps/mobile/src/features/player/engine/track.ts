@@ -1,4 +1,5 @@
-import type { Chapter, Dua, Soundscape, Story } from '@fanoos/catalog';
+import type { Chapter, ChapterKind, Dua, Soundscape, Story } from '@fanoos/catalog';
+import type { LibraryStory } from '@/features/catalog/library';
 import { SECOND } from '@/lib/numbers';
 
 interface Common {
@@ -15,7 +16,7 @@ interface Common {
 export type Track = Common &
   ({ type: 'chapter'; story: Story; chapter: Chapter } | { type: 'dua' } | { type: 'soundscape' });
 
-export const chapterTrack = (story: Story, chapter: Chapter): Track => ({
+const chapterTrack = (story: Story, chapter: Chapter): Track => ({
   type: 'chapter',
   id: chapter.id,
   title: chapter.title,
@@ -27,6 +28,9 @@ export const chapterTrack = (story: Story, chapter: Chapter): Track => ({
   story,
   chapter,
 });
+
+export const queueOf = (story: LibraryStory, kind: ChapterKind) =>
+  story.chapters[kind].map((chapter) => chapterTrack(story, chapter));
 
 export function duaTrack(dua: Dua, mode: 'listen' | 'practice' = 'listen'): Track {
   const { audioPath, durationSec } = mode === 'practice' ? dua.practice : dua;

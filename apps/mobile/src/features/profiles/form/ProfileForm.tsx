@@ -11,6 +11,7 @@ import { BackButton } from '@/components/TopBar';
 import { useBusy } from '@/components/useBusy';
 import { type ProfileFields, profileFieldsSchema } from '../profile';
 import { ProfileInputs } from './ProfileInputs';
+import { useDraft } from './useDraft';
 
 interface ProfileFormProps {
   title: string;
@@ -23,10 +24,12 @@ interface ProfileFormProps {
 }
 
 export function ProfileForm({ title, initial, onSave, isFirstRun, children }: ProfileFormProps) {
-  const { control, handleSubmit, setError } = useForm({
+  const form = useForm({
     defaultValues: initial,
     resolver: zodResolver(profileFieldsSchema),
   });
+  useDraft(form);
+  const { control, handleSubmit, setError } = form;
   const { isDirty, errors } = useFormState({ control });
   const scroll = useRef<ScrollView>(null);
   const [isAskingToLeave, setAskingToLeave] = useState(false);

@@ -1,0 +1,25 @@
+import type { Media } from '@/features/media/media';
+import type { AudioOutput } from '@/services/audio';
+import type { Track } from './track';
+
+const cardOf = ({ title, subtitle }: Track) => ({ title, artist: subtitle });
+
+export function createLockScreen(audio: AudioOutput, media: Media) {
+  let coverless: Track | null = null;
+  return {
+    show(track: Track) {
+      coverless = track;
+      audio.showOnLockScreen(cardOf(track));
+    },
+
+    /** The system fetches the cover anew, which on a slow line would hold up the first sound. */
+    addCover() {
+      if (!coverless) return;
+      audio.showOnLockScreen({
+        ...cardOf(coverless),
+        artworkUrl: media.uri(coverless.picturePath),
+      });
+      coverless = null;
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import { useRoute } from 'expo-router';
+import { useEffect } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import type { ProfileFields } from '../profile';
+
+const drafts = new WeakMap<object, ProfileFields>();
+
+/** The gate unmounts the form when it shuts. What was typed waits for as long as the route does. */
+export function useDraft({ getValues, reset }: UseFormReturn<ProfileFields>) {
+  const route = useRoute();
+  useEffect(() => {
+    const draft = drafts.get(route);
+    if (draft) reset(draft, { keepDefaultValues: true });
+    return () => void drafts.set(route, getValues());
+  }, [route, getValues, reset]);
+}

@@ -1,0 +1,18 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useIsFocused } from 'expo-router';
+import { useStore } from 'zustand';
+import { useApp } from '@/core/app-context';
+
+function Awake() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+/** Stands beside text that follows the voice. */
+export function AwakeWhileSounding() {
+  const isSounding = useStore(
+    useApp().player.state,
+    ({ phase }) => phase === 'playing' || phase === 'loading',
+  );
+  return useIsFocused() && isSounding && <Awake />;
+}
