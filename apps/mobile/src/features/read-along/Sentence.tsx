@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm + 2,
   },
-  glow: { backgroundColor: night.raised, borderRadius: radius.card },
+  glow: { zIndex: -1, backgroundColor: night.raised, borderRadius: radius.card },
   word: { paddingHorizontal: 3, maxWidth: '100%' },
   term: { flexDirection: 'row', alignItems: 'center' },
   spoken: { backgroundColor: night.action, borderRadius: 6, overflow: 'hidden' },

@@ -19,13 +19,6 @@ const isApiUp = () =>
     () => false,
   );
 
-for (const [user, port] of Object.entries({ 'the API': API_PORT, 'the app': APP_PORT })) {
-  if (!(await isFree(port))) {
-    console.error(`Port ${port} is in use, and ${user} needs it. Stop what is using it and retry.`);
-    process.exit(1);
-  }
-}
-
 const children: ChildProcess[] = [];
 let isStopping = false;
 
@@ -42,21 +35,34 @@ function supervise(child: ChildProcess) {
   });
 }
 
-process.on('SIGINT', stopAll).on('SIGTERM', stopAll).on('SIGHUP', stopAll);
+async function start() {
+  for (const [user, port] of Object.entries({ 'the API': API_PORT, 'the app': APP_PORT })) {
+    if (!(await isFree(port))) {
+      console.error(
+        `Port ${port} is in use, and ${user} needs it. Stop what is using it and retry.`,
+      );
+      process.exit(1);
+    }
+  }
 
-supervise(
-  spawn(process.execPath, ['--import', 'tsx', 'apps/api/src/main.ts'], {
-    cwd: repoPath(),
-    env: { ...process.env, PORT: String(API_PORT) },
-    stdio: ['ignore', 'inherit', 'inherit'],
-  }),
-);
+  process.on('SIGINT', stopAll).on('SIGTERM', stopAll).on('SIGHUP', stopAll);
 
-while (!isStopping && !(await isApiUp())) await sleep(200);
-
-if (!isStopping) {
-  console.log(
-    `Fanoos opens at http://localhost:${APP_PORT}. The \` key shows the developer panel.`,
+  supervise(
+    spawn(process.execPath, ['--import', 'tsx', 'apps/api/src/main.ts'], {
+      cwd: repoPath(),
+      env: { ...process.env, PORT: String(API_PORT) },
+      stdio: ['ignore', 'inherit', 'inherit'],
+    }),
   );
-  supervise(spawnExpo('dev', ['start', '--web', '--port', String(APP_PORT)]));
+
+  while (!isStopping && !(await isApiUp())) await sleep(200);
+
+  if (!isStopping) {
+    console.log(
+      `Fanoos opens at http://localhost:${APP_PORT}. The \` key shows the developer panel.`,
+    );
+    supervise(spawnExpo('dev', ['start', '--web', '--port', String(APP_PORT)]));
+  }
 }
+
+void start();
