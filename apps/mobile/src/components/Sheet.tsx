@@ -1,11 +1,12 @@
-import { type ReactNode, useRef } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/theme/palettes';
 import { layout, space } from '@/theme/scale';
 import { Button } from './Button';
 import { RoundButton } from './RoundButton';
+import { Touch } from './Touch';
 import { Type } from './Type';
 
 interface SheetProps {
@@ -18,8 +19,6 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  // The second half of a double tap lands on the backdrop while the sheet is still fading in.
-  const isShown = useRef(false);
   return (
     <Modal
       transparent
@@ -28,18 +27,10 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       aria-label={title}
       animationType={useReducedMotion() ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
-      onShow={() => {
-        isShown.current = true;
-      }}
       onRequestClose={onClose}
     >
       <View style={[styles.stage, layout.leftToRight, { backgroundColor: palette.veil }]}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={() => isShown.current && onClose()}
-          style={StyleSheet.absoluteFill}
-        />
+        <Touch aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
           style={[styles.sheet, { backgroundColor: palette.ground, borderColor: palette.line }]}
         >

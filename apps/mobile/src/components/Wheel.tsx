@@ -37,6 +37,7 @@ export function Wheel<T>({ label, options, value, onChange, lessLabel, moreLabel
   return (
     <Card style={[layout.row, { paddingVertical: space.xs }]}>
       <RoundButton
+        repeats
         label={lessLabel}
         icon="remove"
         disabled={index <= 0}
@@ -60,6 +61,7 @@ export function Wheel<T>({ label, options, value, onChange, lessLabel, moreLabel
         </View>
       </View>
       <RoundButton
+        repeats
         label={moreLabel}
         icon="add"
         disabled={index >= options.length - 1}

@@ -89,6 +89,7 @@ export function PinPad({ title, hint, problem, disabled, onEntered, link, ...bar
         <View style={[styles.keys, { rowGap: gap, width: 3 * keySize + 2 * space.xl }]}>
           {DIGITS.map((digit) => (
             <RoundButton
+              repeats
               key={digit}
               label={digit}
               size={keySize}
@@ -101,6 +102,7 @@ export function PinPad({ title, hint, problem, disabled, onEntered, link, ...bar
             </RoundButton>
           ))}
           <RoundButton
+            repeats
             label="Backspace"
             icon="backspace-outline"
             ground="none"

@@ -17,7 +17,7 @@ export function Transport({ isLoop, playSize }: { isLoop: boolean; playSize: num
   return (
     <View style={[layout.centre, styles.transport]}>
       {!isLoop && (
-        <RoundButton {...side} label="Back 15 seconds" onPress={player.skipBack}>
+        <RoundButton {...side} repeats label="Back 15 seconds" onPress={player.skipBack}>
           <View style={styles.anticlockwise}>
             <Icon name="refresh" size={42} />
           </View>

@@ -6,7 +6,6 @@ import { useRefusal } from '@/features/access/useAccess';
 import { useLibrary } from '@/features/catalog/useLibrary';
 import { soundscapeTrack } from '@/features/player/engine/track';
 import { useControls, useIsPlaying } from '@/features/player/usePlayback';
-import { SECOND } from '@/lib/numbers';
 
 const PLAYING = { icon: 'volume-high', label: 'Playing', tone: 'action' } as const;
 
@@ -16,8 +15,7 @@ function SoundscapeTile({ soundscape, width }: { soundscape: Soundscape; width: 
   const isPlaying = useIsPlaying(soundscape.loopPath);
 
   const toggle = () => {
-    // The second half of a double tap shouldn't stop what the first began.
-    if (isPlaying && player.state.getState().positionMs > SECOND) player.pause();
+    if (isPlaying) player.pause();
     else if (play([soundscapeTrack(soundscape)])) player.prefer({ soundscapeId: soundscape.id });
   };
 
