@@ -15,7 +15,7 @@ const transcript = (seconds: number): Segment[] =>
     arabic: null,
   }));
 
-export function fakeFile(path: string) {
+function fakeFile(path: string) {
   const encode = (text: string) => new TextEncoder().encode(text);
   if (path.endsWith('.svg')) return { type: 'image/svg+xml', bytes: encode(PICTURE) };
   if (path.endsWith('.wav')) return { type: 'audio/wav', bytes: toneFile(secondsIn(path)) };

@@ -11,7 +11,7 @@ const whole = z.int().check(z.nonnegative());
 const positive = z.int().check(z.positive());
 
 /** Relative to `/media/`. No step starts with a dot, so it is also safe as a file name. */
-export const mediaPathSchema = z.string().check(z.regex(/^\w[\w.-]*(\/\w[\w.-]*)*$/));
+const mediaPathSchema = z.string().check(z.regex(/^\w[\w.-]*(\/\w[\w.-]*)*$/));
 
 export const storySchema = z.object({
   id: text,

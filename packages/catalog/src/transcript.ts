@@ -3,14 +3,14 @@ import * as z from 'zod/mini';
 const time = z.int().check(z.nonnegative());
 
 /** A word with its punctuation. A glossary term is one entry, however many words it has. */
-export const wordSchema = z.object({
+const wordSchema = z.object({
   text: z.string(),
   startMs: time,
   endMs: time,
   arabic: z.optional(z.string()),
 });
 
-export const segmentSchema = z.object({
+const segmentSchema = z.object({
   startMs: time,
   endMs: time,
   text: z.string(),

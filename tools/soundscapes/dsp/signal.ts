@@ -9,7 +9,7 @@ export type Side = 0 | 1;
 export type Sound = (random: Random, length: number) => Stereo;
 
 export const toSamples = (seconds: number): number => Math.round(seconds * SAMPLE_RATE);
-export const fromDecibels = (decibels: number): number => 10 ** (decibels / 20);
+const fromDecibels = (decibels: number): number => 10 ** (decibels / 20);
 export const toDecibels = (gain: number): number => 20 * Math.log10(gain);
 
 export const stereo = (channel: (side: Side) => Float32Array): Stereo => [channel(0), channel(1)];

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { clamp, MINUTE, SECOND } from '@/lib/numbers';
 
-export const SLEEP_FADE_MS = 10 * SECOND;
+const SLEEP_FADE_MS = 10 * SECOND;
 export const BEDTIME_MINUTES = 30;
 export const timerChoices = ['off', 5, 15, 30, 45, 'chapter'] as const;
 
