@@ -8,15 +8,15 @@ module.exports = {
   projects: [
     {
       ...shared,
-      displayName: 'logic',
+      displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{apps,dev,packages,tools}/**/*.test.ts'],
     },
     {
       ...shared,
-      displayName: 'screens',
+      displayName: 'expo',
       preset: 'jest-expo',
-      setupFiles: ['<rootDir>/apps/mobile/src/test/setup-screens.ts'],
+      setupFiles: ['<rootDir>/apps/mobile/src/test/setup-expo.ts'],
       testMatch: ['<rootDir>/apps/mobile/**/*.test.tsx'],
     },
   ],
