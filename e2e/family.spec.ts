@@ -4,22 +4,26 @@ import { expect, test } from './support/fixtures';
 /** Plays real audio at 16×, and pauses it once this much of it has sounded. */
 async function listenToRain(app, minutes) {
   await app.tap(/^Rain(, Playing)?$/);
+  await expect.poll(async () => (await app.sounds())[0]?.src).toMatch(/^blob:/);
+  await app.expectSound();
   await app.page.evaluate(async (ms) => {
+    fanoosDev.set({ speed: 16 });
     const { clock } = fanoosDev.services;
-    const playing = () => window.audioElements.find((sound) => !sound.paused && sound.currentTime);
+    const playing = () => window.audioElements.find((sound) => !sound.paused);
     for (let heard = 0; heard < ms;) {
       const before = clock.monotonic();
       await new Promise((resolve) => setTimeout(resolve, 30));
       if (playing()) heard += clock.monotonic() - before;
     }
     playing().pause();
+    fanoosDev.set({ speed: 1 });
   }, minutes * 60_000);
   await expect(app.button('Play')).toBeVisible();
 }
 
 test('check 8: 20 minutes on Monday and 15 on Wednesday make a week of 35', async ({ app }) => {
   test.setTimeout(300_000);
-  await app.start({ speed: 16 });
+  await app.start();
   await app.role('tab', 'Soundscapes').click();
   await app.setClock('2027-01-11T17:00:00Z');
   await listenToRain(app, 20);

@@ -96,7 +96,8 @@ export function createDeck(channel: Channel, clock: Clock, listener: DeckListene
     }
     if (status.activity === 'failed') return fail();
     const reading = { at: clock.monotonic(), positionMs: status.positionMs };
-    const wasSounding = activity === 'sounding' && !target;
+    // The end of a short wait, as at a loop's turn, may come with no status of its own.
+    const mayHaveSounded = (activity === 'sounding' || activity === 'waiting') && !target;
     if (status.durationMs === 0 || !hasArrived(status, reading.at)) return;
 
     const { durationMs } = source;
@@ -106,7 +107,7 @@ export function createDeck(channel: Channel, clock: Clock, listener: DeckListene
       if (durationMs === null || reachedMs < durationMs * COMPLETE_AT) return fail();
     }
     const loopMs = durationMs === null ? status.durationMs : null;
-    const heardMs = wasSounding ? heardBetween(last, reading, loopMs) : 0;
+    const heardMs = mayHaveSounded ? heardBetween(last, reading, loopMs) : 0;
     const isNewSound = status.activity === 'sounding' && activity !== 'sounding';
     if (isNewSound || (expectsSound && heardMs > 0)) watch();
     last = reading;

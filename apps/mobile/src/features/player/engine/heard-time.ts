@@ -8,7 +8,7 @@ export interface Reading {
   positionMs: number;
 }
 
-/** How long sound played between two readings, the first of them taken while it sounded. */
+/** How long sound played between two readings of a player that wasn't paused. */
 export function heardBetween(from: Reading, to: Reading, loopMs: number | null): number {
   const elapsedMs = to.at - from.at;
   const wrappedMs = to.positionMs < from.positionMs ? (loopMs ?? 0) : 0;
