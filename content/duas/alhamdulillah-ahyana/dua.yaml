@@ -11,13 +11,13 @@ meaning: >-
 phrases:
   - arabic: الْحَمْدُ لِلَّهِ
     transliteration: Alḥamdu lillāh
-    phonemes: ʔalhˈamdu lillˈaːh
+    phonemes: ʌlhˈʌmdʊ lɪllˈaːh
   - arabic: الَّذِي أَحْيَانَا
     transliteration: alladhī aḥyānā
-    phonemes: ʔallˈaðiː ʔahjˈaːnaː
+    phonemes: ʌllˈʌðiː ʌhjˈaːnaː
   - arabic: بَعْدَ مَا أَمَاتَنَا،
     transliteration: ba‘da mā amātanā,
-    phonemes: bˈaʔda maː ʔamˈaːtanaː
+    phonemes: bˈɑɑdʌmaː ʌmˈaːtʌnˌaː
   - arabic: وَإِلَيْهِ النُّشُورُ
     transliteration: wa ilayhin-nushūr
-    phonemes: wa ʔilˈajhin nuʃˈuːɾ
+    phonemes: wʌ ɪlˈejhɪnnʊʃˈuːɾ

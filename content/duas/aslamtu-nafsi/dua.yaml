@@ -12,28 +12,28 @@ meaning: >-
 phrases:
   - arabic: اللَّهُمَّ أَسْلَمْتُ نَفْسِي إِلَيْكَ،
     transliteration: Allāhumma aslamtu nafsī ilayk,
-    phonemes: ʔɑllɑːhˈumma ʔaslˈamtu nˈafsiː ʔilˈajk
+    phonemes: ʌllaːhˈʊmmʌ ʌslˈʌmtʊnˈʌfsiː ɪlˈejk
   - arabic: وَفَوَّضْتُ أَمْرِي إِلَيْكَ،
     transliteration: wa fawwaḍtu amrī ilayk,
-    phonemes: wa fawwˈɑdtu ʔˈamɾiː ʔilˈajk
+    phonemes: wʌfʌwwˈʌdtʊ ˈʌmɾiː ɪlˈejk
   - arabic: وَوَجَّهْتُ وَجْهِي إِلَيْكَ،
     transliteration: wa wajjahtu wajhī ilayk,
-    phonemes: wa waʤʤˈahtu wˈaʤhiː ʔilˈajk
+    phonemes: wʌwʌɟɟˈʌhtʊwˈʌɟhiː ɪlˈejk
   - arabic: وَأَلْجَأْتُ ظَهْرِي إِلَيْكَ،
     transliteration: wa alja’tu ẓahrī ilayk,
-    phonemes: wa ʔalʤˈaʔtu ðˈɑhɾiː ʔilˈajk
+    phonemes: wʌ ʌlɟˈʌtʊðˈʌhɾiː ɪlˈejk
   - arabic: رَغْبَةً وَرَهْبَةً إِلَيْكَ،
     transliteration: raghbatan wa rahbatan ilayk,
-    phonemes: ɾˈɑɣbatan wa ɾˈɑhbatan ʔilˈajk
+    phonemes: ɾˈʌɣbʌtʌnwʌɾˈʌhbʌtʌn ɪlˈejk
   - arabic: لَا مَلْجَأَ وَلَا مَنْجَا
     transliteration: lā malja’a wa lā manjā
-    phonemes: laː mˈalʤaʔa wa laː mˈanʤaː
+    phonemes: laː mˈʌlɟʌ ʌwʌlaː mˈʌnɟˌaː
   - arabic: مِنْكَ إِلَّا إِلَيْكَ،
     transliteration: minka illā ilayk,
-    phonemes: mˈinka ʔˈillaː ʔilˈajk
+    phonemes: mˈɪnkʌ ˈɪllˌaː ɪlˈejk
   - arabic: آمَنْتُ بِكِتَابِكَ الَّذِي أَنْزَلْتَ،
     transliteration: āmantu bikitābikal-ladhī anzalt,
-    phonemes: ʔaːmˈantu bikitˈaːbika llˈaðiː ʔanzˈalt
+    phonemes: aːmˈʌntʊbɪkɪtˈaːbɪkʌllˈʌðiː ʌnzˈʌlt
   - arabic: وَبِنَبِيِّكَ الَّذِي أَرْسَلْتَ
     transliteration: wa binabiyyikal-ladhī arsalt
-    phonemes: wa binabˈijjika llˈaðiː ʔaɾsˈalt
+    phonemes: wʌbɪnʌbˈɪjjɪkʌllˈʌðiː ʌɾsˈʌlt

@@ -11,19 +11,19 @@ meaning: >-
 phrases:
   - arabic: الْحَمْدُ لِلَّهِ
     transliteration: Alḥamdu lillāh
-    phonemes: ʔalhˈamdu lillˈaːh
+    phonemes: ʌlhˈʌmdʊ lɪllˈaːh
   - arabic: الَّذِي أَطْعَمَنَا وَسَقَانَا،
     transliteration: alladhī aṭ‘amanā wa saqānā,
-    phonemes: ʔallˈaðiː ʔɑtʔˈamanaː wa saqˈɑːnaː
+    phonemes: ʌllˈʌðiː ɑtˈɑmʌnˌaː wʌsʌqˈɑːnaː
   - arabic: وَكَفَانَا، وَآوَانَا،
     transliteration: wa kafānā, wa āwānā,
-    phonemes: wa kafˈaːnaː wa ʔaːwˈaːnaː
+    phonemes: wʌkʌfˈaːnaː wʌ aːwˈaːnaː
   - arabic: فَكَمْ مِمَّنْ
     transliteration: fakam mimman
-    phonemes: fˈakam mˈimman
+    phonemes: fˈʌkʌm mˈɪmmʌn
   - arabic: لَا كَافِيَ لَهُ
     transliteration: lā kāfiya lah
-    phonemes: laː kˈaːfija lˈah
+    phonemes: laː kˈaːfɪjʌlˈʌh
   - arabic: وَلَا مُؤْوِيَ
     transliteration: wa lā mu’wī
-    phonemes: wa laː mˈuʔwiː
+    phonemes: wʌlaː mˈʊwiː

@@ -11,16 +11,16 @@ meaning: >-
 phrases:
   - arabic: اللَّهُمَّ بِكَ أَمْسَيْنَا،
     transliteration: Allāhumma bika amsaynā,
-    phonemes: ʔɑllɑːhˈumma bˈika ʔamsˈajnaː
+    phonemes: ʌllaːhˈʊmmʌbˈɪka ʌmsˈejnˌaː
   - arabic: وَبِكَ أَصْبَحْنَا،
     transliteration: wa bika aṣbaḥnā,
-    phonemes: wa bˈika ʔɑsbˈahnaː
+    phonemes: wʌbˈɪka ʌsbˈʌhhnaː
   - arabic: وَبِكَ نَحْيَا،
     transliteration: wa bika naḥyā,
-    phonemes: wa bˈika nˈahjaː
+    phonemes: wʌbˌɪkanˈʌhhjaː
   - arabic: وَبِكَ نَمُوتُ،
     transliteration: wa bika namūt,
-    phonemes: wa bˈika namˈuːt
+    phonemes: wʌbˌɪkanʌmˈuːt
   - arabic: وَإِلَيْكَ الْمَصِيرُ
     transliteration: wa ilaykal-maṣīr
-    phonemes: wa ʔilˈajkal mɑsˈiːɾ
+    phonemes: wʌ ɪlˈejkʌlmʌsˈiːɾ

@@ -11,7 +11,7 @@ meaning: >-
 phrases:
   - arabic: بِاسْمِكَ اللَّهُمَّ
     transliteration: Bismika Allāhumma
-    phonemes: bˈismika llɑːhˈumma
+    phonemes: bˈɪsmɪka ʌllˈaːhʊmmˌa
   - arabic: أَمُوتُ وَأَحْيَا
     transliteration: amūtu wa aḥyā
-    phonemes: ʔamˈuːtu wa ʔˈahjaː
+    phonemes: ʌmˈuːtʊ wʌ ˈʌhhjaː

@@ -11,22 +11,22 @@ meaning: >-
 phrases:
   - arabic: بِاسْمِكَ رَبِّ
     transliteration: Bismika rabbi
-    phonemes: bˈismika ɾˈɑbbi
+    phonemes: bˈɪsmɪkʌɾˈʌbbɪ
   - arabic: وَضَعْتُ جَنْبِي،
     transliteration: waḍa‘tu janbī,
-    phonemes: wadˈɑʔtu ʤˈambiː
+    phonemes: wʌdˈɑɐtʊɟˈʌnbiː
   - arabic: وَبِكَ أَرْفَعُهُ،
     transliteration: wa bika arfa‘uh,
-    phonemes: wa bˈika ʔˈaɾfaʔuh
+    phonemes: wʌbˈɪkʌ ˈʌɾfʌ ˌʊh
   - arabic: إِنْ أَمْسَكْتَ نَفْسِي فَارْحَمْهَا،
     transliteration: in amsakta nafsī farḥamhā,
-    phonemes: ʔin ʔamsˈakta nˈafsiː faɾhˈamhaː
+    phonemes: ɪn ˌʌmsʌktʌnˈʌfsiː fʌɾhˈʌmhˈaː
   - arabic: وَإِنْ أَرْسَلْتَهَا فَاحْفَظْهَا
     transliteration: wa in arsaltahā faḥfaẓhā
-    phonemes: wa ʔin ʔaɾsˈaltahaː fahfˈɑðhaː
+    phonemes: wʌ ɪn ʌɾsˈʌltʌhˌaː fʌhfˈʌðhˈaː
   - arabic: بِمَا تَحْفَظُ بِهِ
     transliteration: bimā taḥfaẓu bih
-    phonemes: bˈimaː tˈahfɑðu bˈih
+    phonemes: bˈɪmaː tˈʌhfʌðʊbˌɪh
   - arabic: عِبَادَكَ الصَّالِحِينَ
     transliteration: ‘ibādakaṣ-ṣāliḥīn
-    phonemes: ʔibˈaːdaka ssɑːlihˈiːn
+    phonemes: ɪbˈaːdʌkʌssɑːlɪhˈiːn

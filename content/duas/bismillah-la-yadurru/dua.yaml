@@ -12,16 +12,16 @@ meaning: >-
 phrases:
   - arabic: بِسْمِ اللَّهِ الَّذِي
     transliteration: Bismillāhil-ladhī
-    phonemes: bismillˈaːhi llˈaðiː
+    phonemes: bɪsmɪllˈaːhɪllˈʌðiː
   - arabic: لَا يَضُرُّ مَعَ اسْمِهِ
     transliteration: lā yaḍurru ma‘asmih
-    phonemes: laː jɑdˈurru mˈaʔa smˈih
+    phonemes: laː jʌdˈʊrʊmˌʌ ˈʌsmɪh
   - arabic: شَيْءٌ فِي الْأَرْضِ
     transliteration: shay’un fil-arḍ
-    phonemes: ʃˈajʔun fil ʔˈɑɾd
+    phonemes: ʃˈejʊnfɪl ˈʌɾd
   - arabic: وَلَا فِي السَّمَاءِ
     transliteration: wa lā fis-samā’
-    phonemes: wa laː fissamˈaːʔ
+    phonemes: wʌlaː fɪssʌmˈaː
   - arabic: وَهُوَ السَّمِيعُ الْعَلِيمُ
     transliteration: wa huwas-samī‘ul-‘alīm
-    phonemes: wa hˈuwa ssamˈiːʔul ʔalˈiːm
+    phonemes: wʌhˈʊwʌssʌmˈiːʊl ʌlˈiːm

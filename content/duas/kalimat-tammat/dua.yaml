@@ -9,7 +9,7 @@ meaning: I ask to be kept safe by Allah's perfect words from the harm of anythin
 phrases:
   - arabic: أَعُوذُ بِكَلِمَاتِ اللَّهِ التَّامَّاتِ
     transliteration: A‘ūdhu bikalimātillāhit-tāmmāt
-    phonemes: ʔaʔˈuːðu bikalimˈaːti llˈaːhi ttaːmmˈaːt
+    phonemes: ʌˈuːðʊbɪkˌʌlɪmˈaːtɪllˈaːhɪtːaːmmˈaːt
   - arabic: مِنْ شَرِّ مَا خَلَقَ
     transliteration: min sharri mā khalaq
-    phonemes: min ʃˈarri maː xˈɑlɑq
+    phonemes: mɪn ʃˈʌrɪmaː xˈʌlʌq

@@ -12,7 +12,7 @@ meaning: >-
 phrases:
   - arabic: اللَّهُمَّ قِنِي عَذَابَكَ
     transliteration: Allāhumma qinī ‘adhābak
-    phonemes: ʔɑllɑːhˈumma qˈiniː ʔaðˈaːbak
+    phonemes: ʌllaːhˈʊmma qˈəniː ɑðˈaːbʌk
   - arabic: يَوْمَ تَبْعَثُ عِبَادَكَ
     transliteration: yawma tab‘athu ‘ibādak
-    phonemes: jˈawma tˈabʔaθu ʔibˈaːdak
+    phonemes: jˈʌwmatˈʌbəθʊ ɪbˈaːdʌk

@@ -11,10 +11,10 @@ meaning: >-
 phrases:
   - arabic: رَضِيتُ بِاللَّهِ رَبًّا
     transliteration: Raḍītu billāhi rabbā
-    phonemes: ɾɑdˈiːtu billˈaːhi ɾˈɑbbaː
+    phonemes: ɾʌdˈiːtʊ bɪllˈaːhɪ ɾˈʌbbaː
   - arabic: وَبِالْإِسْلَامِ دِينًا
     transliteration: wa bil-islāmi dīnā
-    phonemes: wa bilʔislˈaːmi dˈiːnaː
+    phonemes: wʌ bɪl ɪslˈaːmɪ dˈiːnaː
   - arabic: وَبِمُحَمَّدٍ رَسُولًا
     transliteration: wa bi-Muḥammadin rasūlā
-    phonemes: wa bimuhˈammadin ɾɑsˈuːlaː
+    phonemes: wʌ bɪmʊhˈʌmmʌdɪn ɾʌsˈuːlaː

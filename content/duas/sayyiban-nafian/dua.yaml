@@ -9,4 +9,4 @@ meaning: O Allah, make it a good and helpful rain.
 phrases:
   - arabic: اللَّهُمَّ صَيِّبًا نَافِعًا
     transliteration: Allāhumma ṣayyiban nāfi‘ā
-    phonemes: ʔɑllɑːhˈumma sˈɑjjiban nˈaːfiʔaː
+    phonemes: ʌllaːhˈʊmma sˈʌjːɪbʌn, nˈaːfɪ ˌɑː

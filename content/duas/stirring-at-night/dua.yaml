@@ -13,37 +13,37 @@ meaning: >-
 phrases:
   - arabic: لَا إِلَهَ إِلَّا اللَّهُ
     transliteration: Lā ilāha illallāh
-    phonemes: laː ʔilˈaːha ʔˈilla llˈɑːh
+    phonemes: laː ɪlˈaːhʌ ˈɪllʌl lˈaːh
   - arabic: وَحْدَهُ لَا شَرِيكَ لَهُ،
     transliteration: waḥdahu lā sharīka lah,
-    phonemes: wˈahdahu laː ʃaɾˈiːka lˈah
+    phonemes: wˈʌhhdʌhˌuː laː ʃʌɾˈiːkʌlˈʌh
   - arabic: لَهُ الْمُلْكُ،
     transliteration: lahul-mulk,
-    phonemes: lˈahul mˈulk
+    phonemes: lˈʌhʊlmˈʊlk
   - arabic: وَلَهُ الْحَمْدُ،
     transliteration: wa lahul-ḥamd,
-    phonemes: wa lˈahul hˈamd
+    phonemes: wʌlˈʌhʊlhˈʌmd
   - arabic: وَهُوَ عَلَى
     transliteration: wa huwa ‘alā
-    phonemes: wa hˈuwa ʔˈalaː
+    phonemes: wʌhˈʊwʌ ˈɑlaː
   - arabic: كُلِّ شَيْءٍ قَدِيرٌ،
     transliteration: kulli shay’in qadīr,
-    phonemes: kˈulli ʃˈajʔin qɑdˈiːɾ
+    phonemes: kˈʊllɪʃˈejɪn qʌdˈiːɾ
   - arabic: الْحَمْدُ لِلَّهِ،
     transliteration: alḥamdu lillāh,
-    phonemes: ʔalhˈamdu lillˈaːh
+    phonemes: ʌlhˈʌmdʊ lɪllˈaːh
   - arabic: وَسُبْحَانَ اللَّهِ،
     transliteration: wa subḥānallāh,
-    phonemes: wa subhˈaːna llˈɑːh
+    phonemes: wʌ sʊbhˈaːnʌl lˈaːh
   - arabic: وَلَا إِلَهَ إِلَّا اللَّهُ،
     transliteration: wa lā ilāha illallāh,
-    phonemes: wa laː ʔilˈaːha ʔˈilla llˈɑːh
+    phonemes: wʌ laː ɪlˈaːhʌ ˈɪllʌl lˈaːh
   - arabic: وَاللَّهُ أَكْبَرُ،
     transliteration: wallāhu akbar,
-    phonemes: wɑllˈɑːhu ʔˈakbaɾ
+    phonemes: wʌllˈaːhʊ ˈʌkbʌɾ
   - arabic: وَلَا حَوْلَ وَلَا قُوَّةَ
     transliteration: wa lā ḥawla wa lā quwwah
-    phonemes: wa laː hˈawla wa laː qˈuwwah
+    phonemes: wʌ laː hˈʌwlʌ wʌ laː qˈʊwwʌh
   - arabic: إِلَّا بِاللَّهِ
     transliteration: illā billāh
-    phonemes: ʔˈillaː billˈaːh
+    phonemes: ˈɪllaː bɪllˈaːh

@@ -9,13 +9,13 @@ meaning: How perfect Allah is. All praise and thanks are for Allah. Allah is the
 phrases:
   - arabic: سُبْحَانَ اللَّهِ،
     transliteration: Subḥānallāh,
-    phonemes: subhˈaːna llˈɑːh
+    phonemes: sʊbhˈaːnʌl lˈaːh
     count: 33
   - arabic: الْحَمْدُ لِلَّهِ،
     transliteration: alḥamdu lillāh,
-    phonemes: ʔalhˈamdu lillˈaːh
+    phonemes: ʌlhˈʌmdʊ lɪllˈaːh
     count: 33
   - arabic: اللَّهُ أَكْبَرُ
     transliteration: Allāhu akbar
-    phonemes: ʔɑllˈɑːhu ʔˈakbaɾ
+    phonemes: ʌllˈaːhʊ ˈʌkbʌɾ
     count: 34

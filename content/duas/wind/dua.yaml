@@ -12,19 +12,19 @@ meaning: >-
 phrases:
   - arabic: اللَّهُمَّ إِنِّي أَسْأَلُكَ خَيْرَهَا
     transliteration: Allāhumma innī as’aluka khayrahā
-    phonemes: ʔɑllɑːhˈumma ʔˈinniː ʔasʔˈaluka xˈajɾɑhaː
+    phonemes: ʌllaːhˈʊmma ˈɪnniː ʌs ˈʌlʊka xˈʌjɾʌhˌaː
   - arabic: وَخَيْرَ مَا فِيهَا
     transliteration: wa khayra mā fīhā
-    phonemes: wa xˈajɾɑ maː fˈiːhaː
+    phonemes: wʌxˈʌjɾʌmaː fˈiːhˌaː
   - arabic: وَخَيْرَ مَا أُرْسِلَتْ بِهِ
     transliteration: wa khayra mā ursilat bih
-    phonemes: wa xˈajɾɑ maː ʔˈuɾsilat bˈih
+    phonemes: wʌxˈʌjɾʌmaː ˈʊɾsɪlʌtbˈɪh
   - arabic: وَأَعُوذُ بِكَ مِنْ شَرِّهَا
     transliteration: wa a‘ūdhu bika min sharrihā
-    phonemes: wa ʔaʔˈuːðu bˈika min ʃˈarrihaː
+    phonemes: wʌ ʌˈuːðʊbˌɪka mɪnʃˈʌrɪhˈaː
   - arabic: وَشَرِّ مَا فِيهَا
     transliteration: wa sharri mā fīhā
-    phonemes: wa ʃˈarri maː fˈiːhaː
+    phonemes: wʌʃˈʌrɪmaː fˈiːhˌaː
   - arabic: وَشَرِّ مَا أُرْسِلَتْ بِهِ
     transliteration: wa sharri mā ursilat bih
-    phonemes: wa ʃˈarri maː ʔˈuɾsilat bˈih
+    phonemes: wʌʃˈʌrɪmaː ˈʊɾsɪlʌtbˈɪh

@@ -8,7 +8,7 @@ export const STORY_DELIVERY = {
   reader: { speed: 0.78, wordsAMinute: { min: 120, aim: 136, max: 140 } },
 } satisfies Record<StorySource['layer'], object>;
 
-export const DUA_DELIVERY = { speaker: 'hf_alpha', speed: 0.85 };
+export const DUA_DELIVERY = { speaker: 'hf_alpha', speed: 0.9 };
 
 /** Sound starts at once on Play, and a track ends in quiet. */
 export const LEAD_IN_MS = 120;

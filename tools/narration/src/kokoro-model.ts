@@ -20,6 +20,7 @@ export function loadTokenizer(cacheDir: string) {
 export async function prepareModel(cacheDir: string): Promise<void> {
   const modelFile = (name: string) => join(cacheDir, MODEL, 'onnx', `${name}.onnx`);
   if (existsSync(modelFile(TIMED_MODEL))) return;
+  console.log(`Fetching ${MODEL} (about 330 MB, once)`);
   await (await loadModel(cacheDir, 'model')).dispose();
   // Protobuf messages merge when joined. This one is ModelProto.graph(7).output(12).name(1).
   const field = (number: number) => (number << 3) | 2;
