@@ -14,7 +14,7 @@ import { browse, LayerShelf } from './LayerShelf';
 
 /** For a child who reads nothing: every way on is a picture. */
 export function LittleHome() {
-  const { width, tileWidth } = useGrid();
+  const { tileWidth } = useGrid();
   const stories = useStories('full').filter(({ ageLayer }) => ageLayer === 'little');
   return (
     <Shelves>
@@ -24,7 +24,7 @@ export function LittleHome() {
             <Image
               accessibilityLabel=""
               source={categoryPictures[category]}
-              style={{ height: Math.min(width / 3.8, 210), borderRadius: radius.card }}
+              style={styles.picture}
             />
             <Type variant="caption" centred>
               {categoryNames[category]}
@@ -50,4 +50,5 @@ export function LittleHome() {
 const styles = StyleSheet.create({
   categories: { flexDirection: 'row', gap: TILE_GAP },
   category: { flex: 1, gap: space.xs },
+  picture: { aspectRatio: 1.25, borderRadius: radius.card },
 });

@@ -27,7 +27,8 @@ export function GoodnightScreen() {
         Time to rest, {isolated(name)}
       </Type>
       <Type tone="quiet" centred>
-        That’s all the listening for today. The stories will be here tomorrow, in sha’ Allah.
+        That’s all the listening for today. The stories will be here tomorrow,
+        in&nbsp;sha’&nbsp;Allah.
       </Type>
     </ScenePage>
   );

@@ -5,27 +5,33 @@ import { Row } from '@/components/Row';
 import { useLibrary } from '@/features/catalog/useLibrary';
 import { useWeekReport } from '@/features/listening/useListening';
 import { Picture } from '@/features/media/Picture';
-import { dotted } from '@/lib/wording';
+import { counted, dotted } from '@/lib/wording';
 import { type ReportView, useReportView } from './useReportView';
 import { WeekCard } from './WeekCard';
 
 const WITHDRAWN = 'No longer in the library';
 
-function FinishedRow({ chapterId }: { chapterId: string }) {
+/** A row a story, naming its finished chapters. */
+function FinishedStories({ chapterIds }: { chapterIds: string[] }) {
   const { chapterById, storyById } = useLibrary();
-  const chapter = chapterById.get(chapterId);
-  const story = chapter && storyById.get(chapter.storyId);
-  if (!story) return <Row icon="book-outline" title="A chapter" detail={WITHDRAWN} />;
+  const chapters = chapterIds.flatMap((id) => chapterById.get(id) ?? []);
+  const stories = new Set(chapters.flatMap(({ storyId }) => storyById.get(storyId) ?? []));
+  const withdrawn = chapterIds.length - chapters.length;
   return (
-    <Row
-      leading={<Picture path={story.coverPath} size={44} />}
-      title={story.title}
-      detail={dotted(
-        chapter.kind === 'micro' ? 'Micro' : `Chapter ${chapter.order}`,
-        chapter.title,
+    <RowCard>
+      {[...stories].map(({ id, title, coverPath }) => (
+        <Row
+          key={id}
+          leading={<Picture path={coverPath} size={44} />}
+          title={title}
+          detail={dotted(...chapters.map((chapter) => chapter.storyId === id && chapter.title))}
+          onPress={() => router.navigate({ pathname: '/parent/story/[id]', params: { id } })}
+        />
+      ))}
+      {withdrawn > 0 && (
+        <Row icon="book-outline" title={counted(withdrawn, 'chapter')} detail={WITHDRAWN} />
       )}
-      onPress={() => router.navigate({ pathname: '/parent/story/[id]', params: { id: story.id } })}
-    />
+    </RowCard>
   );
 }
 
@@ -47,11 +53,7 @@ function Achievements({ child, week }: ReportView) {
     <>
       {finishedChapterIds.length > 0 && (
         <Section title="Finished" note="Open a story for its sources and a question to talk over.">
-          <RowCard>
-            {finishedChapterIds.map((id) => (
-              <FinishedRow key={id} chapterId={id} />
-            ))}
-          </RowCard>
+          <FinishedStories chapterIds={finishedChapterIds} />
         </Section>
       )}
       {learnedDuaIds.length > 0 && (
