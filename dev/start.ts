@@ -61,7 +61,7 @@ async function start() {
     console.log(
       `Fanoos opens at http://localhost:${APP_PORT}. The \` key shows the developer panel.`,
     );
-    supervise(spawnExpo('dev', ['start', '--web', '--port', String(APP_PORT)]));
+    supervise(spawnExpo('dev', ['start', '--port', String(APP_PORT)]));
   }
 }
 
