@@ -1,6 +1,6 @@
 import { eraseEverything } from '@/core/erase';
 import { type App, openApp } from '@/core/open-app';
-import { layerOf, type Profile, type ProfileFields } from '@/features/profiles/profile';
+import { layerOf, type Profile, type ProfileFields } from '@/domain/family/profile';
 import { dayOf } from '@/lib/calendar';
 import { DAY, SECOND } from '@/lib/numbers';
 import type { Services } from '@/services/services';

@@ -1,2 +1,2 @@
-export { Navigator as default } from '@/core/Navigator';
-export { TroubleScreen as ErrorBoundary } from '@/core/TroubleScreen';
+export { Navigator as default } from '@/features/navigator/Navigator';
+export { TroubleScreen as ErrorBoundary } from '@/features/navigator/TroubleScreen';

@@ -1,1 +1,1 @@
-export { StartRedirect as default } from '@/core/StartRedirect';
+export { StartRedirect as default } from '@/features/navigator/StartRedirect';

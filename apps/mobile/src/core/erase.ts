@@ -1,4 +1,4 @@
-import { PIN_SECRET } from '@/features/pin/pin-vault';
+import { PIN_SECRET } from '@/domain/pin/pin-vault';
 import type { Services } from '@/services/services';
 
 /** Written first and removed last, so that the next launch finishes an erasure cut short. */

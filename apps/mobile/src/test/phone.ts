@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { type App, openApp } from '@/core/open-app';
-import { duaTrack, queueOf, soundscapeTrack } from '@/features/player/engine/track';
+import { duaTrack, queueOf, soundscapeTrack } from '@/domain/playlist/track';
 import { createAudioOutput, STATUS_INTERVAL_MS } from '@/services/audio';
 import { createContentHost } from '@/services/content';
 import { amina } from '../../../../dev/sample-family';

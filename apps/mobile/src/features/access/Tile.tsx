@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, type BadgeProps } from '@/components/Badge';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
+import { NEEDS_INTERNET, type Refusal } from '@/domain/access/refusal';
 import { Picture } from '@/features/media/Picture';
 import { night } from '@/theme/palettes';
 import { radius, space } from '@/theme/scale';
-import { NEEDS_INTERNET, type Refusal } from './refusal';
 import { refusalMarks } from './useAccess';
 
 interface TileProps {

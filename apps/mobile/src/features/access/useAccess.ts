@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useStore } from 'zustand';
 import { useNotify } from '@/components/Notice';
 import { useApp } from '@/core/app-context';
+import { NEEDS_INTERNET, type Refusal, refusalOf } from '@/domain/access/refusal';
+import { folderHolding } from '@/domain/media/media';
 import { useIsOnline } from '@/features/catalog/useLibrary';
-import { folderHolding } from '@/features/media/media';
-import { NEEDS_INTERNET, type Refusal, refusalOf } from './refusal';
 
 /** The access rule for screens. An item with several files plays if any of them does. */
 export function useRefusal() {

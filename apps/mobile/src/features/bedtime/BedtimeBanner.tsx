@@ -4,15 +4,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RoundButton } from '@/components/RoundButton';
 import { Type } from '@/components/Type';
 import { useApp } from '@/core/app-context';
-import { NEEDS_INTERNET } from '@/features/access/refusal';
+import { NEEDS_INTERNET } from '@/domain/access/refusal';
+import { isRunning } from '@/domain/playback/playback';
+import { describeWindDown, planWindDown } from '@/domain/routine/wind-down';
 import { useAnswerRefusal, useRefusal } from '@/features/access/useAccess';
 import { useLibrary } from '@/features/catalog/useLibrary';
 import { useLearned, usePlaces } from '@/features/listening/useListening';
-import { isRunning } from '@/features/player/engine/playback';
 import { useChild, useLayer, usePreferences } from '@/features/profiles/useChild';
 import { sceneGrounds, scenes } from '@/theme/art';
 import { radius, space, TABLET_WIDTH, target } from '@/theme/scale';
-import { describeWindDown, planWindDown } from './wind-down';
 
 export function BedtimeBanner() {
   const { player } = useApp();

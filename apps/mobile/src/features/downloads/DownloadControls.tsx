@@ -5,10 +5,10 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { RoundButton } from '@/components/RoundButton';
 import { useApp } from '@/core/app-context';
+import { isPending } from '@/domain/downloads/download';
 import { useAnswerRefusal, useRefusal } from '@/features/access/useAccess';
 import { percentText } from '@/lib/wording';
 import { layout, target } from '@/theme/scale';
-import { isPending } from './download';
 import { useDownloadedFraction, useDownloads } from './useDownloads';
 
 interface Subject {

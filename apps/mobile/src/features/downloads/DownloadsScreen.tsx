@@ -9,10 +9,10 @@ import { ConfirmSheet } from '@/components/Sheet';
 import { StateView } from '@/components/StateView';
 import { Type } from '@/components/Type';
 import { useApp } from '@/core/app-context';
+import { type Download, isPending } from '@/domain/downloads/download';
 import { useRefusal } from '@/features/access/useAccess';
 import { Picture } from '@/features/media/Picture';
 import { counted, dotted, percentText, sizeText } from '@/lib/wording';
-import { type Download, isPending } from './download';
 import { useDownloadedFraction, useDownloads, useStorageUsed } from './useDownloads';
 
 function DownloadRow({ download }: { download: Download }) {

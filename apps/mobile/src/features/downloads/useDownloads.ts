@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { useApp } from '@/core/app-context';
+import type { Download } from '@/domain/downloads/download';
 import { sum } from '@/lib/numbers';
-import type { Download } from './download';
 
 export const useDownloads = () => useStore(useApp().downloads.all);
 

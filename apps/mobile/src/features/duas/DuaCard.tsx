@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
-import { NEEDS_INTERNET } from '@/features/access/refusal';
+import { NEEDS_INTERNET } from '@/domain/access/refusal';
 import { Tile } from '@/features/access/Tile';
 import { refusalMarks, useAnswerRefusal, useRefusal } from '@/features/access/useAccess';
 import { useLearned } from '@/features/listening/useListening';

@@ -1,5 +1,5 @@
 import type { Dua } from '@fanoos/catalog';
-import { currentTrack, type Playback } from '@/features/player/engine/playback';
+import { currentTrack, type Playback } from '@/domain/playback/playback';
 import { indexAt } from '@/features/read-along/timing';
 
 export interface Recital {

@@ -1,4 +1,4 @@
-import { playableFirst } from '@/features/access/refusal';
+import { playableFirst } from '@/domain/access/refusal';
 import { useRefusal } from '@/features/access/useAccess';
 import { useLibrary } from '@/features/catalog/useLibrary';
 

@@ -1,7 +1,7 @@
 import { useNow } from '@/core/app-context';
+import { isPastBedtime } from '@/domain/family/bedtime';
+import { layerOf } from '@/domain/family/profile';
 import { BedtimeHome } from '@/features/bedtime/BedtimeHome';
-import { isPastBedtime } from '@/features/profiles/bedtime';
-import { layerOf } from '@/features/profiles/profile';
 import { useChild } from '@/features/profiles/useChild';
 import { LittleHome } from './LittleHome';
 import { ReaderHome } from './ReaderHome';

@@ -6,18 +6,18 @@ import { ProgressLine } from '@/components/ProgressLine';
 import { Shelf, useGrid } from '@/components/Shelf';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
-import { refusalMarks, useRefusal } from '@/features/access/useAccess';
-import type { LibraryStory } from '@/features/catalog/library';
-import { useLibrary } from '@/features/catalog/useLibrary';
+import type { LibraryStory } from '@/domain/catalog/library';
 import {
   chapterToContinue,
   fractionOf,
   lastHeardAt,
   resumePosition,
-} from '@/features/listening/place';
+} from '@/domain/listening/place';
+import { queueOf } from '@/domain/playlist/track';
+import { refusalMarks, useRefusal } from '@/features/access/useAccess';
+import { useLibrary } from '@/features/catalog/useLibrary';
 import { usePlaces } from '@/features/listening/useListening';
 import { Picture } from '@/features/media/Picture';
-import { queueOf } from '@/features/player/engine/track';
 import { useControls } from '@/features/player/usePlayback';
 import { useChild, useLayer } from '@/features/profiles/useChild';
 import { dotted, percentText } from '@/lib/wording';

@@ -5,9 +5,11 @@ import { Button } from '@/components/Button';
 import { Section } from '@/components/Card';
 import { Segmented } from '@/components/Choices';
 import { Type } from '@/components/Type';
+import type { LibraryStory } from '@/domain/catalog/library';
+import { chapterToContinue } from '@/domain/listening/place';
+import { queueOf } from '@/domain/playlist/track';
 import { useRefusal } from '@/features/access/useAccess';
 import { categoryNames, kindOptions, layerBadges } from '@/features/catalog/labels';
-import type { LibraryStory } from '@/features/catalog/library';
 import { useLibrary } from '@/features/catalog/useLibrary';
 import {
   ChapterDownload,
@@ -15,10 +17,8 @@ import {
   StoryDownload,
 } from '@/features/downloads/DownloadControls';
 import { DuaCard } from '@/features/duas/DuaCard';
-import { chapterToContinue } from '@/features/listening/place';
 import { usePlaces } from '@/features/listening/useListening';
 import { ChapterList } from '@/features/player/ChapterList';
-import { queueOf } from '@/features/player/engine/track';
 import { useControls } from '@/features/player/usePlayback';
 import { useChild, useLayer } from '@/features/profiles/useChild';
 import { dotted } from '@/lib/wording';

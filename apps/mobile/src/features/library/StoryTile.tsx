@@ -1,12 +1,12 @@
 import type { ChapterKind } from '@fanoos/catalog';
 import { router } from 'expo-router';
+import type { LibraryStory } from '@/domain/catalog/library';
+import { isFinished } from '@/domain/listening/place';
+import { queueOf } from '@/domain/playlist/track';
 import { Tile } from '@/features/access/Tile';
 import { useAnswerRefusal } from '@/features/access/useAccess';
 import { layerBadges } from '@/features/catalog/labels';
-import type { LibraryStory } from '@/features/catalog/library';
-import { isFinished } from '@/features/listening/place';
 import { usePlaces } from '@/features/listening/useListening';
-import { queueOf } from '@/features/player/engine/track';
 import { useControls } from '@/features/player/usePlayback';
 import { useChild, useLayer } from '@/features/profiles/useChild';
 import { counted, dotted } from '@/lib/wording';

@@ -1,11 +1,11 @@
 import type { ChapterKind } from '@fanoos/catalog';
+import { orderStories } from '@/domain/access/ordering';
+import type { LibraryStory } from '@/domain/catalog/library';
 import { useRefusal } from '@/features/access/useAccess';
-import type { LibraryStory } from '@/features/catalog/library';
 import { useLibrary } from '@/features/catalog/useLibrary';
 import { useLayer } from '@/features/profiles/useChild';
 import { sum } from '@/lib/numbers';
 import { lengthText } from '@/lib/wording';
-import { orderStories } from './ordering';
 
 /** The most stories on one of Home's shelves. The Story List has them all. */
 export const SHELF_LENGTH = 12;

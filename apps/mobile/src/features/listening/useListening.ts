@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 import { useApp, useNow } from '@/core/app-context';
+import { buildReport } from '@/domain/listening/report';
+import { dailySeconds, withSession } from '@/domain/listening/session';
 import { type Day, dayOf, daysOfWeek, weekOf } from '@/lib/calendar';
-import { buildReport } from './report';
-import { dailySeconds, withSession } from './session';
 
 export const usePlaces = (profileId: string) => useStore(useApp().progress.places(profileId));
 

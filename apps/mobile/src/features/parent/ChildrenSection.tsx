@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { RowCard, Section } from '@/components/Card';
 import { Row } from '@/components/Row';
-import { wholeMinutes } from '@/features/listening/report';
+import { bedtimeText } from '@/domain/family/bedtime';
+import { MAX_PROFILES, type Profile } from '@/domain/family/profile';
+import { wholeMinutes } from '@/domain/listening/report';
 import { useSecondsToday } from '@/features/listening/useListening';
 import { Avatar } from '@/features/profiles/Avatar';
-import { bedtimeText } from '@/features/profiles/bedtime';
-import { MAX_PROFILES, type Profile } from '@/features/profiles/profile';
 import { useChildren } from '@/features/profiles/useChild';
 import { dotted, isolated } from '@/lib/wording';
 

@@ -2,7 +2,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Type } from '@/components/Type';
 import { useApp } from '@/core/app-context';
-import type { Profile } from '@/features/profiles/profile';
+import type { Profile } from '@/domain/family/profile';
 import { useChildren } from '@/features/profiles/useChild';
 import { useHandOver } from '@/features/profiles/useHandOver';
 import { isolated } from '@/lib/wording';

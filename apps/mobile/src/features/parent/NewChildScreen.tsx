@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { Page } from '@/components/Page';
 import { StateView } from '@/components/StateView';
 import { useApp } from '@/core/app-context';
+import { MAX_PROFILES } from '@/domain/family/profile';
 import { blankProfile } from '@/features/profiles/form/options';
 import { ProfileForm } from '@/features/profiles/form/ProfileForm';
-import { MAX_PROFILES } from '@/features/profiles/profile';
 
 const TITLE = 'Add a child';
 

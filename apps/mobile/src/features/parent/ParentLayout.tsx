@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStackOptions } from '@/components/navigation';
 import { useNow } from '@/core/app-context';
+import { isPastBedtime } from '@/domain/family/bedtime';
 import { PinGate } from '@/features/pin/PinGate';
 import { useShutGateOnLeaving } from '@/features/pin/useShutGateOnLeaving';
-import { isPastBedtime } from '@/features/profiles/bedtime';
 import { useChildren } from '@/features/profiles/useChild';
 import { night, PaletteContext, paper } from '@/theme/palettes';
 

@@ -6,7 +6,7 @@ import { Page } from '@/components/Page';
 import { Type } from '@/components/Type';
 import { useBusy } from '@/components/useBusy';
 import { useApp } from '@/core/app-context';
-import { makeQuestion } from './grown-up-question';
+import { makeQuestion } from '@/domain/pin/grown-up-question';
 import { useLockMessage } from './useLockMessage';
 
 interface AskGrownUpProps {

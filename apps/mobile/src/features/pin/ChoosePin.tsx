@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { useApp } from '@/core/app-context';
+import { pinSchema } from '@/domain/pin/pin-vault';
 import { PinPad } from './PinPad';
-import { pinSchema } from './pin-vault';
 
 const newPinSchema = z.object({ pin: pinSchema, again: pinSchema }).check(
   z.refine(({ pin, again }) => pin === again, {

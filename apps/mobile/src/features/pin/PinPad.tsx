@@ -5,11 +5,11 @@ import { RoundButton } from '@/components/RoundButton';
 import { Screen } from '@/components/Screen';
 import { TopBar, type TopBarProps } from '@/components/TopBar';
 import { Type } from '@/components/Type';
+import { PIN_LENGTH } from '@/domain/pin/pin-vault';
 import { clamp, range } from '@/lib/numbers';
 import { usePalette } from '@/theme/palettes';
 import { layout, radius, space } from '@/theme/scale';
 import { HardwareKeys } from './HardwareKeys';
-import { PIN_LENGTH } from './pin-vault';
 
 const DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '0'];
 

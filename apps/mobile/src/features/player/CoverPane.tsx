@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Type } from '@/components/Type';
+import type { Track } from '@/domain/playlist/track';
 import { Picture } from '@/features/media/Picture';
 import { layout, space } from '@/theme/scale';
-import type { Track } from './engine/track';
 
 /** The cover takes whatever room the controls and the title leave. */
 export function CoverPane({ track, isCompact }: { track: Track; isCompact: boolean }) {

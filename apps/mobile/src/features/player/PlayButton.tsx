@@ -1,8 +1,8 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { RoundButton, type RoundButtonProps } from '@/components/RoundButton';
 import { useApp } from '@/core/app-context';
+import { isRunning } from '@/domain/playback/playback';
 import { night } from '@/theme/palettes';
-import { isRunning } from './engine/playback';
 import { useControls, usePlayback } from './usePlayback';
 
 /** Plays or pauses whatever is loaded. */

@@ -3,13 +3,13 @@ import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Screen } from '@/components/Screen';
 import { useApp } from '@/core/app-context';
+import { currentTrack, loopVolumeOf } from '@/domain/playback/playback';
 import { useLayer, usePreferences } from '@/features/profiles/useChild';
 import { ReadAlong } from '@/features/read-along/ReadAlong';
 import { layout, SHORT_HEIGHT, space, TABLET_WIDTH } from '@/theme/scale';
+import { AmbienceChip } from './AmbienceChip';
 import { Chip } from './Chip';
 import { CoverPane } from './CoverPane';
-import { currentTrack, loopVolumeOf } from './engine/playback';
-import { LayerChip } from './LayerChip';
 import { PlayerTopBar } from './PlayerTopBar';
 import { ProblemBanner } from './ProblemBanner';
 import { Scrubber } from './Scrubber';
@@ -76,7 +76,7 @@ export function PlayerScreen() {
             />
           )}
           <SleepTimerChip />
-          {isChapter && <LayerChip />}
+          {isChapter && <AmbienceChip />}
         </View>
       </View>
     </Screen>

@@ -3,12 +3,12 @@ import { RoundButton } from '@/components/RoundButton';
 import { BackButton, TopBar } from '@/components/TopBar';
 import { Type } from '@/components/Type';
 import { useApp } from '@/core/app-context';
-import type { TextSize } from '@/features/profiles/preferences';
+import type { TextSize } from '@/domain/family/preferences';
+import { currentTrack, type Playback } from '@/domain/playback/playback';
+import type { Track } from '@/domain/playlist/track';
 import { usePreferences } from '@/features/profiles/useChild';
 import { layout, target } from '@/theme/scale';
 import { ChaptersButton } from './ChaptersButton';
-import { currentTrack, type Playback } from './engine/playback';
-import type { Track } from './engine/track';
 import { usePlayback } from './usePlayback';
 
 const nextSize: Record<TextSize, TextSize> = { small: 'medium', medium: 'large', large: 'small' };

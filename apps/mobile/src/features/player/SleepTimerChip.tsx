@@ -5,10 +5,10 @@ import { RoundButton } from '@/components/RoundButton';
 import { Sheet } from '@/components/Sheet';
 import { Type } from '@/components/Type';
 import { useApp } from '@/core/app-context';
+import { currentTrack } from '@/domain/playback/playback';
+import { type SleepTimer, type TimerChoice, timerChoices } from '@/domain/playback/sleep-timer';
 import { MINUTE, SECOND } from '@/lib/numbers';
 import { Chip } from './Chip';
-import { currentTrack } from './engine/playback';
-import { type SleepTimer, type TimerChoice, timerChoices } from './engine/sleep-timer';
 import { usePlayback } from './usePlayback';
 
 const labelOf = (choice: TimerChoice) =>

@@ -3,8 +3,8 @@ import { Icon } from '@/components/Icon';
 import { RoundButton } from '@/components/RoundButton';
 import { Type } from '@/components/Type';
 import { useApp } from '@/core/app-context';
+import { nextTrack } from '@/domain/playback/playback';
 import { layout, space, target } from '@/theme/scale';
-import { nextTrack } from './engine/playback';
 import { PlayButton } from './PlayButton';
 import { useControls, usePlayback } from './usePlayback';
 

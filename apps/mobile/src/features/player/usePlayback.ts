@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useStore } from 'zustand';
 import { useApp } from '@/core/app-context';
-import type { Refusal } from '@/features/access/refusal';
+import type { Refusal } from '@/domain/access/refusal';
+import { currentTrack, isRunning, type Playback } from '@/domain/playback/playback';
+import type { Track } from '@/domain/playlist/track';
 import { useAnswerRefusal, type Wanted } from '@/features/access/useAccess';
-import { currentTrack, isRunning, type Playback } from './engine/playback';
-import type { Track } from './engine/track';
 
 /** Drawing the player takes long enough to delay the sound, so the sound sets off first. */
 const SOUND_HEAD_START_MS = 70;

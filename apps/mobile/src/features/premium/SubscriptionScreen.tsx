@@ -8,7 +8,7 @@ import { Page } from '@/components/Page';
 import { Row } from '@/components/Row';
 import { Type } from '@/components/Type';
 import { useApp } from '@/core/app-context';
-import { canBuy } from './offer-rules';
+import { canBuy } from '@/domain/premium/offer-rules';
 import { planNames, stateText } from './plan-words';
 import { useStoreActions } from './useStoreActions';
 

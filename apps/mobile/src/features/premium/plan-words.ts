@@ -1,5 +1,5 @@
+import type { Entitlement } from '@/domain/premium/entitlement';
 import type { Plan } from '@/services/purchases';
-import type { Entitlement } from './entitlement';
 
 export const planNames: Record<Plan | 'none', string> = {
   none: 'Free',

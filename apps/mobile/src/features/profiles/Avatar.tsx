@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
 import { View } from 'react-native';
+import type { AvatarName } from '@/domain/family/profile';
 import { avatarPictures } from '@/theme/art';
 import { usePalette } from '@/theme/palettes';
 import { radius } from '@/theme/scale';
-import type { AvatarName } from './profile';
 
 interface AvatarProps {
   name: AvatarName;

@@ -8,11 +8,11 @@ import { TopBar } from '@/components/TopBar';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
 import { useApp } from '@/core/app-context';
+import { MAX_PROFILES } from '@/domain/family/profile';
 import { night } from '@/theme/palettes';
 import { layout, maxWidth, radius, space } from '@/theme/scale';
 import { Avatar } from './Avatar';
 import { ParentZoneButton } from './ParentZoneButton';
-import { MAX_PROFILES } from './profile';
 import { useChildren } from './useChild';
 import { useHandOver } from './useHandOver';
 

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import { useApp } from '@/core/app-context';
-import { layerOf, type Profile } from './profile';
+import { layerOf, type Profile } from '@/domain/family/profile';
 
 /** For a child's screens, whose routes exist only while a child is chosen. */
 export function useChild(): Profile {

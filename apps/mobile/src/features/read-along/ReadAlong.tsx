@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { StateView } from '@/components/StateView';
 import { useFollowScroll } from '@/components/useFollowScroll';
 import { useApp } from '@/core/app-context';
-import type { TextSize } from '@/features/profiles/preferences';
+import type { TextSize } from '@/domain/family/preferences';
 import { usePreferences } from '@/features/profiles/useChild';
 import { night } from '@/theme/palettes';
 import { layout } from '@/theme/scale';

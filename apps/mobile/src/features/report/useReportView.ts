@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '@/core/app-context';
+import type { Profile } from '@/domain/family/profile';
 import { useToday } from '@/features/listening/useListening';
-import type { Profile } from '@/features/profiles/profile';
 import { useChildren } from '@/features/profiles/useChild';
 import { type Day, isDay, weekOf } from '@/lib/calendar';
 

@@ -1,10 +1,10 @@
 import type { Soundscape } from '@fanoos/catalog';
 import { useApp } from '@/core/app-context';
-import { playableFirst } from '@/features/access/refusal';
+import { playableFirst } from '@/domain/access/refusal';
+import { soundscapeTrack } from '@/domain/playlist/track';
 import { Tile } from '@/features/access/Tile';
 import { useRefusal } from '@/features/access/useAccess';
 import { useLibrary } from '@/features/catalog/useLibrary';
-import { soundscapeTrack } from '@/features/player/engine/track';
 import { useControls, useIsPlaying } from '@/features/player/usePlayback';
 
 const PLAYING = { icon: 'volume-high', label: 'Playing', tone: 'action' } as const;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Shelf, Shelves, useGrid } from '@/components/Shelf';
-import { currentTrack } from '@/features/player/engine/playback';
+import { currentTrack } from '@/domain/playback/playback';
 import { SleepTimerChip } from '@/features/player/SleepTimerChip';
 import { usePlayback } from '@/features/player/usePlayback';
 import { VolumeSlider } from '@/features/player/VolumeSlider';

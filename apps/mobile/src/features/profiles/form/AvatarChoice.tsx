@@ -1,8 +1,8 @@
 import { useWindowDimensions, View } from 'react-native';
 import { Touch } from '@/components/Touch';
+import { type AvatarName, avatars } from '@/domain/family/profile';
 import { layout, maxWidth, space } from '@/theme/scale';
 import { Avatar } from '../Avatar';
-import { type AvatarName, avatars } from '../profile';
 
 interface AvatarChoiceProps {
   value: AvatarName;

@@ -9,7 +9,7 @@ import { Page } from '@/components/Page';
 import { ConfirmSheet } from '@/components/Sheet';
 import { BackButton } from '@/components/TopBar';
 import { useBusy } from '@/components/useBusy';
-import { type ProfileFields, profileFieldsSchema } from '../profile';
+import { type ProfileFields, profileFieldsSchema } from '@/domain/family/profile';
 import { ProfileInputs } from './ProfileInputs';
 import { useDraft } from './useDraft';
 

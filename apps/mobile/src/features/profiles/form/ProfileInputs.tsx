@@ -3,7 +3,7 @@ import { Section } from '@/components/Card';
 import { Pills, Segmented } from '@/components/Choices';
 import { Field } from '@/components/Field';
 import { Wheel } from '@/components/Wheel';
-import { layerOf, type ProfileFields } from '../profile';
+import { layerOf, type ProfileFields } from '@/domain/family/profile';
 import { AvatarChoice } from './AvatarChoice';
 import { ageOptions, bedtimeOptions, layerNotes, layerOptions, limitOptions } from './options';
 

@@ -1,6 +1,12 @@
+import { bedtimeText, MORNING_MINUTE, timeAt } from '@/domain/family/bedtime';
+import {
+  AGES,
+  avatars,
+  LIMIT_MINUTES,
+  type Profile,
+  type ProfileFields,
+} from '@/domain/family/profile';
 import { range } from '@/lib/numbers';
-import { bedtimeText, MORNING_MINUTE, timeAt } from '../bedtime';
-import { AGES, avatars, LIMIT_MINUTES, type Profile, type ProfileFields } from '../profile';
 
 const NOON = 12 * 60;
 const BEDTIME_STEP = 15;

@@ -1,7 +1,7 @@
 import { useRoute } from 'expo-router';
 import { useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import type { ProfileFields } from '../profile';
+import type { ProfileFields } from '@/domain/family/profile';
 
 const drafts = new WeakMap<object, ProfileFields>();
 

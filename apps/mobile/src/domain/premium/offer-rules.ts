@@ -1,4 +1,4 @@
-import type { Library } from '@/features/catalog/library';
+import type { Library } from '@/domain/catalog/library';
 import { counted } from '@/lib/wording';
 import type { Plan } from '@/services/purchases';
 import type { Entitlement } from './entitlement';

@@ -1,7 +1,7 @@
+import { soundscapeTrack } from '@/domain/playlist/track';
 import { SECOND } from '@/lib/numbers';
 import { type Channel, STATUS_INTERVAL_MS } from '@/services/audio';
 import type { Admission, Surroundings } from './admission';
-import { soundscapeTrack } from './track';
 
 /** Enough to bridge two chapters. Longer, and it would sound outside the timer and the limit. */
 const MOST_ALONE_MS = 2 * SECOND;

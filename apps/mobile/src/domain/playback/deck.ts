@@ -1,4 +1,4 @@
-import { COMPLETE_AT } from '@/features/listening/place';
+import { COMPLETE_AT } from '@/domain/listening/place';
 import { HOST_TIMEOUT_MS } from '@/lib/deadline';
 import { SECOND } from '@/lib/numbers';
 import type { Activity, Channel, ChannelStatus } from '@/services/audio';

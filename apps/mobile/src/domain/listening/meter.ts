@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { childKey, type Profile } from '@/features/profiles/profile';
+import { childKey, type Profile } from '@/domain/family/profile';
 import { type Day, dayOf, weekOf } from '@/lib/calendar';
 import { SECOND } from '@/lib/numbers';
 import type { Services } from '@/services/services';

@@ -1,6 +1,6 @@
-import type { Media } from '@/features/media/media';
+import type { Media } from '@/domain/media/media';
+import type { Track } from '@/domain/playlist/track';
 import type { AudioOutput } from '@/services/audio';
-import type { Track } from './track';
 
 const cardOf = ({ title, subtitle }: Track) => ({ title, artist: subtitle });
 

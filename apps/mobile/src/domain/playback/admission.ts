@@ -1,12 +1,12 @@
-import { type Item, type Refusal, refusalOf } from '@/features/access/refusal';
-import type { Catalog } from '@/features/catalog/catalog';
-import type { Library } from '@/features/catalog/library';
-import type { Meter } from '@/features/listening/meter';
-import type { Progress } from '@/features/listening/progress';
-import { folderHolding, type Media } from '@/features/media/media';
-import type { Profiles } from '@/features/profiles/profiles';
+import { type Item, type Refusal, refusalOf } from '@/domain/access/refusal';
+import type { Catalog } from '@/domain/catalog/catalog';
+import type { Library } from '@/domain/catalog/library';
+import type { Profiles } from '@/domain/family/profiles';
+import type { Meter } from '@/domain/listening/meter';
+import type { Progress } from '@/domain/listening/progress';
+import { folderHolding, type Media } from '@/domain/media/media';
+import type { Track } from '@/domain/playlist/track';
 import type { Watchable } from '@/lib/watchable';
-import type { Track } from './track';
 
 /** The rest of the app, as the engine sees it. */
 export interface Surroundings {

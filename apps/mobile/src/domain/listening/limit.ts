@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import type { Profile } from '@/features/profiles/profile';
+import type { Profile } from '@/domain/family/profile';
 import type { Day } from '@/lib/calendar';
 import { MINUTE, SECOND } from '@/lib/numbers';
 

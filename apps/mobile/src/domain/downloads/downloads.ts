@@ -1,8 +1,8 @@
 import { type Chapter, type Story, storySchema } from '@fanoos/catalog';
 import { createStore } from 'zustand/vanilla';
-import type { Catalog } from '@/features/catalog/catalog';
-import { folderHolding, type Media } from '@/features/media/media';
-import { TransferError, transfer } from '@/features/media/transfer';
+import type { Catalog } from '@/domain/catalog/catalog';
+import { folderHolding, type Media } from '@/domain/media/media';
+import { TransferError, transfer } from '@/domain/media/transfer';
 import { derive, type Watchable } from '@/lib/watchable';
 import type { Services } from '@/services/services';
 import type { Records } from '@/storage/records';

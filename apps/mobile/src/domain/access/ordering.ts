@@ -1,6 +1,6 @@
 import type { AgeLayer, Story } from '@fanoos/catalog';
-import type { Refusal } from '@/features/access/refusal';
-import { playableFirst } from '@/features/access/refusal';
+import type { Refusal } from './refusal';
+import { playableFirst } from './refusal';
 
 /** What plays comes before what doesn't, and within each the child's own layer leads. */
 export function orderStories<T extends Pick<Story, 'ageLayer' | 'isFree'>>(

@@ -1,5 +1,5 @@
-import { LIMIT_FADE_MS } from '@/features/listening/limit';
-import type { Preferences } from '@/features/profiles/preferences';
+import type { Preferences } from '@/domain/family/preferences';
+import { LIMIT_FADE_MS } from '@/domain/listening/limit';
 import { currentTrack, loopVolumeOf, nextTrack, type Playback } from './playback';
 import { fadeLevel, type SleepTimer } from './sleep-timer';
 

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
-import type { Refusal } from '@/features/access/refusal';
-import { LIMIT_FADE_MS } from '@/features/listening/limit';
-import { isPastBedtime } from '@/features/profiles/bedtime';
-import { defaultPreferences } from '@/features/profiles/preferences';
+import type { Refusal } from '@/domain/access/refusal';
+import { isPastBedtime } from '@/domain/family/bedtime';
+import { defaultPreferences } from '@/domain/family/preferences';
+import { LIMIT_FADE_MS } from '@/domain/listening/limit';
 import type { Activity } from '@/services/audio';
 import type { Services } from '@/services/services';
 import type { Records } from '@/storage/records';

@@ -1,5 +1,5 @@
-import { refusalOf } from '@/features/access/refusal';
-import { folderHolding } from '@/features/media/media';
+import { refusalOf } from '@/domain/access/refusal';
+import { folderHolding } from '@/domain/media/media';
 import { Phone } from '@/test/phone';
 import { describeWindDown, planWindDown } from './wind-down';
 

@@ -1,6 +1,7 @@
-import type { Refusal } from '@/features/access/refusal';
-import { resumePosition } from '@/features/listening/place';
-import type { Preferences } from '@/features/profiles/preferences';
+import type { Refusal } from '@/domain/access/refusal';
+import type { Preferences } from '@/domain/family/preferences';
+import { resumePosition } from '@/domain/listening/place';
+import type { Track } from '@/domain/playlist/track';
 import { clamp, SECOND } from '@/lib/numbers';
 import type { Watchable } from '@/lib/watchable';
 import type { Services } from '@/services/services';
@@ -15,7 +16,6 @@ import {
   startTimer,
   type TimerChoice,
 } from './sleep-timer';
-import type { Track } from './track';
 
 const SKIP_BACK_MS = 15 * SECOND;
 

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { childKey } from '@/features/profiles/profile';
+import { childKey } from '@/domain/family/profile';
 import type { Services } from '@/services/services';
 import type { Records } from '@/storage/records';
 import { placeSchema } from './place';

@@ -1,5 +1,5 @@
 import type { Chapter, ChapterKind, Dua, Soundscape, Story } from '@fanoos/catalog';
-import type { LibraryStory } from '@/features/catalog/library';
+import type { LibraryStory } from '@/domain/catalog/library';
 import { SECOND } from '@/lib/numbers';
 
 interface Common {

@@ -1,7 +1,7 @@
 import type { AgeLayer } from '@fanoos/catalog';
-import type { Library } from '@/features/catalog/library';
-import type { Places } from '@/features/listening/place';
-import { duaTrack, queueOf, soundscapeTrack, type Track } from '@/features/player/engine/track';
+import type { Library } from '@/domain/catalog/library';
+import type { Places } from '@/domain/listening/place';
+import { duaTrack, queueOf, soundscapeTrack, type Track } from '@/domain/playlist/track';
 
 interface Listener {
   layer: AgeLayer;

@@ -2,9 +2,9 @@ import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { useStore } from 'zustand';
 import { NoticeProvider } from '@/components/Notice';
 import { useStackOptions } from '@/components/navigation';
+import { useApp } from '@/core/app-context';
 import { night } from '@/theme/palettes';
 import { motion } from '@/theme/scale';
-import { useApp } from './app-context';
 
 const navigationTheme = {
   ...DarkTheme,

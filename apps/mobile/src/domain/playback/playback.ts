@@ -1,5 +1,5 @@
-import type { Refusal } from '@/features/access/refusal';
-import type { Track } from './track';
+import type { Refusal } from '@/domain/access/refusal';
+import type { Track } from '@/domain/playlist/track';
 
 export type Problem = Exclude<Refusal, 'limit'> | 'unplayable';
 

@@ -1,7 +1,7 @@
 import { type Href, Redirect } from 'expo-router';
 import { useStore } from 'zustand';
-import { useApp } from './app-context';
-import type { Stage } from './open-app';
+import { useApp } from '@/core/app-context';
+import type { Stage } from '@/core/open-app';
 
 const startOf: Record<Stage, Href> = {
   welcome: '/welcome',

@@ -6,7 +6,7 @@ import { Sheet } from '@/components/Sheet';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
 import { useApp } from '@/core/app-context';
-import type { Refusal } from '@/features/access/refusal';
+import type { Refusal } from '@/domain/access/refusal';
 import { refusalMarks, useAnswerRefusal, useRefusal } from '@/features/access/useAccess';
 import { useLibrary } from '@/features/catalog/useLibrary';
 import { Picture } from '@/features/media/Picture';
@@ -49,7 +49,7 @@ function Choice({ name, picturePath, refusal, isChosen, onPress }: ChoiceProps) 
 }
 
 /** Chooses the soundscape under the story. */
-export function LayerChip() {
+export function AmbienceChip() {
   const { player } = useApp();
   const { layerId } = usePreferences();
   const refusalOf = useRefusal();

@@ -1,9 +1,9 @@
-import type { Meter } from '@/features/listening/meter';
-import { COMPLETE_AT, fractionOf } from '@/features/listening/place';
-import type { Progress } from '@/features/listening/progress';
+import type { Meter } from '@/domain/listening/meter';
+import { COMPLETE_AT, fractionOf } from '@/domain/listening/place';
+import type { Progress } from '@/domain/listening/progress';
+import type { Track } from '@/domain/playlist/track';
 import { SECOND } from '@/lib/numbers';
 import type { TimerKeeper } from './timer-keeper';
-import type { Track } from './track';
 
 /** Sessions are kept in whole seconds, so this is what keeps a kill from costing more than 10. */
 const SAVE_EVERY_MS = 9 * SECOND;
