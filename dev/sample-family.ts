@@ -38,7 +38,7 @@ async function addHistory(app: App, child: Profile, now: number) {
   if (!first || !second) return;
   app.progress.save(child.id, first.id, 0, true);
   app.progress.save(child.id, second.id, Math.round(second.durationSec * 0.42 * SECOND), false);
-  for (const { id } of duas.slice(0, 1)) app.progress.setLearned(child.id, id, true);
+  for (const { id } of duas.slice(0, 1)) app.learning.mark(child.id, id, true);
   const sessions = EVENINGS.map((minutes, daysAgo) => ({
     id: `sample-${daysAgo}`,
     itemId: first.id,

@@ -7,7 +7,6 @@ test('the banner comes at bedtime without a reload, and goes at 05:00', async ({
   await expect(app.role('heading')).toHaveText([
     'Amina',
     'It’s bedtime',
-    'Continue',
     'Short and sleepy',
     'Soft sounds',
     'Du’as for tonight',

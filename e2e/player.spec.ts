@@ -47,27 +47,32 @@ test('check 5: a 5-minute timer ramps the real volume down, pauses, and the plac
   expect(resumed.currentTime - last.seconds).toBeLessThan(8);
 });
 
-test('check 7: each child has their own Continue row', async ({ app }) => {
-  const row = app.role('group', 'Continue');
-  await app.start({ children: [{}, YUSUF] });
-  await app.playStory('Nuh and the Great Ship');
-  await app.tap('Pause');
-  await app.scrubTo(0.48);
-  await app.tap('Play');
-  await app.page.waitForFunction(() => {
-    const sound = window.audioElements.find(
-      (element) => element.currentTime / element.duration >= 0.5,
-    );
-    // As the lock screen's Pause would.
-    sound?.pause();
-    return sound;
+for (const time of ['12:00', '20:00']) {
+  test(`check 7: each child has their own Continue row, at ${time}`, async ({ app }) => {
+    const row = app.role('group', 'Continue');
+    await app.start({ children: [{}, YUSUF] });
+    await app.setClock(`2027-01-06T${time}:00Z`);
+    await app.page.goto('/story/nuh-ship');
+    await app.tap('Play');
+    await app.expectSound();
+    await app.tap('Pause');
+    await app.scrubTo(0.48);
+    await app.tap('Play');
+    await app.page.waitForFunction(() => {
+      const sound = window.audioElements.find(
+        (element) => element.currentTime / element.duration >= 0.5,
+      );
+      // As the lock screen's Pause would.
+      sound?.pause();
+      return sound;
+    });
+    await app.tap('Close player', 'Back', 'Switch child', 'Yusuf');
+    await expect(app.heading('Yusuf')).toBeVisible();
+    await expect(row.getByRole('button')).toHaveCount(0);
+    await app.tap('Switch child', 'Amina');
+    await expect(row.getByRole('button')).toContainText('50%');
   });
-  await app.tap('Close player', 'Back', 'Switch child', 'Yusuf');
-  await expect(app.heading('Yusuf')).toBeVisible();
-  await expect(row.getByRole('button')).toHaveCount(0);
-  await app.tap('Switch child', 'Amina');
-  await expect(row.getByRole('button')).toContainText('50%');
-});
+}
 
 test('the text follows the voice, yields to a scroll and comes back, and a tap plays from there', async ({
   app,
@@ -111,11 +116,13 @@ test('rain plays under the story at its own volume, and pauses with it', async (
   await expect.poll(volumes).toEqual([0.3, 1]);
 });
 
-test('a missing transcript never stops the audio', async ({ app }) => {
+test('a missing transcript never stops the audio, and comes back by itself', async ({ app }) => {
   await app.start({ children: [YUSUF] });
   await app.breakHost('media/**/*.json', 404);
   await app.playStory('Nuh and the Great Ship');
   await expect(app.heading('The words can’t load')).toBeVisible();
+  await app.page.unrouteAll();
+  await expect(app.role('region', 'Story text')).toBeVisible();
 });
 
 test('the screen stays awake only while text shows and sound plays', async ({ app, page }) => {
@@ -139,4 +146,19 @@ test('the screen stays awake only while text shows and sound plays', async ({ ap
   await expectLocks(1);
   await app.tap('Close player');
   await expectLocks(0);
+});
+
+test('a scrubber held through the chapter’s end lands in that chapter', async ({ app, page }) => {
+  await app.start();
+  await app.playStory('Sulayman and the Little Ant');
+  await app.scrubTo(0.94);
+  const { x, y, width, height } = await app.role('slider', 'Position').boundingBox();
+  await page.mouse.move(x + width * 0.9, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width * 0.5, y + height / 2, { steps: 4 });
+  await app.expectSilence();
+  await page.mouse.up();
+  await app.expectSound();
+  await expect(app.text('Chapter 1 of 2')).toBeVisible();
+  expect((await app.sounds())[0].currentTime).toBeGreaterThan(60);
 });

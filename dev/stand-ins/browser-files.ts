@@ -1,4 +1,4 @@
-import type { Files, Folder } from '@/services/files';
+import type { Files, Folder } from '@/services/folders';
 
 /** Files as blobs in the Cache API. Blob addresses play with the browser offline. */
 function browserFolder(cacheName: string): Folder {
@@ -34,6 +34,7 @@ function browserFolder(cacheName: string): Folder {
     },
     uri: (name) => files.get(name)?.uri ?? '',
     read: async (name) => new Uint8Array(await blobOf(name).arrayBuffer()),
+    readText: (name) => blobOf(name).text(),
     append: (name, bytes) => store(name, new Blob([blobOf(name), bytes])),
     async rename(from, to) {
       await store(to, blobOf(from));
@@ -44,8 +45,10 @@ function browserFolder(cacheName: string): Folder {
 }
 
 export const createBrowserFiles = (): Files => ({
+  catalog: browserFolder('catalog'),
   downloads: browserFolder('downloads'),
   cache: browserFolder('sounds'),
+  recordings: browserFolder('recordings'),
   freeBytes: async () => null,
   // expo-image keeps no cache of its own in a browser.
   clearImageCaches: async () => {},

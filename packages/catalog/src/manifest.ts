@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { atMost } from './limits';
 import { chapterSchema, duaSchema, soundscapeSchema, storySchema } from './records';
 
 /** What the server promises to send. */
@@ -14,7 +15,7 @@ export type Manifest = z.infer<typeof manifestSchema>;
 
 function readableRecords<T>(schema: z.ZodMiniType<T>) {
   return z.pipe(
-    z.array(z.unknown()),
+    atMost(20_000),
     z.transform((records) =>
       records.flatMap((record) => {
         const parsed = schema.safeParse(record);

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { atMost } from './limits';
 
 const time = z.int().check(z.nonnegative());
 
@@ -15,10 +16,10 @@ const segmentSchema = z.object({
   endMs: time,
   text: z.string(),
   arabic: z.nullable(z.string()),
-  words: z.optional(z.array(wordSchema)),
+  words: z.optional(z.pipe(atMost(500), z.array(wordSchema))),
 });
 
-export const transcriptSchema = z.array(segmentSchema);
+export const transcriptSchema = z.pipe(atMost(5000), z.array(segmentSchema));
 
 export type Word = z.infer<typeof wordSchema>;
 export type Segment = z.infer<typeof segmentSchema>;

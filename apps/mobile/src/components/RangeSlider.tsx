@@ -12,11 +12,12 @@ interface RangeSliderProps {
   valueText: string;
   /** How far an arrow key or a screen reader's swipe moves it. */
   step: number;
+  onGrab?: () => void;
   onSlide: (value: number) => void;
   onCommit: (value: number) => void;
 }
 
-export function RangeSlider({ step, onSlide, onCommit, ...reading }: RangeSliderProps) {
+export function RangeSlider({ step, onGrab, onSlide, onCommit, ...reading }: RangeSliderProps) {
   const { action, line } = usePalette();
   const { value, max } = reading;
   const onStep = (direction: number) => onCommit(clamp(value + direction * step, 0, max));
@@ -29,6 +30,7 @@ export function RangeSlider({ step, onSlide, onCommit, ...reading }: RangeSlider
           value={value || Number.EPSILON}
           maximumValue={max}
           step={1}
+          onSlidingStart={onGrab}
           onValueChange={onSlide}
           onSlidingComplete={onCommit}
           minimumTrackTintColor={action}

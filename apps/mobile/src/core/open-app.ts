@@ -1,12 +1,20 @@
 import { createStore } from 'zustand/vanilla';
-import { createCatalog } from '@/domain/catalog/catalog';
+import { shallow } from 'zustand/vanilla/shallow';
+import { createAdmission } from '@/domain/access/admission';
+import type { Circumstances } from '@/domain/access/refusal';
+import { openCatalog } from '@/domain/catalog/catalog';
 import { buildLibrary } from '@/domain/catalog/library';
 import { createDownloads } from '@/domain/downloads/downloads';
 import { createProfiles } from '@/domain/family/profiles';
+import { createBookkeeper } from '@/domain/listening/bookkeeper';
 import { createHistory } from '@/domain/listening/history';
+import { createLearning } from '@/domain/listening/learning';
+import { createDailyLimit } from '@/domain/listening/limit';
 import { createMeter } from '@/domain/listening/meter';
 import { createProgress } from '@/domain/listening/progress';
 import { openMedia } from '@/domain/media/media';
+import { createSupply } from '@/domain/media/supply';
+import { createTranscriptLoader } from '@/domain/media/transcripts';
 import { createGate } from '@/domain/pin/gate';
 import { isRunning } from '@/domain/playback/playback';
 import { createPlayer } from '@/domain/playback/player';
@@ -16,6 +24,7 @@ import { derive } from '@/lib/watchable';
 import type { Services } from '@/services/services';
 import { openRecords } from '@/storage/records';
 import { finishInterruptedErasure } from './erase';
+import { watchListener } from './listener';
 
 export type App = Awaited<ReturnType<typeof openApp>>;
 
@@ -26,15 +35,17 @@ export type Stage = 'welcome' | 'first-child' | 'choosing' | 'listening' | 'good
 export async function openApp(services: Services) {
   const { clock, lifecycle, network, purchases } = services;
   await finishInterruptedErasure(services);
-  const [records, media] = await Promise.all([openRecords(services.storage), openMedia(services)]);
-  const gate = await createGate(services, records);
+  const [records, media] = await Promise.all([openRecords(services), openMedia(services)]);
+  const [gate, catalog] = await Promise.all([
+    createGate(services, records),
+    openCatalog(services, records),
+  ]);
 
   const now = createStore(() => clock.now());
-  const catalog = createCatalog(services, records);
   const profiles = createProfiles(services, records);
   const progress = createProgress(services, records);
   const history = createHistory(services, records);
-  const meter = createMeter(services, records, history);
+  const meter = createMeter(services, history);
   const premium = createPremium(services, records, now);
   const hasPremium = premium.isActive;
   const downloads = createDownloads(services, records, { catalog, media, premium: hasPremium });
@@ -44,15 +55,33 @@ export async function openApp(services: Services) {
       downloads.all.getState().filter(({ state }) => state === 'done'),
     ),
   );
-  const around = { catalog, hasPremium, library, media, meter, profiles, progress };
-  const player = createPlayer(services, records, around);
+  for (const { id } of profiles.all.getState()) {
+    progress.recover(id);
+    void history.recover(id);
+  }
+  const limit = createDailyLimit(clock, records, { children: profiles.all, history, meter, now });
+  const circumstances = derive(
+    [hasPremium, catalog.online, limit.reached, profiles.active, media.held],
+    (): Circumstances => ({
+      hasPremium: hasPremium.getState(),
+      isOnline: catalog.online.getState(),
+      isAtLimit: limit.reached.getState().some((id) => id === profiles.active.getState()?.id),
+      held: media.held.getState(),
+    }),
+    shallow,
+  );
+  const player = createPlayer(services, records, {
+    listener: watchListener(clock, profiles, library),
+    admission: createAdmission(circumstances, limit.recheck),
+    supply: createSupply(catalog, media),
+    books: createBookkeeper(meter, progress),
+  });
 
   const stage = derive(
-    [profiles.all, profiles.active, gate.state, player.state, meter.extensionsGiven, now],
+    [profiles.all, profiles.active, gate.state, player.state, circumstances],
     (): Stage => {
-      const child = profiles.active.getState();
-      if (child) {
-        const isDone = !isRunning(player.state.getState()) && meter.isAtLimit(child);
+      if (profiles.active.getState()) {
+        const isDone = circumstances.getState().isAtLimit && !isRunning(player.state.getState());
         return isDone ? 'goodnight' : 'listening';
       }
       if (profiles.all.getState().length > 0) return 'choosing';
@@ -77,10 +106,14 @@ export async function openApp(services: Services) {
   const subscriptions = [
     lifecycle.onForeground(() => {
       player.dropStaleTimer();
+      void gate.onForeground();
       void media.rescan();
       catchUp();
     }),
-    lifecycle.onBackground(gate.onBackground),
+    lifecycle.onBackground(() => {
+      gate.onBackground();
+      player.setScrubbing(false);
+    }),
     network.onChange(catchUp),
     purchases.onChange(() => void premium.recheck()),
     // Sounds that a new release has replaced would otherwise stay cached for good.
@@ -92,29 +125,36 @@ export async function openApp(services: Services) {
     ),
   ];
 
-  for (const { id } of profiles.all.getState()) {
-    progress.recover(id);
-    void history.recover(id);
-  }
   catchUp();
   downloads.resumeQueue();
 
   return {
-    ...around,
+    catalog,
+    circumstances,
     downloads,
     gate,
+    hasPremium,
     history,
+    learning: createLearning(services, records),
+    library,
+    limit,
+    loadTranscript: createTranscriptLoader(clock, media),
+    media,
     now,
     player,
     premium,
+    profiles,
+    progress,
     stage,
     storageHealth: records.health,
+    losses: records.losses,
+    dismissLosses: records.dismissLosses,
 
     /** After this, nothing of this app writes to the device. */
     async close() {
-      for (const stop of [...subscriptions, stopTicking, catalog.stop, gate.stop]) stop();
+      for (const stop of [...subscriptions, stopTicking, gate.stop]) stop();
       player.close();
-      await Promise.all([downloads.stop(), media.stop()]);
+      await Promise.all([catalog.close(), downloads.stop(), media.stop()]);
       await records.close();
     },
   };

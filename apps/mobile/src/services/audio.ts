@@ -27,7 +27,7 @@ export interface AudioOutput {
   /** Owns the lock screen. */
   main: Channel;
   /** The soundscape under a story. */
-  layer: Channel;
+  ambience: Channel;
   /** The first call must come in the foreground. Null takes the last title off. */
   showOnLockScreen(card: ExpoAudio.AudioMetadata | null): void;
 }
@@ -115,7 +115,7 @@ export function createAudioOutput(library: AudioLibrary): AudioOutput {
   let ownsLockScreen = false;
   return {
     main: channelOf(main),
-    layer: channelOf(library.createAudioPlayer(null, options)),
+    ambience: channelOf(library.createAudioPlayer(null, options)),
     showOnLockScreen(card) {
       // Activating twice can crash Android and stacks handlers on iOS.
       if (ownsLockScreen) {

@@ -1,24 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
-
-/** Files are known by name alone, because iOS moves the app's container on update. */
-export interface Folder {
-  /** Each file's size in bytes, by name. */
-  list(): Promise<Record<string, number>>;
-  uri(name: string): string;
-  read(name: string): Promise<Uint8Array<ArrayBuffer>>;
-  append(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
-  rename(from: string, to: string): Promise<void>;
-  remove(name: string): Promise<void>;
-}
-
-export interface Files {
-  downloads: Folder;
-  /** The system may empty it. */
-  cache: Folder;
-  freeBytes(): Promise<number | null>;
-  clearImageCaches(): Promise<void>;
-}
+import type { Files, Folder } from './folders';
 
 function deviceFolder(directory: () => Directory): Folder {
   const file = (name: string) => new File(directory(), name);
@@ -29,6 +11,7 @@ function deviceFolder(directory: () => Directory): Folder {
     },
     uri: (name) => file(name).uri,
     read: (name) => file(name).bytes(),
+    readText: (name) => file(name).text(),
     async append(name, bytes) {
       const target = file(name);
       if (!target.exists) target.create({ intermediates: true });
@@ -43,8 +26,10 @@ function deviceFolder(directory: () => Directory): Folder {
 }
 
 export const deviceFiles: Files = {
+  catalog: deviceFolder(() => new Directory(Paths.document, 'catalog')),
   downloads: deviceFolder(() => new Directory(Paths.document, 'downloads')),
   cache: deviceFolder(() => new Directory(Paths.cache, 'sounds')),
+  recordings: deviceFolder(() => new Directory(Paths.document, 'recordings')),
   freeBytes: async () => Paths.availableDiskSpace ?? null,
   async clearImageCaches() {
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);

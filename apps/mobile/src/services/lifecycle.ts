@@ -1,6 +1,7 @@
 import { AppState, type AppStateStatus } from 'react-native';
 
 export interface Lifecycle {
+  isInForeground(): boolean;
   onForeground(listener: () => void): () => void;
   onBackground(listener: () => void): () => void;
 }
@@ -13,6 +14,7 @@ const on = (wanted: AppStateStatus) => (listener: () => void) => {
 };
 
 export const deviceLifecycle: Lifecycle = {
+  isInForeground: () => AppState.currentState !== 'background',
   onForeground: on('active'),
   onBackground: on('background'),
 };

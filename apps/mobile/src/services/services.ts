@@ -2,7 +2,7 @@ import type { AudioOutput } from './audio';
 import type { Clock } from './clock';
 import type { ContentHost } from './content';
 import type { Cryptography } from './cryptography';
-import type { Files } from './files';
+import type { Files } from './folders';
 import type { Lifecycle } from './lifecycle';
 import type { Network } from './network';
 import type { PurchaseService } from './purchases';

@@ -1,17 +1,15 @@
-import { createStore } from 'zustand/vanilla';
-import type { KeyValueStorage } from '@/services/storage';
+import { createWriter, type StorageServices } from './writer';
 
 const DAMAGED = '#damaged';
 
-/**
- * The stored text, read once at launch. Writes land in the order they were made, and one that
- * fails is tried again with the next.
- */
-export async function openDisk(storage: KeyValueStorage) {
+/** The stored text, read once at launch. */
+export async function openDisk(services: StorageServices) {
+  const { storage } = services;
+  const writer = createWriter(services);
   const storedKeys = await storage.keys();
   const texts = new Map<string, string>();
-  /** What couldn't be read can't be copied aside either, so it is never written over. */
-  const unreadable = new Set<string>();
+  /** What is whole for all we know, but can't be read by this run. It is never written over. */
+  const withheld = new Set<string>();
   await Promise.all(
     storedKeys.map((key) =>
       storage
@@ -19,76 +17,56 @@ export async function openDisk(storage: KeyValueStorage) {
         .catch(() => storage.get(key))
         .then(
           (text) => text !== null && texts.set(key, text),
-          () => unreadable.add(key),
+          () => withheld.add(key),
         ),
     ),
   );
 
-  const health = createStore(() => ({ failing: false }));
-  /** Null removes the key. */
-  const unsaved = new Map<string, string | null>();
-  let queue: Promise<unknown> = Promise.resolve();
-  let closed = false;
+  const allKeys = (prefix: string) =>
+    [...texts.keys(), ...withheld].filter((key) => key.startsWith(prefix));
 
-  const awaitsItsCopy = (key: string) =>
-    [...unsaved].some(([other, text]) => text !== null && other.startsWith(key + DAMAGED));
-
-  async function flush() {
-    for (const [key, text] of [...unsaved]) {
-      if (awaitsItsCopy(key) || (text !== null && unreadable.has(key))) {
-        health.setState({ failing: true });
-        continue;
-      }
-      try {
-        await (text === null ? storage.remove([key]) : storage.set(key, text));
-        if (unsaved.get(key) === text) unsaved.delete(key);
-      } catch {
-        health.setState({ failing: true });
-      }
-    }
-    if (unsaved.size === 0) health.setState({ failing: false });
-  }
-
-  /** Resolves to whether the change reached the device. */
-  function write(key: string, text: string | null): Promise<boolean> {
-    if (closed) return Promise.resolve(false);
-    if (text !== (texts.get(key) ?? null) || unreadable.has(key)) unsaved.set(key, text);
+  /** Null removes the key. Resolves to whether the change reached the device. */
+  async function write(key: string, text: string | null, after?: string): Promise<boolean> {
+    if (withheld.has(key)) return false;
+    if (text === (texts.get(key) ?? null)) return writer.landed(key);
     if (text === null) texts.delete(key);
     else texts.set(key, text);
-    const landed = queue.then(flush).then(() => unsaved.get(key) !== text);
-    queue = landed;
-    return landed;
+    return writer.write(key, text, after);
+  }
+
+  /** What a parent deletes goes whole, whether or not it could be read. */
+  async function purge(keys: string[]): Promise<boolean> {
+    for (const key of keys) {
+      texts.delete(key);
+      withheld.delete(key);
+    }
+    return (await Promise.all(keys.map((key) => writer.write(key, null)))).every(Boolean);
   }
 
   return {
-    health,
+    health: writer.health,
+    flushed: writer.flushed,
+    close: writer.close,
     wasEmpty: storedKeys.length === 0,
     read: (key: string) => texts.get(key),
-    keys: (prefix: string) =>
-      [...texts.keys()].filter((key) => key.startsWith(prefix) && !key.includes(DAMAGED)),
+    isWithheld: (key: string) => withheld.has(key),
+    keys: (prefix: string) => allKeys(prefix).filter((key) => !key.includes(DAMAGED)),
     write,
 
-    /** Moves a damaged record out of the way, where it can still be recovered. */
-    setAside(key: string, text: string) {
+    withhold(key: string) {
+      texts.delete(key);
+      withheld.add(key);
+    },
+
+    /** Replaces a damaged record, once a copy is safe where it can still be recovered. */
+    setAside(key: string, damaged: string, replacement: string | null) {
       let copy = key + DAMAGED;
-      while (texts.has(copy) && texts.get(copy) !== text) copy += '+';
-      void write(copy, text);
-      void write(key, null);
+      while (withheld.has(copy) || (texts.get(copy) ?? damaged) !== damaged) copy += '+';
+      void write(copy, damaged);
+      void write(key, replacement, copy);
     },
 
-    /** Removes damaged copies too. */
-    async removeAll(prefix: string): Promise<boolean> {
-      const keys = [...texts.keys(), ...unreadable].filter((key) => key.startsWith(prefix));
-      const landed = await Promise.all(keys.map((key) => write(key, null)));
-      return landed.every(Boolean);
-    },
-
-    /** Resolves once every write made so far has been tried. */
-    flushed: () => queue,
-
-    async close() {
-      closed = true;
-      await queue;
-    },
+    remove: (key: string) => purge([key, ...allKeys(key + DAMAGED)]),
+    removeAll: (prefix: string) => purge(allKeys(prefix)),
   };
 }

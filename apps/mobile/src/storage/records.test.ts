@@ -1,3 +1,4 @@
+import { dayOf } from '@/lib/calendar';
 import { Phone } from '@/test/phone';
 import formatOne from './test/format-1.json';
 
@@ -17,7 +18,7 @@ function readEverything({ app }) {
   return app.profiles.all.getState().map(({ id, name }) => ({
     name,
     places: app.progress.places(id).getState(),
-    learned: Object.keys(app.progress.learned(id).getState()),
+    learned: Object.keys(app.learning.learned(id).getState()),
     preferences: app.profiles.preferences(id).getState(),
     seconds: app.history
       .week(id, '2027-01-04')
@@ -27,15 +28,17 @@ function readEverything({ app }) {
   }));
 }
 
-test('format 1 opens whole', async () => {
-  const phone = await restored();
+async function expectWhole(phone) {
   const app = await phone.launch();
   expect(readEverything(phone)).toMatchObject([
     {
       name: 'Amina',
-      places: { 'ship-1': { completedAt: expect.any(Number) }, 'ship-2': { positionMs: 18_000 } },
+      places: {
+        'ship-1': { finishedOn: [dayOf(1799237085200)] },
+        'ship-2': { positionMs: 18_000 },
+      },
       learned: ['lying-down'],
-      preferences: { layerId: 'rain', textSize: 'large' },
+      preferences: { ambienceId: 'rain', ambienceVolume: 0.4, textSize: 'large' },
       seconds: [300, 18],
       folded: { '2026-01-05': [0, 600, 0, 0, 0, 0, 0] },
     },
@@ -47,18 +50,61 @@ test('format 1 opens whole', async () => {
   expect(await phone.play(phone.story('ship', 'micro'))).toBeNull();
   expect(await app.gate.tryPin('1234')).toBe('right');
   expect([...phone.storage.data.keys()].filter((key) => key.includes('damaged'))).toEqual([]);
+  expect(app.losses.getState()).toEqual([]);
+  expect(app.library.getState().chapterById.size).toBe(4);
+}
+
+test('format 1 opens whole offline, and again once it is migrated', async () => {
+  const phone = await restored();
+  await expectWhole(phone);
+  expect(JSON.parse(phone.storage.data.get('catalog')).data.copy).toEqual({
+    fileName: [...phone.files.catalog.data.keys()][0],
+  });
+  await expectWhole(phone);
+});
+
+test('format 1 opens whole after a kill at each write of its migration', async () => {
+  let writesLeft = -1;
+  let kills = 0;
+  for (; writesLeft < 0; kills++) {
+    const phone = await restored();
+    writesLeft = kills;
+    const spies = [
+      [phone.storage, 'set'],
+      [phone.storage, 'remove'],
+      [phone.files.catalog, 'append'],
+      [phone.files.catalog, 'remove'],
+    ].map(([device, name]) => {
+      const write = device[name];
+      const dying = (...what) => (writesLeft-- > 0 ? write(...what) : new Promise(() => {}));
+      return jest.spyOn(device, name).mockImplementation(dying);
+    });
+    await phone.launch();
+    readEverything(phone);
+    await phone.settle();
+    for (const spy of spies) spy.mockRestore();
+    await expectWhole(phone);
+    expect(phone.files.catalog.data.size).toBe(1);
+  }
+  expect(kills).toBeGreaterThan(8);
+});
+
+test('a download’s error sentence becomes its code', async () => {
+  const phone = await restored();
+  const { data } = formatOne.storage['download/ship-micro'];
+  const failed = { ...data, state: 'failed', error: 'Not enough storage' };
+  phone.storage.data.set('download/ship-micro', JSON.stringify({ v: 1, data: failed }));
+  expect((await phone.launch()).downloads.all.getState()).toMatchObject([{ error: 'no-space' }]);
 });
 
 describe.each(Object.keys(formatOne.storage))('the record %s', (key) => {
-  const childrenLeft = key.startsWith('profile/') ? 1 : 2;
-
-  test.each(['{"v":1,"data":', '{"v":1,"data":7}', '{"v":99,"data":{}}'])(
+  test.each(['{"v":1,"data":', '{"v":1,"data":7}', '{"data":{}}'])(
     'damaged as %s is kept aside',
     async (damage) => {
       const phone = await restored();
       phone.storage.data.set(key, damage);
       const { gate } = await phone.launch();
-      expect(readEverything(phone)).toHaveLength(childrenLeft);
+      expect(readEverything(phone)).toHaveLength(2);
       await phone.settle();
 
       expect(phone.storage.data.get(`${key}#damaged`)).toBe(damage);
@@ -67,9 +113,35 @@ describe.each(Object.keys(formatOne.storage))('the record %s', (key) => {
       );
       expect([...phone.storage.data.keys()]).toEqual(expect.arrayContaining(others));
       expect(gate.state.getState()).toEqual({ hasPin: true, isOpen: false });
-      expect(await gate.tryPin('0000')).toBe('wrong');
+      expect(await gate.tryPin('0000')).toBe(key === 'pin-tries' ? 'locked' : 'wrong');
     },
   );
+
+  test('from a later version survives a run untouched', async () => {
+    const phone = await restored();
+    const later = '{"v":99,"data":{"unheardOf":true}}';
+    phone.storage.data.set(key, later);
+    phone.switches.setState({ host: 'healthy', store: 'healthy', subscription: 'yearly' });
+    const app = await phone.launch();
+    for (const child of app.profiles.all.getState()) {
+      app.profiles.choose(child.id);
+      app.profiles.prefer({ textSize: 'small' });
+      app.learning.mark(child.id, 'last-words', true);
+      app.limit.giveMoreToday(child);
+      app.player.setTimer(5);
+      await app.profiles.edit(child.id, { age: 4 });
+      expect(await phone.play()).toBeNull();
+      await phone.pass(12);
+    }
+    readEverything(phone);
+    await app.gate.tryPin('0000');
+    await phone.download(phone.story('milk', 'micro'));
+    await app.close();
+
+    expect(phone.storage.data.get(key)).toBe(later);
+    expect(phone.files.downloads.data.has('ship-micro.20s.wav')).toBe(true);
+    expect(app.losses.getState()).toMatchObject([{ cause: 'newer' }]);
+  });
 
   test('is not written over when it can’t be read', async () => {
     const phone = await restored();
@@ -79,8 +151,8 @@ describe.each(Object.keys(formatOne.storage))('the record %s', (key) => {
       return action === 'get' && at === key;
     };
     const { gate } = await phone.launch();
-    expect(readEverything(phone)).toHaveLength(childrenLeft);
-    expect(await gate.tryPin('0000')).toBe('wrong');
+    expect(readEverything(phone)).toHaveLength(2);
+    expect(await gate.tryPin('0000')).toBe(key === 'pin-tries' ? 'locked' : 'wrong');
     expect(written).not.toContain(key);
   });
 });
@@ -105,7 +177,7 @@ test('a damaged record stays where it is until its copy is safe', async () => {
 test('with writes failing, the app plays and locks as usual, says so, and catches up', async () => {
   const phone = await Phone.withFamily();
   phone.storage.fails = (action) => action !== 'get';
-  const { gate, player, storageHealth } = await phone.launch();
+  const { gate, player, profiles, storageHealth } = await phone.launch();
   await phone.play();
   await phone.pass(30);
   player.pause();
@@ -114,7 +186,7 @@ test('with writes failing, the app plays and locks as usual, says so, and catche
   expect(storageHealth.getState().failing).toBe(true);
 
   phone.storage.fails = () => false;
-  player.prefer({ textSize: 'large' });
+  profiles.prefer({ textSize: 'large' });
   await phone.settle();
   expect(storageHealth.getState().failing).toBe(false);
   await phone.launch();

@@ -1,98 +1,149 @@
-import type * as z from 'zod/mini';
 import { createStore } from 'zustand/vanilla';
-import type { Watchable } from '@/lib/watchable';
-import type { KeyValueStorage } from '@/services/storage';
+import { derive, type Watchable } from '@/lib/watchable';
 import { openDisk } from './disk';
-import { seal, unseal } from './envelope';
+import { type Loss, lossesRecord } from './losses';
+import { type RecordKind, seal, unseal } from './record-kind';
+import type { StorageServices } from './writer';
 
 /** One stored record. Changes show at once and resolve to whether they reached the device. */
 export interface Cell<T> extends Watchable<T> {
+  /** Why this run couldn't read what was stored here. */
+  loss: Loss['cause'] | undefined;
+  /** Changes it for this run alone. */
+  assume(value: T): void;
   save(value: T): Promise<boolean>;
   clear(): Promise<boolean>;
 }
 
 /** Records of one kind, each under its own key, so that a damaged one costs none of the rest. */
 export interface Collection<T> extends Watchable<Readonly<Record<string, T>>> {
-  save(id: string, value: T): Promise<boolean>;
+  /** False while the device holds some that this run can't read. */
+  isWhole(): boolean;
+  save(name: string, value: T): Promise<boolean>;
   /** Like `save`, but nothing changes unless it reached the device. */
-  commit(id: string, value: T): Promise<boolean>;
-  remove(id: string): Promise<boolean>;
+  commit(name: string, value: T): Promise<boolean>;
+  remove(name: string): Promise<boolean>;
 }
 
 export type Records = Awaited<ReturnType<typeof openRecords>>;
 
-/** Records are parsed on first use, so years of history don't slow the launch. */
-export async function openRecords(storage: KeyValueStorage) {
-  const disk = await openDisk(storage);
-  const cells = new Map<string, Cell<unknown>>();
+type SharedKind<T> = RecordKind<T, 'family' | 'device'>;
+type Address = Pick<Loss, 'childId' | 'name'>;
 
-  function read<T>(key: string, schema: z.ZodMiniType<T>): T | undefined {
-    const text = disk.read(key);
-    if (text === undefined) return undefined;
-    const value = unseal(text, schema);
-    if (value === undefined) disk.setAside(key, text);
-    return value;
+/** All of a child's records sit under one prefix, so deleting the child misses none. */
+const prefixOf = (childId: string | null) => (childId === null ? '' : `child/${childId}/`);
+const keyOf = ({ key }: { key: string }, { childId, name }: Address) =>
+  prefixOf(childId) + key + name;
+
+/** Records are parsed and migrated on first use, so years of history don't slow the launch. */
+export async function openRecords(services: StorageServices) {
+  const disk = await openDisk(services);
+  const cells = new Map<string, Cell<unknown>>();
+  const withheld = createStore<Loss[]>(() => []);
+  const damaged = cell(lossesRecord, [], { childId: null, name: '' });
+
+  async function report(loss: Loss) {
+    // The first use may be a screen's, which mustn't change a store while it is being drawn.
+    await Promise.resolve();
+    if (loss.cause === 'damaged') void damaged.save([...damaged.getState(), loss]);
+    else withheld.setState((losses) => [...losses, loss], true);
   }
 
-  /** The same key always gives the same cell. */
-  function cell<T>(key: string, schema: z.ZodMiniType<T>, empty: NoInfer<T>): Cell<T> {
+  function read<T>(kind: RecordKind<T>, address: Address): { value?: T; loss?: Loss['cause'] } {
+    const key = keyOf(kind, address);
+    const text = disk.read(key);
+    if (text === undefined && !disk.isWithheld(key)) return {};
+    const found = text === undefined ? 'unreadable' : unseal(kind, text);
+    if (typeof found !== 'string') {
+      if (found.wasMigrated) void disk.write(key, seal(kind, found.value));
+      return { value: found.value };
+    }
+    const value = kind.ifLost?.(address.name);
+    if (text === undefined || found === 'newer') disk.withhold(key);
+    else disk.setAside(key, text, value === undefined ? null : seal(kind, value));
+    void report({ ...address, kind: kind.key, cause: found });
+    return { value, loss: found };
+  }
+
+  /** The same address always gives the same cell. */
+  function cell<T>(kind: RecordKind<T>, empty: NoInfer<T>, address: Address): Cell<T> {
+    const key = keyOf(kind, address);
     const known = cells.get(key);
     if (known) return known as Cell<T>;
-    const store = createStore<T>(() => read(key, schema) ?? empty);
-    const change = (value: T, text: string | null) => {
+    const { value = empty, loss } = read(kind, address);
+    const store = createStore<T>(() => value);
+    const change = (next: T, text: string | null) => {
       const landed = disk.write(key, text);
-      store.setState(value, true);
+      store.setState(next, true);
       return landed;
     };
     const created: Cell<T> = {
       ...store,
-      save: (value) => change(value, seal(value)),
+      loss,
+      assume: (next) => store.setState(next, true),
+      save: (next) => change(next, seal(kind, next)),
       clear: () => change(empty, null),
     };
     cells.set(key, created);
     return created;
   }
 
-  function collection<T>(prefix: string, schema: z.ZodMiniType<T>): Collection<T> {
+  const namesUnder = (prefix: string) => disk.keys(prefix).map((key) => key.slice(prefix.length));
+
+  function collection<T>(kind: SharedKind<T>): Collection<T> {
     const stored: Record<string, T> = {};
-    for (const key of disk.keys(prefix)) {
-      const value = read(key, schema);
-      if (value !== undefined) stored[key.slice(prefix.length)] = value;
+    for (const name of namesUnder(kind.key)) {
+      const { value } = read(kind, { childId: null, name });
+      if (value !== undefined) stored[name] = value;
     }
     const store = createStore(() => stored);
     return {
       ...store,
-      save(id, value) {
-        const landed = disk.write(prefix + id, seal(value));
-        store.setState({ [id]: value });
+      isWhole: () => !disk.keys(kind.key).some(disk.isWithheld),
+      save(name, value) {
+        const landed = disk.write(kind.key + name, seal(kind, value));
+        store.setState({ [name]: value });
         return landed;
       },
-      async commit(id, value) {
-        const before = disk.read(prefix + id) ?? null;
-        const landed = await disk.write(prefix + id, seal(value));
-        if (landed) store.setState({ [id]: value });
-        else void disk.write(prefix + id, before);
+      async commit(name, value) {
+        const before = disk.read(kind.key + name) ?? null;
+        const landed = await disk.write(kind.key + name, seal(kind, value));
+        if (landed) store.setState({ [name]: value });
+        else void disk.write(kind.key + name, before);
         return landed;
       },
-      remove(id) {
-        const landed = disk.write(prefix + id, null);
-        store.setState(({ [id]: _removed, ...rest }) => rest, true);
+      remove(name) {
+        const landed = disk.remove(kind.key + name);
+        store.setState(({ [name]: _removed, ...rest }) => rest, true);
         return landed;
       },
     };
   }
 
   return {
-    cell,
     collection,
-    keys: disk.keys,
+    cell: <T>(kind: SharedKind<T>, empty: NoInfer<T>) =>
+      cell(kind, empty, { childId: null, name: '' }),
+    childCell: <T>(childId: string, kind: RecordKind<T, 'child'>, empty: NoInfer<T>, name = '') =>
+      cell(kind, empty, { childId, name }),
+    childNames: <T>(childId: string, kind: RecordKind<T, 'child'>) =>
+      namesUnder(keyOf(kind, { childId, name: '' })),
+
+    removeChild(childId: string) {
+      const prefix = prefixOf(childId);
+      for (const key of cells.keys()) if (key.startsWith(prefix)) cells.delete(key);
+      return disk.removeAll(prefix);
+    },
+
+    losses: derive([damaged, withheld], () => [...damaged.getState(), ...withheld.getState()]),
+    dismissLosses() {
+      void damaged.clear();
+      withheld.setState([], true);
+    },
+
     health: disk.health,
     wasEmpty: disk.wasEmpty,
     flushed: disk.flushed,
     close: disk.close,
-    removeAll(prefix: string) {
-      for (const key of cells.keys()) if (key.startsWith(prefix)) cells.delete(key);
-      return disk.removeAll(prefix);
-    },
   };
 }

@@ -36,6 +36,7 @@ export function createMemoryFiles() {
       list: async () => Object.fromEntries([...data].map(([name, bytes]) => [name, bytes.length])),
       uri: (name) => `file://${files.container}/${folderName}/${name}`,
       read: async (name) => data.get(name),
+      readText: async (name) => Buffer.from(data.get(name)).toString(),
       append: async (name, bytes) =>
         void data.set(name, Buffer.concat([data.get(name) ?? Buffer.alloc(0), bytes])),
       async rename(from, to) {
@@ -49,14 +50,16 @@ export function createMemoryFiles() {
     container: 'first-install',
     free: null,
     hasCachedImages: true,
+    catalog: folder('catalog'),
     downloads: folder('downloads'),
     cache: folder('cache'),
+    recordings: folder('recordings'),
     freeBytes: async () => files.free,
     async clearImageCaches() {
       files.hasCachedImages = false;
     },
     exists: (uri) =>
-      [files.downloads, files.cache].some((at) =>
+      [files.downloads, files.cache, files.recordings].some((at) =>
         [...at.data.keys()].some((n) => at.uri(n) === uri),
       ),
   };

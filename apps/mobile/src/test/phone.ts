@@ -1,8 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import { type App, openApp } from '@/core/open-app';
-import { duaTrack, queueOf, soundscapeTrack } from '@/domain/playlist/track';
+import { duaPlaylist, soundscapePlaylist, storyPlaylist } from '@/domain/playlist/playlist';
 import { createAudioOutput, STATUS_INTERVAL_MS } from '@/services/audio';
 import { createContentHost } from '@/services/content';
+import { folderNames } from '@/services/folders';
 import { amina } from '../../../../dev/sample-family';
 import { createFakeHost } from '../../../../dev/stand-ins/fake-host';
 import { fixedCatalog } from '../../../../dev/stand-ins/fixed-catalog';
@@ -31,6 +32,9 @@ export class Phone {
   sounded = [];
   isStalled = false;
   isInCall = false;
+  isInForeground = true;
+  /** Says which streams the host fails, while it answers for everything else. */
+  failsToStream = (_uri) => false;
   confirmsPurchase = true;
 
   constructor({ platform = 'android', time = '2027-01-06T12:00:00', chapterSec = 300 } = {}) {
@@ -53,7 +57,7 @@ export class Phone {
 
   supplyOf(uri) {
     if (uri.startsWith('file:')) return this.files.exists(uri) ? 'flowing' : 'none';
-    if (this.switches.getState().host === 'offline') return 'none';
+    if (this.switches.getState().host === 'offline' || this.failsToStream(uri)) return 'none';
     return this.isStalled ? 'stalled' : 'flowing';
   }
 
@@ -69,9 +73,11 @@ export class Phone {
     const subscribe = (hear) => this.switches.subscribe((...s) => this.life === life && hear(...s));
     const switches = { getState, setState, subscribe };
     this.players = [new SimulatedPlayer(this), new SimulatedPlayer(this)];
-    [this.main, this.layer] = this.players;
+    [this.main, this.ambience] = this.players;
     this.foreground = createSignal();
     this.background = createSignal();
+    this.foreground.on(() => Object.assign(this, { isInForeground: true }));
+    this.background.on(() => Object.assign(this, { isInForeground: false }));
     const unclaimed = [...this.players];
     const send = (url, init) => {
       this.requests.push({ url, ...init.headers });
@@ -88,8 +94,15 @@ export class Phone {
       },
       content: createContentHost('https://content.invalid', withHostSwitches(send, switches)),
       cryptography: nodeCryptography,
-      files: { ...this.files, downloads: whileAlive(this.files.downloads) },
-      lifecycle: { onForeground: this.foreground.on, onBackground: this.background.on },
+      files: {
+        ...this.files,
+        ...Object.fromEntries(folderNames.map((name) => [name, whileAlive(this.files[name])])),
+      },
+      lifecycle: {
+        isInForeground: () => this.isInForeground,
+        onForeground: this.foreground.on,
+        onBackground: this.background.on,
+      },
       network: switchedNetwork({ isConnected: () => true, onChange: () => () => {} }, switches),
       purchases: createLocalStore(switches, this.clock.now, async () => this.confirmsPurchase),
       secrets: whileAlive(this.secrets),
@@ -110,13 +123,14 @@ export class Phone {
 
   async pass(seconds) {
     for (let step = 0; step < Math.round((seconds * 1000) / STATUS_INTERVAL_MS); step++) {
-      const [main, layer] = this.players.map((player) => {
+      const [main, ambience] = this.players.map((player) => {
         const { uri, volume } = player;
         return player.advance(STATUS_INTERVAL_MS) > 0 ? { uri, volume } : null;
       });
       this.clock.advance(STATUS_INTERVAL_MS);
       const childId = this.app.profiles.active.getState()?.id;
-      if (main || layer) this.sounded.push({ at: this.clock.monotonic(), childId, main, layer });
+      if (main || ambience)
+        this.sounded.push({ at: this.clock.monotonic(), childId, main, ambience });
       await this.settle();
     }
   }
@@ -141,15 +155,20 @@ export class Phone {
 
   story(id = 'ship', kind = 'full') {
     const story = this.app.library.getState().storyById.get(id);
-    return queueOf(story, kind);
+    return storyPlaylist(story, kind);
   }
 
-  soundscape = (id) => [soundscapeTrack(this.manifest.soundscapes.find((item) => item.id === id))];
-  dua = (id) => [duaTrack(this.manifest.duas.find((item) => item.id === id))];
+  soundscape = (id) => soundscapePlaylist(this.manifest.soundscapes.find((item) => item.id === id));
+  dua = (id) => duaPlaylist(this.manifest.duas.find((item) => item.id === id));
+
+  async download({ steps } = this.story()) {
+    for (const { track } of steps) this.app.downloads.add(track.story, [track.chapter]);
+    await this.settle();
+  }
 
   /** Returns once the first sound is about to play. */
-  async play(queue = this.story(), index = 0) {
-    const refusal = this.app.player.play(queue, index);
+  async play(playlist = this.story(), index = 0) {
+    const refusal = this.app.player.play(playlist, index);
     await this.pass(0.2);
     return refusal;
   }
@@ -165,6 +184,7 @@ export class Phone {
   sessions(child = 0) {
     return [...this.storage.data]
       .filter(([key]) => key.startsWith(`child/${this.childId(child)}/sessions/`))
+      .filter(([key]) => !key.includes('#damaged'))
       .flatMap(([, text]) => JSON.parse(text).data);
   }
 

@@ -82,6 +82,9 @@ export class SimulatedPlayer {
     const wasSounding = this.isSounding;
     this.playWhenReady = playWhenReady;
     if (!playWhenReady) this.hasAudioFocus = false;
+    // Android's media session prepares a player that has failed again.
+    const isPrepared = playWhenReady && this.uri && this.world.platform === 'android';
+    if (isPrepared && this.state === 'idle') this.state = 'loading';
     if (this.isSounding !== wasSounding) this.report();
   }
 

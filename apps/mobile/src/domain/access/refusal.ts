@@ -1,22 +1,27 @@
-export type Refusal = 'limit' | 'premium' | 'offline';
+import { type HeldFiles, isOnDevice, type Source } from '@/domain/media/media';
 
-export interface Item {
-  isFree: boolean;
-  isOnDevice: boolean;
-}
+export type Refusal = 'limit' | 'premium' | 'offline';
 
 export interface Circumstances {
   hasPremium: boolean;
   isOnline: boolean;
+  /** Of the child who is listening. */
   isAtLimit: boolean;
+  held: HeldFiles;
 }
 
-/** Why an item can't play, or null when it can. The player and every screen ask this. */
-export function refusalOf(item: Item, circumstances: Circumstances): Refusal | null {
-  if (circumstances.isAtLimit) return 'limit';
-  if (!item.isFree && !circumstances.hasPremium) return 'premium';
-  if (!item.isOnDevice && !circumstances.isOnline) return 'offline';
-  return null;
+/**
+ * Why an item can't play, or null when it can. The player and every screen ask this. An item with
+ * several sources plays if any of them does.
+ */
+export function refusalOf(
+  { hasPremium, isOnline, isAtLimit, held }: Circumstances,
+  { isFree }: { isFree: boolean },
+  ...sources: Source[]
+): Refusal | null {
+  if (isAtLimit) return 'limit';
+  if (!isFree && !hasPremium) return 'premium';
+  return isOnline || sources.some((source) => isOnDevice(held, source)) ? null : 'offline';
 }
 
 export const NEEDS_INTERNET = 'Needs internet';

@@ -1,39 +1,31 @@
-import { manifestSchema, receivedManifestSchema } from '@fanoos/catalog';
-import * as z from 'zod/mini';
+import { MAX_BYTES } from '@fanoos/catalog';
 import { createStore } from 'zustand/vanilla';
+import { retryDelayMs } from '@/lib/backoff';
+import { textOf } from '@/lib/bounded-body';
 import { withDeadline } from '@/lib/deadline';
-import { MINUTE, SECOND } from '@/lib/numbers';
 import type { Services } from '@/services/services';
 import type { Records } from '@/storage/records';
+import { openManifestCache } from './manifest-cache';
 
-const FIRST_RETRY_MS = 2 * SECOND;
-const LONGEST_RETRY_MS = MINUTE / 2;
-
-const cachedSchema = z.nullable(
-  z.object({ manifest: manifestSchema, etag: z.nullable(z.string()), fetchedAt: z.number() }),
-);
-
-export type Catalog = ReturnType<typeof createCatalog>;
+export type Catalog = Awaited<ReturnType<typeof openCatalog>>;
 
 /** The cached manifest, and whether its host can be reached. It keeps trying while it can't. */
-export function createCatalog({ clock, content, network }: Services, records: Records) {
-  const cached = records.cell('catalog', cachedSchema, null);
+export async function openCatalog(services: Services, records: Records) {
+  const { clock, content, network } = services;
+  const cache = await openManifestCache(services, records);
+  const { cached } = cache;
   const online = createStore(() => network.isConnected());
   let attempt: { controller: AbortController; done: Promise<void> } | null = null;
-  let retryMs = FIRST_RETRY_MS;
+  let failures = 0;
   let retryAt = 0;
   let cancelRetry = () => {};
 
-  async function fetchManifest(signal: AbortSignal) {
+  async function fetchManifest(signal: AbortSignal, alive: () => void) {
     const etag = cached.getState()?.etag ?? null;
     const response = await content.manifest({ etag, signal });
     if (response.status === 304 && etag) return;
-    if (!response.ok) throw new Error(`The host answered ${response.status}`);
-    const manifest = receivedManifestSchema.parse(await response.json());
-    if (manifest.stories.length === 0 || manifest.chapters.length === 0) {
-      throw new Error('The manifest has no readable story');
-    }
-    void cached.save({ manifest, etag: response.headers.get('ETag'), fetchedAt: clock.now() });
+    const text = await textOf(response, MAX_BYTES.manifest, alive);
+    if (!signal.aborted) cache.replace(text, response.headers.get('ETag'));
   }
 
   function stop() {
@@ -44,9 +36,9 @@ export function createCatalog({ clock, content, network }: Services, records: Re
 
   function settle(reached: boolean) {
     attempt = null;
-    if (!reached) cancelRetry = clock.after(retryMs, refresh);
-    retryAt = clock.monotonic() + retryMs;
-    retryMs = reached ? FIRST_RETRY_MS : Math.min(retryMs * 2, LONGEST_RETRY_MS);
+    failures = reached ? 0 : failures + 1;
+    if (!reached) cancelRetry = clock.after(retryDelayMs(failures), refresh);
+    retryAt = clock.monotonic() + retryDelayMs(failures);
     online.setState(reached, true);
   }
 
@@ -73,5 +65,10 @@ export function createCatalog({ clock, content, network }: Services, records: Re
     if (!online.getState() && clock.monotonic() >= retryAt) void refresh();
   }
 
-  return { cached, online, refresh, retryIfDue, stop };
+  function close() {
+    stop();
+    return cache.saved();
+  }
+
+  return { cached, online, refresh, retryIfDue, close };
 }

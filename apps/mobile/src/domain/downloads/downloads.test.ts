@@ -20,14 +20,8 @@ async function release(phone, firstChapter) {
   await phone.app.catalog.refresh();
 }
 
-async function download(phone, count = 1) {
-  const tracks = phone.story().slice(0, count);
-  phone.app.downloads.add(
-    tracks[0].story,
-    tracks.map(({ chapter }) => chapter),
-  );
-  await phone.settle();
-}
+const download = (phone, count = 1) =>
+  phone.download({ steps: phone.story().steps.slice(0, count) });
 
 /** The next request for audio gets this reply. */
 function replyOnce(phone, reply) {
@@ -62,7 +56,7 @@ test.each([
   await download(phone);
   await phone.pass(11);
   expect(phone.app.downloads.all.getState()).toMatchObject([
-    { state: 'failed', error: 'The download was interrupted' },
+    { state: 'failed', error: 'interrupted' },
   ]);
 
   await download(phone);
@@ -130,7 +124,7 @@ test('a 10 MB file with 59 MB free is refused, and the queue moves on', async ()
   await release(phone, { bytes: 10_000_000 });
   phone.files.free = 59_000_000;
   await download(phone, 2);
-  expect(states(phone)).toEqual(['Not enough storage', 'done']);
+  expect(states(phone)).toEqual(['no-space', 'done']);
 });
 
 test('deleting during a download leaves no file', async () => {

@@ -1,14 +1,12 @@
-import { type Chapter, type Story, storySchema } from '@fanoos/catalog';
+import { type Chapter, MAX_BYTES, type Story, storySchema } from '@fanoos/catalog';
 import { createStore } from 'zustand/vanilla';
 import type { Catalog } from '@/domain/catalog/catalog';
 import { folderHolding, type Media } from '@/domain/media/media';
-import { TransferError, transfer } from '@/domain/media/transfer';
+import { failureOf, transfer } from '@/domain/media/transfer';
 import { derive, type Watchable } from '@/lib/watchable';
 import type { Services } from '@/services/services';
 import type { Records } from '@/storage/records';
-import { type Download, downloadSchema, isPending, pathsOf } from './download';
-
-const INTERRUPTED = 'The download was interrupted';
+import { type Download, downloadRecord, isPending, pathsOf } from './download';
 
 export type Downloads = ReturnType<typeof createDownloads>;
 
@@ -18,7 +16,7 @@ export function createDownloads(
   records: Records,
   { catalog, media, premium }: { catalog: Catalog; media: Media; premium: Watchable<boolean> },
 ) {
-  const stored = records.collection('download/', downloadSchema);
+  const stored = records.collection(downloadRecord);
   /** A download whose audio has vanished counts as not downloaded. */
   const all = derive([stored, media.held], () =>
     Object.values(stored.getState())
@@ -33,8 +31,11 @@ export function createDownloads(
   let running: { id: string; controller: AbortController; done: Promise<void> } | null = null;
   let stopped = false;
 
+  /** While a record can't be read, there is no telling which files are strays. */
   const sweep = () =>
-    media.prune('downloads', () => Object.values(stored.getState()).flatMap(pathsOf));
+    stored.isWhole()
+      ? media.prune('downloads', () => Object.values(stored.getState()).flatMap(pathsOf))
+      : media.rescan();
 
   async function fetchFiles({ story, chapter }: Download, signal: AbortSignal) {
     const into = { folder: services.files.downloads, signal };
@@ -44,7 +45,11 @@ export function createDownloads(
       bytes: chapter.bytes,
       onProgress: (bytes) => receivedBytes.setState(bytes, true),
     });
-    await transfer(services, { ...into, path: chapter.transcriptPath });
+    await transfer(services, {
+      ...into,
+      path: chapter.transcriptPath,
+      mostBytes: MAX_BYTES.transcript,
+    });
     await transfer(services, { ...into, path: story.coverPath });
   }
 
@@ -56,15 +61,12 @@ export function createDownloads(
       wasInBackground = true;
     });
     void stored.save(id, { ...download, state: 'downloading' });
-    const error = await fetchFiles(download, signal).then(
-      () => null,
-      (cause) => (cause instanceof TransferError ? cause.message : INTERRUPTED),
-    );
+    const error = await fetchFiles(download, signal).then(() => null, failureOf);
     stopWatching();
     await sweep();
     if (signal.aborted) return;
     // iOS cuts the connections of an app that it suspends. That is no failure to show anyone.
-    if (error === INTERRUPTED && wasInBackground)
+    if (error === 'interrupted' && wasInBackground)
       void stored.save(id, { ...download, state: 'queued' });
     else void stored.save(id, { ...download, state: error ? 'failed' : 'done', error });
     // If the host is gone, the rest of the queue waits for it instead of failing too.
@@ -117,7 +119,7 @@ export function createDownloads(
     add,
     remove,
     removeAll: () => remove(Object.keys(stored.getState())),
-    resumeQueue: advance,
+    resumeQueue: () => void sweep().then(advance),
     async stop() {
       stopped = true;
       running?.controller.abort();

@@ -1,6 +1,7 @@
 import { type AgeLayer, ageLayers } from '@fanoos/catalog';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import * as z from 'zod/mini';
+import { defineRecord } from '@/storage/record-kind';
 
 export const MAX_PROFILES = 8;
 export const AGES = { min: 3, max: 10 };
@@ -57,5 +58,19 @@ export function layerOf({ age, layer }: Pick<Profile, 'age' | 'layer'>): AgeLaye
   return layer ?? (age < FIRST_READER_AGE ? 'little' : 'reader');
 }
 
-/** All of a child's records sit under one prefix, so deleting the child misses none. */
-export const childKey = (profileId: string, name = '') => `child/${profileId}/${name}`;
+export const profileRecord = defineRecord({
+  key: 'profile/',
+  owner: 'family',
+  schema: profileSchema,
+  // The child keeps their card and their history, under the tightest limit until a parent looks.
+  ifLost: (id): Profile => ({
+    id,
+    name: 'Child',
+    avatar: 'moon',
+    age: AGES.min,
+    layer: null,
+    bedtime: '19:00',
+    dailyLimitMin: LIMIT_MINUTES.min,
+    createdAt: 0,
+  }),
+});

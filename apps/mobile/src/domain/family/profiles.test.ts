@@ -61,9 +61,9 @@ test('deleting a child removes all of their records and nobody else’s', async 
   const [leaving, staying] = [phone.childId(0), phone.childId(1)];
   for (const id of [staying, leaving]) {
     phone.app.profiles.choose(id);
-    phone.app.progress.setLearned(id, 'lying-down', true);
-    phone.app.player.prefer({ textSize: 'large' });
-    phone.app.meter.giveMoreToday(phone.app.profiles.active.getState());
+    phone.app.learning.mark(id, 'lying-down', true);
+    phone.app.profiles.prefer({ textSize: 'large' });
+    phone.app.limit.giveMoreToday(phone.app.profiles.active.getState());
     await phone.play();
     await phone.pass(25);
   }

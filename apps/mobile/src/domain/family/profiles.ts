@@ -1,15 +1,16 @@
 import * as z from 'zod/mini';
-import { derive } from '@/lib/watchable';
+import { derive, follow } from '@/lib/watchable';
 import type { Services } from '@/services/services';
+import { defineRecord } from '@/storage/record-kind';
 import type { Records } from '@/storage/records';
-import { defaultPreferences, type Preferences, preferencesSchema } from './preferences';
-import { childKey, MAX_PROFILES, type ProfileFields, profileSchema } from './profile';
+import { defaultPreferences, type Preferences, preferencesRecord } from './preferences';
+import { MAX_PROFILES, type ProfileFields, profileRecord, profileSchema } from './profile';
 
-const PREFIX = 'profile/';
-
-const familySchema = z.object({
-  activeProfileId: z.nullable(z.string()),
-  pinToSwitch: z.boolean(),
+export const familyRecord = defineRecord({
+  key: 'family',
+  owner: 'family',
+  schema: z.object({ activeProfileId: z.nullable(z.string()), pinToSwitch: z.boolean() }),
+  ifLost: () => ({ activeProfileId: null, pinToSwitch: true }),
 });
 
 export type Profiles = ReturnType<typeof createProfiles>;
@@ -18,11 +19,8 @@ export function createProfiles(
   { clock, cryptography }: Pick<Services, 'clock' | 'cryptography'>,
   records: Records,
 ) {
-  const stored = records.collection(PREFIX, profileSchema);
-  const family = records.cell('family', familySchema, {
-    activeProfileId: null,
-    pinToSwitch: false,
-  });
+  const stored = records.collection(profileRecord);
+  const family = records.cell(familyRecord, { activeProfileId: null, pinToSwitch: false });
   const all = derive([stored], () =>
     Object.values(stored.getState()).sort((a, b) => a.createdAt - b.createdAt),
   );
@@ -30,8 +28,12 @@ export function createProfiles(
     [all, family],
     () => all.getState().find(({ id }) => id === family.getState().activeProfileId) ?? null,
   );
-  const preferences = (id: string) =>
-    records.cell(childKey(id, 'preferences'), preferencesSchema, defaultPreferences);
+  const preferences = (id: string) => records.childCell(id, preferencesRecord, defaultPreferences);
+  const activePreferences = follow(
+    active,
+    (child) => child && preferences(child.id),
+    defaultPreferences,
+  );
   const choose = (activeProfileId: string | null) =>
     void family.save({ ...family.getState(), activeProfileId });
 
@@ -40,10 +42,13 @@ export function createProfiles(
     active,
     family,
     preferences,
+    activePreferences,
     choose,
 
-    prefer(id: string, changes: Partial<Preferences>) {
-      void preferences(id).save({ ...preferences(id).getState(), ...changes });
+    /** Remembers a choice of the active child's. */
+    prefer(changes: Partial<Preferences>) {
+      const child = active.getState();
+      if (child) void preferences(child.id).save({ ...activePreferences.getState(), ...changes });
     },
 
     askPinToSwitch: (pinToSwitch: boolean) => family.save({ ...family.getState(), pinToSwitch }),
@@ -64,8 +69,8 @@ export function createProfiles(
       // First, so that the player has stopped and booked its time before the records go.
       if (active.getState()?.id === id) choose(null);
       // The profile goes last: cut short, the child is still there to be deleted again.
-      await records.removeAll(childKey(id));
-      await Promise.all([stored.remove(id), records.removeAll(PREFIX + id)]);
+      await records.removeChild(id);
+      await stored.remove(id);
     },
   };
 }

@@ -1,28 +1,43 @@
 import * as z from 'zod/mini';
-import { childKey } from '@/domain/family/profile';
 import { type Day, dayOf, shiftDay, weekOf } from '@/lib/calendar';
 import type { Services } from '@/services/services';
+import { defineRecord } from '@/storage/record-kind';
 import type { Records } from '@/storage/records';
 import { dailySeconds, type Session, sessionSchema, withSession } from './session';
 
 const WEEKS_KEPT_WHOLE = 8;
 
 const sessionsSchema = z.array(sessionSchema);
-const foldedSchema = z.record(z.iso.date(), z.array(z.int()).check(z.length(7)));
+
+/** Named by its Monday. */
+export const weekRecord = defineRecord({
+  key: 'sessions/',
+  owner: 'child',
+  schema: sessionsSchema,
+});
+
+/** The checkpoint of what is playing now. */
+export const openSessionsRecord = defineRecord({
+  key: 'open-sessions',
+  owner: 'child',
+  schema: sessionsSchema,
+});
+
+/** Seconds for Monday to Sunday, for weeks too old to keep whole. */
+export const foldedWeeksRecord = defineRecord({
+  key: 'folded-weeks',
+  owner: 'child',
+  schema: z.record(z.iso.date(), z.array(z.int()).check(z.length(7))),
+});
 
 export type History = ReturnType<typeof createHistory>;
 
 /** Every child's listening sessions, stored by week. */
 export function createHistory({ clock }: Pick<Services, 'clock'>, records: Records) {
-  const weekPrefix = (id: string) => childKey(id, 'sessions/');
-  const week = (id: string, monday: Day) =>
-    records.cell(weekPrefix(id) + monday, sessionsSchema, []);
-  /** The checkpoint of what is playing now. */
-  const open = (id: string) => records.cell(childKey(id, 'open-sessions'), sessionsSchema, []);
-  /** Seconds for Monday to Sunday, for weeks too old to keep whole. */
-  const folded = (id: string) => records.cell(childKey(id, 'folded-weeks'), foldedSchema, {});
-  const wholeWeeks = (id: string): Day[] =>
-    records.keys(weekPrefix(id)).map((key) => key.slice(weekPrefix(id).length));
+  const week = (id: string, monday: Day) => records.childCell(id, weekRecord, [], monday);
+  const open = (id: string) => records.childCell(id, openSessionsRecord, []);
+  const folded = (id: string) => records.childCell(id, foldedWeeksRecord, {});
+  const wholeWeeks = (id: string): Day[] => records.childNames(id, weekRecord);
 
   async function book(profileId: string, sessions: Session[]) {
     const checkpoint = open(profileId);

@@ -65,7 +65,7 @@ test('a limit lowered below today’s use holds at once, and ten more minutes la
   await phone.app.profiles.edit(phone.childId(), { dailyLimitMin: 10 });
   expect(stageOf(phone)).toBe('goodnight');
 
-  phone.app.meter.giveMoreToday(phone.app.profiles.active.getState());
+  phone.app.limit.giveMoreToday(phone.app.profiles.active.getState());
   expect(stageOf(phone)).toBe('listening');
   await phone.play();
   await phone.pass(11 * 60);
@@ -98,7 +98,32 @@ test('a limit changed afterwards outranks ten more minutes', async () => {
   const phone = await Phone.withFamily([{ dailyLimitMin: 15 }], { chapterSec: 1000 });
   await phone.play();
   await phone.pass(910);
-  phone.app.meter.giveMoreToday(phone.app.profiles.active.getState());
+  phone.app.limit.giveMoreToday(phone.app.profiles.active.getState());
   await phone.app.profiles.edit(phone.childId(), { dailyLimitMin: 10 });
   expect(stageOf(phone)).toBe('goodnight');
+});
+
+test('ten more minutes stay when the limit is raised afterwards', async () => {
+  const phone = await Phone.withFamily([{}], { chapterSec: 3000 });
+  await phone.play();
+  await phone.pass(25 * 60);
+  phone.app.player.pause();
+  await phone.app.profiles.edit(phone.childId(), { dailyLimitMin: 15 });
+  phone.app.limit.giveMoreToday(phone.app.profiles.active.getState());
+  await phone.app.profiles.edit(phone.childId(), { dailyLimitMin: 20 });
+  expect(stageOf(phone)).toBe('listening');
+  await phone.play();
+  await phone.pass(11 * 60);
+  expect(phone.bookedSeconds()).toBe(35 * 60 + 5);
+});
+
+test('after midnight the lock screen’s Play works, though no timer has fired', async () => {
+  const phone = await limited();
+  phone.clock.timersFrozen = true;
+  await phone.pass(610);
+  expect(phone.app.limit.reached.getState()).toEqual([phone.childId()]);
+  phone.clock.setTime('2027-01-07T07:00:00');
+  phone.main.setPlaying(true);
+  await phone.pass(2);
+  expect(phone.main).toMatchObject({ isSounding: true, volume: 1 });
 });

@@ -2,13 +2,13 @@ import type { Chapter } from '@fanoos/catalog';
 import * as z from 'zod/mini';
 import { SECOND } from '@/lib/numbers';
 
-export const COMPLETE_AT = 0.95;
+const COMPLETE_AT = 0.95;
 
 /** A child's place in one chapter. */
 export const placeSchema = z.object({
   positionMs: z.int(),
-  /** When it was first completed. A replay leaves it alone. */
-  completedAt: z.nullable(z.number()),
+  /** The first day on which it was completed in each week, oldest first. */
+  finishedOn: z.array(z.iso.date()),
   updatedAt: z.number(),
 });
 
@@ -18,13 +18,18 @@ export type Places = Readonly<Record<string, Place>>;
 export const fractionOf = (chapter: Chapter, positionMs: number) =>
   positionMs / (chapter.durationSec * SECOND);
 
-/** Where Play starts this chapter: at the saved position, or from 0 once it has been heard out. */
-export function resumePosition(chapter: Chapter, place: Place | undefined): number {
-  return place && fractionOf(chapter, place.positionMs) < 1 ? place.positionMs : 0;
-}
+export const isHeardOut = (chapter: Chapter, positionMs: number) =>
+  fractionOf(chapter, positionMs) >= COMPLETE_AT;
+
+/** Where a chosen chapter starts. */
+export const resumePosition = (chapter: Chapter, place: Place | undefined) =>
+  place && !isHeardOut(chapter, place.positionMs) ? place.positionMs : 0;
+
+/** A replay takes no tick away. */
+export const isComplete = (place: Place | undefined) => Boolean(place?.finishedOn.length);
 
 export const isFinished = (chapters: Chapter[], places: Places) =>
-  chapters.length > 0 && chapters.every(({ id }) => places[id]?.completedAt != null);
+  chapters.length > 0 && chapters.every(({ id }) => isComplete(places[id]));
 
 export const lastHeardAt = (chapters: Chapter[], places: Places) =>
   Math.max(0, ...chapters.map(({ id }) => places[id]?.updatedAt ?? 0));
@@ -36,9 +41,6 @@ export function chapterToContinue(chapters: Chapter[], places: Places): Chapter 
   const latest = chapters[index];
   if (!latest) return null;
   const place = places[latest.id];
-  if (place?.completedAt == null) return latest;
-  const fraction = fractionOf(latest, resumePosition(latest, place));
-  const next = chapters[index + 1] ?? null;
-  // A story left in its closing seconds is over too.
-  return fraction === 0 || (!next && fraction >= COMPLETE_AT) ? next : latest;
+  const isOver = isComplete(place) && resumePosition(latest, place) === 0;
+  return isOver ? (chapters[index + 1] ?? null) : latest;
 }

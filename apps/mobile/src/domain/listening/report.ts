@@ -1,7 +1,6 @@
-import { addWeeks } from 'date-fns/addWeeks';
-import { parseISO } from 'date-fns/parseISO';
-import type { Day } from '@/lib/calendar';
+import { type Day, shiftDay } from '@/lib/calendar';
 import { sum } from '@/lib/numbers';
+import type { Learned } from './learning';
 import type { Places } from './place';
 
 export interface WeekReport {
@@ -17,26 +16,31 @@ export interface WeekReport {
 export const wholeMinutes = (seconds: number) =>
   seconds > 0 ? Math.max(1, Math.round(seconds / 60)) : 0;
 
+/** The ids that have a day in the week, in the order of those days. */
+function idsInWeek<T>(week: Day, byId: Readonly<Record<string, T>>, daysOf: (entry: T) => Day[]) {
+  const nextWeek = shiftDay(week, 7);
+  return Object.entries(byId)
+    .flatMap(([id, entry]) => {
+      const day = daysOf(entry).find((each) => each >= week && each < nextWeek);
+      return day ? [{ id, day }] : [];
+    })
+    .sort((a, b) => Date.parse(a.day) - Date.parse(b.day))
+    .map(({ id }) => id);
+}
+
 export function buildReport(
   week: Day,
   dailySeconds: number[],
   places: Places,
-  learned: Readonly<Record<string, number>>,
+  learned: Learned,
 ): WeekReport {
-  const from = parseISO(week).getTime();
-  const until = addWeeks(from, 1).getTime();
-  const idsInWeek = (events: [id: string, at: number][]) =>
-    events
-      .filter(([, at]) => at >= from && at < until)
-      .sort(([, a], [, b]) => a - b)
-      .map(([id]) => id);
   const minutes = dailySeconds.map(wholeMinutes);
+  const totalMinutes = sum(minutes);
   return {
     minutes,
-    totalMinutes: sum(minutes),
-    finishedChapterIds: idsInWeek(
-      Object.entries(places).map(([id, place]) => [id, place.completedAt ?? 0]),
-    ),
-    learnedDuaIds: idsInWeek(Object.entries(learned)),
+    totalMinutes,
+    // A scrub to the end earns a tick in too few seconds to count as listening.
+    finishedChapterIds: totalMinutes > 0 ? idsInWeek(week, places, (at) => at.finishedOn) : [],
+    learnedDuaIds: idsInWeek(week, learned, ({ day }) => [day]),
   };
 }

@@ -1,5 +1,6 @@
-import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { TooLargeError, textOf } from '@/lib/bounded-body';
 import { withDeadline } from '@/lib/deadline';
 import type { Services } from '@/services/services';
 import { fileNameOf, partNameOf, transfer } from './transfer';
@@ -10,8 +11,14 @@ type FolderName = (typeof folderNames)[number];
 export type HeldFiles = Record<FolderName, Readonly<Record<string, number>>>;
 export type Media = Awaited<ReturnType<typeof openMedia>>;
 
+/** Published sound, by its media path, or the family's own, which the host is never asked for. */
+export type Source = { host: string } | { device: string };
+
 export const folderHolding = (held: HeldFiles, path: string) =>
   folderNames.find((name) => fileNameOf(path) in held[name]);
+
+export const isOnDevice = (held: HeldFiles, source: Source) =>
+  'device' in source || folderHolding(held, source.host) !== undefined;
 
 /** Finds each media file: on the device first, with the content host behind it. */
 export async function openMedia(services: Services) {
@@ -27,27 +34,31 @@ export async function openMedia(services: Services) {
     }
   }
 
+  function uri(path: string, from: HeldFiles = held.getState()): string {
+    const folder = folderHolding(from, path);
+    return folder ? files[folder].uri(fileNameOf(path)) : content.mediaUrl(path);
+  }
+
   await rescan();
 
   return {
     held,
     rescan,
+    uri,
 
-    uri(path: string, from: HeldFiles = held.getState()): string {
-      const folder = folderHolding(from, path);
-      return folder ? files[folder].uri(fileNameOf(path)) : content.mediaUrl(path);
-    },
+    locate: (source: Source) =>
+      'host' in source ? uri(source.host) : files.recordings.uri(source.device),
 
-    async readJson(path: string, cancel: AbortSignal): Promise<unknown> {
+    async readText(path: string, mostBytes: number, cancel: AbortSignal): Promise<string> {
       const folder = folderHolding(held.getState(), path);
       if (folder) {
-        return JSON.parse(new TextDecoder().decode(await files[folder].read(fileNameOf(path))));
+        const bytes = held.getState()[folder][fileNameOf(path)] ?? 0;
+        if (bytes > mostBytes) throw new TooLargeError(mostBytes);
+        return files[folder].readText(fileNameOf(path));
       }
-      return withDeadline(clock, cancel, async (signal) => {
-        const response = await content.media(path, { fromByte: 0, signal });
-        if (!response.ok) throw new Error(`The host answered ${response.status}`);
-        return response.json();
-      });
+      return withDeadline(clock, cancel, async (signal, alive) =>
+        textOf(await content.media(path, { fromByte: 0, signal }), mostBytes, alive),
+      );
     },
 
     /** Keeps a copy in the cache. If that fails, the next play tries again. */

@@ -137,3 +137,47 @@ test('a store sheet left open for hours ends at a shut gate', async () => {
   await phone.app.gate.holdOpenDuring(async () => phone.clock.advance(8 * 3_600_000));
   expect(isOpen(phone)).toBe(false);
 });
+
+const breakages = {
+  'always throws': (phone) => Object.assign(phone.secrets, { fails: () => true }),
+  'holds a garbled PIN': (phone) => phone.secrets.data.set('parent-pin', '{"v":1,"da'),
+};
+
+describe.each(Object.keys(breakages))('a secure store that %s', (how) => {
+  const hasPinAtLaunch = async (phone) => (await phone.launch()).gate.state.getState().hasPin;
+
+  test('leads to a new PIN at the third foreground launch, with the data kept', async () => {
+    const phone = await Phone.withFamily();
+    breakages[how](phone);
+    const seen = [];
+    for (phone.isInForeground of [true, false, false, true, true]) {
+      seen.push(await hasPinAtLaunch(phone));
+    }
+    expect(seen).toEqual([true, true, true, true, false]);
+    expect(await phone.app.gate.setPin('8642')).toBe(true);
+
+    for (const _launch of [1, 2, 3]) expect(await hasPinAtLaunch(phone)).toBe(true);
+    expect(await phone.app.gate.tryPin('1234')).toBe('wrong');
+    expect(await phone.app.gate.tryPin('8642')).toBe('right');
+    expect(phone.app.stage.getState()).toBe('listening');
+  });
+
+  test('lets a fresh install through its first run', async () => {
+    const phone = new Phone();
+    breakages[how](phone);
+    for (const _launch of [1, 2]) expect((await phone.launch()).stage.getState()).toBe('welcome');
+    expect(await phone.app.gate.setPin('8642')).toBe(true);
+
+    phone.secrets.fails = () => false;
+    expect(await (await phone.launch()).gate.tryPin('8642')).toBe('right');
+    expect([...phone.storage.data.values()].join()).not.toContain('pinHash');
+  });
+});
+
+test('one good read starts the count of failed launches again', async () => {
+  const phone = await Phone.withFamily();
+  for (const fails of [true, true, false, true, true]) {
+    phone.secrets.fails = () => fails;
+    expect((await phone.launch()).gate.state.getState().hasPin).toBe(true);
+  }
+});

@@ -4,19 +4,17 @@ import type { Services } from '@/services/services';
 import type { Records } from '@/storage/records';
 import { type GrownUpQuestion, isRightAnswer } from './grown-up-question';
 import { createLockout } from './lockout';
-import { createPinVault, PIN_SECRET } from './pin-vault';
+import { openPinVault } from './pin-vault';
 
 const IDLE_MS = 2 * MINUTE;
 
 /** The one gate in front of everything that is for parents. It is always shut at launch. */
 export async function createGate(services: Services, records: Records) {
-  const { clock, secrets } = services;
-  const vault = createPinVault(services);
+  const { clock, lifecycle } = services;
+  const vault = await openPinVault(services, records);
   const lockout = createLockout(clock, records);
-
-  // The iOS keychain outlives an uninstall. If this fails, the pad still offers "Forgot PIN?".
-  if (records.wasEmpty) await secrets.remove(PIN_SECRET).catch(() => {});
-  const hasPin = !(await vault.isEmpty());
+  let isInspected = lifecycle.isInForeground();
+  const hasPin = !(await (isInspected ? vault.inspect() : vault.isMissing()));
 
   const state = createStore(() => ({ hasPin, isOpen: false }));
   let underStoreSheet = false;
@@ -74,11 +72,7 @@ export async function createGate(services: Services, records: Records) {
       const before = timesShut;
       // Without a stored record, the next launch would take this PIN for an old install's.
       if (!(await lockout.reset())) return false;
-      try {
-        await vault.store(pin);
-      } catch {
-        return false;
-      }
+      if (!(await vault.store(pin).catch(() => false))) return false;
       openUnlessShutSince(before);
       return true;
     },
@@ -96,6 +90,12 @@ export async function createGate(services: Services, records: Records) {
         if (Math.abs(clock.now() - shownAt) > IDLE_MS) shut();
         else noteActivity();
       }
+    },
+
+    async onForeground() {
+      if (isInspected) return;
+      isInspected = true;
+      if (await vault.inspect()) state.setState({ hasPin: false });
     },
 
     onBackground() {

@@ -2,20 +2,26 @@ import * as z from 'zod/mini';
 import { createStore } from 'zustand/vanilla';
 import { clamp, SECOND } from '@/lib/numbers';
 import type { Clock } from '@/services/clock';
+import { defineRecord } from '@/storage/record-kind';
 import type { Records } from '@/storage/records';
 
 const MAX_TRIES = 5;
 const LOCK_MS = 60 * SECOND;
 
-const triesSchema = z.object({
-  failedAttempts: z.int().check(z.nonnegative()),
-  lockedUntil: z.nullable(z.number()),
+const triesRecord = defineRecord({
+  key: 'pin-tries',
+  owner: 'device',
+  schema: z.object({
+    failedAttempts: z.int().check(z.nonnegative()),
+    lockedUntil: z.nullable(z.number()),
+  }),
+  ifLost: () => ({ failedAttempts: MAX_TRIES, lockedUntil: Number.MAX_SAFE_INTEGER }),
 });
 const CLEAN = { failedAttempts: 0, lockedUntil: null };
 
 /** Counts wrong answers, and holds a lock that neither a relaunch nor the phone's clock bends. */
 export function createLockout(clock: Clock, records: Records) {
-  const tries = records.cell('pin-tries', triesSchema, CLEAN);
+  const tries = records.cell(triesRecord, CLEAN);
   const secondsLeft = createStore(() => 0);
   let stop = () => {};
 

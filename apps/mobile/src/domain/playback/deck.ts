@@ -1,4 +1,3 @@
-import { COMPLETE_AT } from '@/domain/listening/place';
 import { HOST_TIMEOUT_MS } from '@/lib/deadline';
 import { SECOND } from '@/lib/numbers';
 import type { Activity, Channel, ChannelStatus } from '@/services/audio';
@@ -7,6 +6,7 @@ import { heardBetween, type Reading } from './heard-time';
 
 const STALLED_AFTER_MS = 1.5 * SECOND;
 const NEAR_MS = SECOND;
+const NEAR_END = 0.95;
 const MAX_SEEKS = 5;
 /** How far the last reading may lag behind a true ending. */
 const ENDING_SLACK_MS = 5 * SECOND;
@@ -18,6 +18,10 @@ export interface DeckListener {
   became(activity: Activity): void;
   /** The deck is empty again. */
   failed(uri: string): void;
+  /** It jumped to its end from far before it, and the deck is empty again. */
+  endedEarly(uri: string): void;
+  /** Someone outside the app pressed Play while the deck was empty. */
+  wanted(): void;
 }
 
 /**
@@ -90,9 +94,9 @@ export function createDeck(channel: Channel, clock: Clock, listener: DeckListene
 
   function onStatus(status: ChannelStatus) {
     if (!source) {
-      // The lock screen's Play, on a track that has been put away.
-      if (status.activity === 'sounding') channel.pause();
-      return;
+      if (status.activity !== 'sounding') return;
+      channel.pause();
+      return listener.wanted();
     }
     if (status.activity === 'failed') return fail();
     const reading = { at: clock.monotonic(), positionMs: status.positionMs };
@@ -100,11 +104,16 @@ export function createDeck(channel: Channel, clock: Clock, listener: DeckListene
     const mayHaveSounded = (activity === 'sounding' || activity === 'waiting') && !target;
     if (status.durationMs === 0 || !hasArrived(status, reading.at)) return;
 
-    const { durationMs } = source;
+    const { uri, durationMs } = source;
     if (status.activity === 'ended' && activity !== 'ended') {
-      // A broken stream can end too, and then claims to be at its end.
-      const reachedMs = last.positionMs + ENDING_SLACK_MS;
-      if (durationMs === null || reachedMs < durationMs * COMPLETE_AT) return fail();
+      if (durationMs === null) return fail();
+      const isNearEnd = (ms: number) => ms + ENDING_SLACK_MS >= durationMs * NEAR_END;
+      if (!isNearEnd(last.positionMs)) {
+        // A broken stream can end too, and then claims to be at its end.
+        if (activity === 'waiting' || !isNearEnd(status.durationMs)) return fail();
+        unload();
+        return listener.endedEarly(uri);
+      }
     }
     const loopMs = durationMs === null ? status.durationMs : null;
     const heardMs = mayHaveSounded ? heardBetween(last, reading, loopMs) : 0;

@@ -1,36 +1,51 @@
 import { createStore } from 'zustand/vanilla';
 import type { Refusal } from '@/domain/access/refusal';
-import { isPastBedtime } from '@/domain/family/bedtime';
-import { defaultPreferences } from '@/domain/family/preferences';
-import { LIMIT_FADE_MS } from '@/domain/listening/limit';
+import { canPassOver, type Playlist, type Step } from '@/domain/playlist/playlist';
+import { MINUTE, SECOND } from '@/lib/numbers';
+import type { Watchable } from '@/lib/watchable';
 import type { Activity } from '@/services/audio';
 import type { Services } from '@/services/services';
 import type { Records } from '@/storage/records';
-import { createAdmission, type Surroundings } from './admission';
-import { createBookkeeper } from './bookkeeper';
 import { createDeck } from './deck';
 import { createLockScreen } from './lock-screen';
-import { createMixer } from './mix';
-import { canPassOver, currentTrack, isRunning, type Playback, silence } from './playback';
-import { noTimer, timerForLoop } from './sleep-timer';
-import { createSoundLayer } from './sound-layer';
+import { LIMIT_FADE_MS } from './mix';
+import {
+  currentStep,
+  currentTrack,
+  hasNextStep,
+  isRunning,
+  type Playback,
+  type Problem,
+  silence,
+} from './playback';
+import type { Ports } from './ports';
+import { countDown, isFading, noTimer, timerForLoop } from './sleep-timer';
+import { createSpeakers } from './speakers';
 import { createTimerKeeper } from './timer-keeper';
 
+/** Sessions are kept in whole seconds, so this is what keeps a kill from costing more than 10. */
+const SAVE_EVERY_MS = 9 * SECOND;
+
 /**
- * Moves playback from state to state. Everything that must happen with the screen locked hangs on
- * the deck's events, never on a timer or on React.
+ * Moves playback from state to state, and is the only writer of that state. Everything that must
+ * happen with the screen locked hangs on the deck's events, never on a timer or on React.
  */
-export function createEngine({ audio, clock }: Services, records: Records, around: Surroundings) {
-  const { catalog, media, meter, profiles, progress } = around;
-  const state = createStore<Playback>(() => silence);
-  const { getState: playback } = state;
+export function createEngine(services: Services, records: Records, ports: Ports) {
+  const { audio, clock } = services;
+  const { admission, books, supply } = ports;
+  const store = createStore<Playback>(() => silence);
+  const state: Watchable<Playback> = store;
+  const playback = store.getState;
+  const listener = ports.listener.getState;
   const timer = createTimerKeeper(clock, records);
-  const admission = createAdmission(around);
-  const books = createBookkeeper(meter, progress, timer);
-  const layer = createSoundLayer(audio.layer, around, admission);
-  const deck = createDeck(audio.main, clock, { moved, became, failed });
-  const lockScreen = createLockScreen(audio, media);
-  const mix = createMixer();
+  const speakers = createSpeakers(services, ports);
+  const deck = createDeck(audio.main, clock, { moved, became, failed, endedEarly, wanted });
+  const lockScreen = createLockScreen(audio, supply);
+  let unsavedMs = 0;
+  /** Tells an answer that took a while whether another track has been loaded since. */
+  let loads = 0;
+  /** While the scrubber is held, the track's end waits for it. */
+  let scrub: { hasEnded: boolean } | null = null;
 
   /** Why the current track may not sound now. */
   function refusal(): Refusal | null {
@@ -41,116 +56,177 @@ export function createEngine({ audio, clock }: Services, records: Records, aroun
   }
 
   function update(changes: Partial<Playback> = {}) {
-    state.setState(changes);
-    const child = profiles.active.getState();
-    const preferences = child ? profiles.preferences(child.id).getState() : defaultPreferences;
-    const volume = mix(playback(), timer.state.getState(), preferences);
+    store.setState(changes);
     // The lock screen's Play bypasses us, so whatever may not sound waits at volume 0.
     const isMuted = !deck.isInPlace() || (!isRunning(playback()) && refusal() !== null);
-    audio.main.setVolume(isMuted ? 0 : volume.main);
-    const hasLayer = isRunning(playback()) && currentTrack(playback())?.type === 'chapter';
-    layer.follow(
-      hasLayer ? preferences.layerId : null,
-      volume.layer,
-      playback().phase === 'loading',
-    );
+    speakers.follow(playback(), timer.inForce(), isMuted);
   }
 
   function run(phase: 'loading' | 'playing') {
     if (!isRunning(playback())) timer.resume({ byItself: phase === 'playing' });
-    const child = profiles.active.getState();
-    if (child && currentTrack(playback())?.type === 'soundscape') {
-      const isBedtime = playback().isWindDown || isPastBedtime(child.bedtime, clock.now());
-      timer.set(timerForLoop(timer.state.getState(), isBedtime));
+    if (currentStep(playback())?.until === 'timer') {
+      timer.set(timerForLoop(timer.state.getState(), listener()?.isPastBedtime() ?? false));
     }
     update({ phase, problem: null, isHushed: false });
     if (phase === 'loading' && !deck.play()) pause();
   }
 
-  function rest(changes: Partial<Playback> = {}) {
+  function rest(changes: Partial<Playback> = {}, byItself = false) {
+    unsavedMs = 0;
     books.settle();
-    if (isRunning(playback())) timer.save();
+    if (isRunning(playback())) timer.hold({ byItself });
     update({ phase: 'paused', limitFadeLeftMs: null, ...changes });
   }
 
   function pause(changes?: Partial<Playback>) {
-    rest(changes);
+    // Pausing ends a fade, and its volume mustn't come back before the sound has stopped.
+    const endsFade = playback().phase === 'playing' && isFading(timer.state.getState());
+    rest({ ...(endsFade && { isHushed: true }), ...changes });
     deck.pause();
   }
 
-  /** Loads a track of the queue, or stops at it with the reason why it can't play. */
-  function cue(index: number, positionMs: number, andPlay: boolean) {
-    const track = playback().queue[index];
-    const child = profiles.active.getState();
-    if (!track || !child) return pause({ phase: 'ended' });
-    const refused = admission.toStart(track);
-    if (refused && canPassOver(playback(), index)) {
-      return cue(index + 1, 0, andPlay);
-    }
-    books.begin(child.id, track);
-    state.setState({ index, positionMs, problem: null });
-    if (refused) {
-      deck.unload();
-      return rest({ problem: refused === 'limit' ? null : refused });
-    }
-    deck.load(media.uri(track.audioPath), track.durationMs, positionMs);
+  function select(playlist: Playlist, index: number) {
+    const until = playlist.steps[index]?.until;
+    const stepLeftMs = typeof until === 'object' ? until.minutes * MINUTE : null;
+    store.setState({ playlist, index, stepLeftMs });
+  }
+
+  function startOf({ track, from }: Step, isChosen: boolean): number {
+    const id = listener()?.id;
+    const resumes = from === 'saved' || (from === 'saved-if-chosen' && isChosen);
+    return id && resumes ? books.savedPosition(id, track) : 0;
+  }
+
+  function enter(playlist: Playlist, index: number, how: { isChosen: boolean; andPlay: boolean }) {
+    const step = playlist.steps[index];
+    if (!step) return pause({ phase: 'ended' });
+    books.savePlace();
+    select(playlist, index);
+    load(startOf(step, how.isChosen), how.andPlay);
+  }
+
+  /** Loads the current step, or gives it up with the reason why it can't play. */
+  function load(positionMs: number, andPlay: boolean, ruling = admission.toStart) {
+    const track = currentTrack(playback());
+    const id = listener()?.id;
+    if (!track || !id) return;
+    loads += 1;
+    unsavedMs = 0;
+    books.begin(id, track);
+    store.setState({ positionMs, problem: null });
+    const refused = ruling(track);
+    if (refused) return giveUp(refused, andPlay);
+    deck.load(supply.locate(track.source), track.durationMs, positionMs);
     if (andPlay) run('loading');
     else rest();
     lockScreen.show(track);
   }
 
+  function giveUp(reason: Refusal | Problem, andPlay: boolean) {
+    const { playlist, index } = playback();
+    if (playlist && reason !== 'limit' && canPassOver(playlist, index)) {
+      return enter(playlist, index + 1, { isChosen: false, andPlay });
+    }
+    deck.unload();
+    rest({ problem: reason === 'limit' ? null : reason });
+  }
+
+  function runOn() {
+    const { playlist, index } = playback();
+    if (!playlist) return;
+    const sleepTimer = timer.state.getState();
+    const stopsHere =
+      sleepTimer.choice === 'chapter' && currentTrack(playback())?.type === 'chapter';
+    if (stopsHere) timer.set(noTimer);
+    const afterglow = speakers.afterglow(playback(), sleepTimer);
+    enter(
+      afterglow ? { ...playlist, steps: [...playlist.steps, afterglow] } : playlist,
+      index + 1,
+      {
+        isChosen: false,
+        andPlay: isRunning(playback()) && !stopsHere,
+      },
+    );
+  }
+
   function moved(positionMs: number, heardMs: number) {
-    const child = profiles.active.getState();
-    if (!child || heardMs === 0 || !isRunning(playback())) {
+    if (heardMs === 0 || !isRunning(playback())) {
       // A slow save doesn't hold up the end of a fade.
       if (playback().isHushed) deck.pause();
       return update({ positionMs });
     }
     timer.countDown(heardMs);
     books.heard(positionMs, heardMs);
-    catalog.retryIfDue();
-    const fading = playback().limitFadeLeftMs;
+    supply.keepInTouch();
+    unsavedMs += heardMs;
+    if (unsavedMs >= SAVE_EVERY_MS) {
+      unsavedMs = 0;
+      books.checkpoint();
+      timer.save();
+    }
+    const stepLeftMs = countDown(playback().stepLeftMs, heardMs);
     const limitFadeLeftMs =
-      fading === null ? (meter.isAtLimit(child) ? LIMIT_FADE_MS : null) : fading - heardMs;
-    const timerEnded = timer.state.getState().leftMs === 0;
-    if (!timerEnded && (limitFadeLeftMs ?? 1) > 0) return update({ positionMs, limitFadeLeftMs });
+      countDown(playback().limitFadeLeftMs, heardMs) ??
+      (refusal() === 'limit' ? LIMIT_FADE_MS : null);
+    update({ positionMs, stepLeftMs, limitFadeLeftMs });
 
-    if (timerEnded) timer.set(noTimer);
-    rest({ positionMs, isHushed: true });
+    if (timer.state.getState().leftMs === 0 || limitFadeLeftMs === 0) fadedOut('paused');
+    else if (stepLeftMs === 0 && hasNextStep(playback())) runOn();
+    else if (stepLeftMs === 0) fadedOut('ended');
+  }
+
+  function fadedOut(phase: 'paused' | 'ended') {
+    rest({ phase, isHushed: true });
     // iOS may suspend the app once it is silent, so the pause waits for the save.
     void records.flushed().then(() => playback().isHushed && deck.pause());
   }
 
   function ended() {
-    const stopsHere =
-      timer.state.getState().choice === 'chapter' && currentTrack(playback())?.type === 'chapter';
+    if (scrub && isRunning(playback())) {
+      scrub.hasEnded = true;
+      return update({ phase: 'loading' });
+    }
     books.ended();
-    if (stopsHere) timer.set(noTimer);
-    cue(playback().index + 1, 0, isRunning(playback()) && !stopsHere);
+    runOn();
+  }
+
+  /** A scrub to the very end and a broken stream look alike. Only the stream has lost its host. */
+  async function endedEarly(uri: string) {
+    const { source } = currentTrack(playback()) ?? {};
+    const isFromFile = source && supply.isOnDevice(source) && supply.locate(source) === uri;
+    if (isFromFile) return runOn();
+    const thisLoad = loads;
+    if (isRunning(playback())) update({ phase: 'loading' });
+    const hasHost = await supply.reachHost();
+    if (loads !== thisLoad) return;
+    if (hasHost) runOn();
+    else await failed(uri);
   }
 
   async function failed(uri: string) {
     const before = playback();
     const track = currentTrack(before);
     if (!track) return;
-    void catalog.refresh();
-    if (canPassOver(before, before.index)) {
-      return cue(before.index + 1, 0, isRunning(before));
-    }
-    rest({ problem: admission.isOnDevice(track) ? 'unplayable' : 'offline' });
-    await media.rescan();
+    const thisLoad = loads;
+    void supply.reachHost();
+    await supply.rescan();
+    if (loads !== thisLoad || currentTrack(playback()) !== track) return;
+    const andPlay = isRunning(before) && isRunning(playback());
     // The file may have vanished, or finished downloading, since it was loaded.
-    const hasOtherSource = media.uri(track.audioPath) !== uri;
-    if (hasOtherSource && playback().problem && currentTrack(playback()) === track) {
-      cue(before.index, before.positionMs, isRunning(before));
-    }
+    if (supply.locate(track.source) !== uri) load(playback().positionMs, andPlay);
+    else giveUp(supply.isOnDevice(track.source) ? 'unplayable' : 'offline', andPlay);
+  }
+
+  /** The lock screen's Play, on a track that was given up. */
+  function wanted() {
+    if (playback().problem) load(playback().positionMs, true, admission.toRetry);
   }
 
   function became(activity: Activity) {
     if (activity === 'ended') ended();
     else if (activity === 'sounding') sounded();
     else if (!isRunning(playback())) update(activity === 'paused' ? { isHushed: false } : {});
-    else if (activity === 'paused') rest();
+    else if (activity === 'paused') rest({}, true);
     else update({ phase: 'loading' });
   }
 
@@ -159,8 +235,69 @@ export function createEngine({ audio, clock }: Services, records: Records, aroun
     if (!isRunning(playback()) && refusal()) return deck.pause();
     run('playing');
     lockScreen.addCover();
-    for (const track of playback().queue) if (track.type !== 'chapter') media.keep(track.audioPath);
+    for (const { track } of playback().playlist?.steps ?? []) {
+      if (track.type !== 'chapter') supply.keep(track.source);
+    }
   }
 
-  return { state, timer, admission, books, deck, layer, refusal, update, run, pause, cue };
+  const stopWatching = admission.onChange((refusedBefore) => {
+    const { positionMs, problem } = playback();
+    const track = currentTrack(playback());
+    if (!track) return;
+    const isStreamedLoop = track.durationMs === null && deck.uri() !== supply.locate(track.source);
+    if (isRunning(playback()) && refusal() === 'premium') {
+      giveUp('premium', true);
+    } else if (problem && refusedBefore(track) && !admission.toStart(track)) {
+      // Loaded again, so that the lock screen's Play has something to start.
+      load(positionMs, false);
+      update({ problem: problem === 'offline' ? 'interrupted' : null });
+    } else if (isStreamedLoop && deck.uri() !== null && supply.isOnDevice(track.source)) {
+      // A streamed loop is fetched again on every turn, so it moves to its cached copy at once.
+      load(0, isRunning(playback()), admission.toGoOn);
+    } else {
+      update();
+    }
+  });
+
+  function stop() {
+    pause(silence);
+    deck.unload();
+    audio.showOnLockScreen(null);
+  }
+
+  return {
+    state,
+    timer,
+    refusal,
+    startOf,
+    select,
+    enter,
+    stop,
+    pause: () => pause(),
+    /** Call it when something that the volumes depend on has changed. */
+    refresh: () => update(),
+    goOn: () => (deck.uri() === null ? load(playback().positionMs, true) : run('loading')),
+
+    seek(positionMs: number) {
+      deck.seek(positionMs);
+      books.sought(positionMs);
+      update({ positionMs, ...(playback().phase === 'ended' && { phase: 'paused' }) });
+      if (!scrub?.hasEnded) return;
+      scrub.hasEnded = false;
+      run('loading');
+    },
+
+    setScrubbing(isHeld: boolean) {
+      const hasEnded = scrub?.hasEnded ?? false;
+      scrub = isHeld ? { hasEnded } : null;
+      if (hasEnded && !isHeld) ended();
+    },
+
+    close() {
+      stopWatching();
+      stop();
+      deck.stop();
+      speakers.stop();
+    },
+  };
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { seal } from '@/storage/envelope';
+import { stepOf } from '@/domain/playlist/playlist';
 import { Phone } from '@/test/phone';
 
 const EARLIER_TODAY_SEC = 588;
@@ -7,6 +7,19 @@ const EARLIER_TODAY_SEC = 588;
 const actions = {
   story: (phone, n) => phone.app.player.play(phone.story(n % 2 ? 'ship' : 'milk'), n % 3),
   soundscape: (phone) => phone.app.player.play(phone.soundscape('wind')),
+  dua: (phone) => phone.app.player.play(phone.dua('lying-down')),
+  playlist(phone, _n, drawn) {
+    const { steps } = phone.story('gift');
+    const others = [phone.dua('lying-down'), phone.dua('last-words'), phone.soundscape('wind')];
+    const tracks = [...steps, ...others.flatMap((other) => other.steps)].map(({ track }) => track);
+    const stepFrom = ({ pick, ...policy }) =>
+      stepOf(tracks[pick], {
+        ...policy,
+        until: tracks[pick].durationMs ? 'end' : { minutes: 0.2 },
+      });
+    phone.app.player.play({ origin: 'routine', steps: drawn.map(stepFrom), timer: null });
+  },
+  next: (phone) => phone.app.player.next(),
   pause: (phone) => phone.app.player.pause(),
   resume: (phone) => phone.app.player.resume(),
   seek: (phone, n) => phone.app.player.seek(n * 1200),
@@ -17,7 +30,16 @@ const actions = {
     // Changing the timer cancels its fade.
     if (phone.sounded.length > 0) phone.sounded.at(-1).isFading = false;
   },
-  kill: (phone) => phone.launch(),
+  kill(phone) {
+    if (phone.sounded.length > 0 && phone.playback.phase !== 'paused') {
+      phone.sounded.findLast(({ main }) => main).wasKilled = true;
+    }
+    return phone.launch();
+  },
+  async relaunch(phone) {
+    await phone.app.close();
+    await phone.launch();
+  },
   async stall(phone, n) {
     phone.isStalled = true;
     await phone.pass(0.2 * (n + 1));
@@ -33,6 +55,15 @@ const actions = {
 const step = fc.record({
   action: fc.constantFrom('story', 'resume', ...Object.keys(actions)),
   n: fc.nat(9),
+  playlist: fc.array(
+    fc.record({
+      pick: fc.nat(5),
+      from: fc.constantFrom('saved', 'saved-if-chosen', 'start'),
+      ifRefused: fc.constantFrom('stop', 'skip'),
+      level: fc.constantFrom('full', 'quiet'),
+    }),
+    { minLength: 1, maxLength: 4 },
+  ),
   thenSeconds: fc.constantFrom(0, 0.2, 1, 3, 6, 11),
 });
 
@@ -50,10 +81,13 @@ async function lateInTheEvening(platform, timerLeftSec) {
     { ...earlier, day: '2027-01-06', seconds: EARLIER_TODAY_SEC },
   ]);
   for (const loop of ['rain.20s.wav', 'wind.20s.wav']) phone.files.cache.data.set(loop, [0]);
-  phone.app.player.prefer({ layerId: 'rain' });
+  phone.app.profiles.prefer({ ambienceId: 'rain' });
   await phone.settle();
   const timer = { choice: 5, leftMs: timerLeftSec * 1000 };
-  phone.storage.data.set('sleep-timer', seal({ timer, savedAt: phone.clock.now() }));
+  phone.storage.data.set(
+    'sleep-timer',
+    JSON.stringify({ v: 1, data: { timer, savedAt: phone.clock.now() } }),
+  );
   await phone.launch();
   phone.clock.timersFrozen = platform === 'android';
   return phone;
@@ -73,28 +107,54 @@ function watchFades(phone) {
   };
 }
 
-test('2,000 random evenings: no fade gets louder, and no time is made up or misbooked', async () => {
-  const seen = { fadeSteps: 0, bookedSeconds: 0 };
+/** The least that must be booked: each unbroken run of 5 s or more, less what a kill may cost. */
+function secondsOwed(sounded) {
+  const runs = [];
+  sounded
+    .filter(({ main }) => main)
+    .forEach((now, index, all) => {
+      const before = all[index - 1];
+      const isUnbroken =
+        before?.main.uri === now.main.uri && now.at - before.at === 200 && !before.mayEndSession;
+      // A run's first status has no reading before it to be measured from.
+      if (isUnbroken) runs[runs.length - 1] += 200;
+      else runs.push(0);
+      if (now.wasKilled) runs[runs.length - 1] -= 10_000;
+    });
+  return runs.reduce((sum, ms) => sum + (ms >= 5000 ? Math.floor(ms / 1000) : 0), 0);
+}
+
+test('2,000 random evenings: no fade gets louder, and no time is made up, lost or misbooked', async () => {
+  const seen = { fadeSteps: 0, bookedSeconds: 0, owedSeconds: 0 };
   const property = fc.asyncProperty(evening, async ({ platform, timerLeftSec, steps }) => {
     const phone = await lateInTheEvening(platform, timerLeftSec);
     watchFades(phone);
     await phone.play();
-    for (const { action, n, thenSeconds } of steps) {
-      await actions[action](phone, n);
+    for (const { action, n, playlist, thenSeconds } of steps) {
+      const before = phone.sounded.findLast(({ main }) => main);
+      if (before && !['seek', 'timer'].includes(action)) before.mayEndSession = true;
+      await actions[action](phone, n, playlist);
       await phone.pass(thenSeconds);
     }
-    await phone.launch();
+    await actions.relaunch(phone);
 
     const rises = phone.sounded.filter((now, index) => {
       const before = phone.sounded[index - 1];
       if (!now.isFading || !before?.isFading || now.at - before.at > 200) return false;
       seen.fadeSteps += 1;
-      return ['main', 'layer'].some((name) => now[name]?.volume > before[name]?.volume);
+      return ['main', 'ambience'].some((name) => now[name]?.volume > before[name]?.volume);
     });
     expect(rises).toEqual([]);
 
     for (const child of [0, 1]) {
       const booked = phone.sessions(child).filter(({ id }) => id !== 'earlier');
+      const owed = secondsOwed(
+        phone.sounded.filter(({ childId }) => childId === phone.childId(child)),
+      );
+      expect(phone.bookedSeconds(child) - (child ? 0 : EARLIER_TODAY_SEC)).toBeGreaterThanOrEqual(
+        owed,
+      );
+      seen.owedSeconds += owed;
       for (const itemId of new Set(booked.map((session) => session.itemId))) {
         const seconds = booked.reduce((sum, s) => sum + (s.itemId === itemId ? s.seconds : 0), 0);
         const heard = phone.sounded.filter(
@@ -108,4 +168,5 @@ test('2,000 random evenings: no fade gets louder, and no time is made up or misb
   await fc.assert(property, { seed: 1448, numRuns: 2000 });
   expect(seen.fadeSteps).toBeGreaterThan(10_000);
   expect(seen.bookedSeconds).toBeGreaterThan(5000);
+  expect(seen.owedSeconds).toBeGreaterThan(0.6 * seen.bookedSeconds);
 }, 240_000);

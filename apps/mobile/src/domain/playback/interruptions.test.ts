@@ -2,13 +2,11 @@ import { Phone } from '@/test/phone';
 
 async function withRain(platform, options = {}) {
   const phone = await Phone.withFamily([{}, {}], { platform, chapterSec: 30, ...options });
-  phone.app.player.prefer({ layerId: 'rain' });
+  phone.app.profiles.prefer({ ambienceId: 'rain' });
   phone.clock.timersFrozen = platform === 'android';
   await phone.play();
   return phone;
 }
-
-const windDown = (phone) => [...phone.story('milk', 'micro'), ...phone.soundscape('rain')];
 
 test.each(['android', 'ios'])(
   'on %s, the lock screen’s Pause holds between two chapters',
@@ -34,7 +32,7 @@ test('rain doesn’t go on under a story that has stalled, and returns with it',
   expect(phone.sounded.length).toBeLessThanOrEqual(11);
   phone.isStalled = false;
   await phone.pass(1);
-  expect(phone.layer.isSounding).toBe(true);
+  expect(phone.ambience.isSounding).toBe(true);
 });
 
 test('a long call that ends back in the app keeps the timer', async () => {
@@ -54,23 +52,6 @@ test('one failed refresh doesn’t stop the story on a locked Android phone', as
   phone.host = phone.healthyHost;
   await phone.pass(35);
   expect(phone.playback).toMatchObject({ index: 1, phase: 'playing' });
-});
-
-test('a wind-down’s rain gets no louder when its story ends', async () => {
-  const phone = await withRain('android');
-  phone.app.player.windDown(windDown(phone));
-  await phone.pass(25);
-  expect(phone.sounded.at(-1).main).toEqual({ uri: expect.stringContaining('rain'), volume: 0.4 });
-});
-
-test('a story picked from last night’s wind-down brings no rain after it', async () => {
-  const phone = await withRain('android');
-  phone.app.player.windDown(windDown(phone));
-  await phone.pass(6);
-  phone.app.player.pause();
-  await phone.play(phone.story('milk', 'micro'));
-  await phone.pass(30);
-  expect(phone.playback.phase).toBe('ended');
 });
 
 test('the next child gets the whole timer', async () => {

@@ -1,10 +1,10 @@
-import type { Media } from '@/domain/media/media';
 import type { Track } from '@/domain/playlist/track';
 import type { AudioOutput } from '@/services/audio';
+import type { Ports } from './ports';
 
 const cardOf = ({ title, subtitle }: Track) => ({ title, artist: subtitle });
 
-export function createLockScreen(audio: AudioOutput, media: Media) {
+export function createLockScreen(audio: AudioOutput, supply: Ports['supply']) {
   let coverless: Track | null = null;
   return {
     show(track: Track) {
@@ -17,7 +17,7 @@ export function createLockScreen(audio: AudioOutput, media: Media) {
       if (!coverless) return;
       audio.showOnLockScreen({
         ...cardOf(coverless),
-        artworkUrl: media.uri(coverless.picturePath),
+        artworkUrl: supply.locatePicture(coverless.picturePath),
       });
       coverless = null;
     },

@@ -1,43 +1,41 @@
 import type { Refusal } from '@/domain/access/refusal';
-import type { Track } from '@/domain/playlist/track';
+import type { Playlist, Step } from '@/domain/playlist/playlist';
 
-export type Problem = Exclude<Refusal, 'limit'> | 'unplayable';
+/** `interrupted` is `offline` once the host is back: it can go on, and still says why it stopped. */
+export type Problem = Exclude<Refusal, 'limit'> | 'unplayable' | 'interrupted';
 
 export interface Playback {
-  queue: Track[];
+  playlist: Playlist | null;
   index: number;
-  isWindDown: boolean;
   phase: 'loading' | 'playing' | 'paused' | 'ended';
   positionMs: number;
   problem: Problem | null;
+  /** Null unless the step lasts a number of minutes. */
+  stepLeftMs: number | null;
   /** Null while the child is within their daily limit. */
   limitFadeLeftMs: number | null;
-  /** Holds the volume at 0 from the end of a sleep fade until the pause is confirmed. */
+  /** Holds the volume at 0 from the end of a fade until the pause is confirmed. */
   isHushed: boolean;
 }
 
 export const silence: Playback = {
-  queue: [],
+  playlist: null,
   index: 0,
-  isWindDown: false,
   phase: 'paused',
   positionMs: 0,
   problem: null,
+  stepLeftMs: null,
   limitFadeLeftMs: null,
   isHushed: false,
 };
 
-export const currentTrack = ({ queue, index }: Playback): Track | undefined => queue[index];
+export const currentStep = ({ playlist, index }: Playback): Step | undefined =>
+  playlist?.steps[index];
 
-export const nextTrack = ({ queue, index }: Playback): Track | undefined => queue[index + 1];
+export const currentTrack = (playback: Playback) => currentStep(playback)?.track;
+
+export const hasNextStep = ({ playlist, index }: Playback) =>
+  playlist?.steps[index + 1] !== undefined;
 
 /** Sounding, or about to. */
 export const isRunning = ({ phase }: Playback) => phase === 'playing' || phase === 'loading';
-
-/** A wind-down passes over a part that can't play, where a story stops. */
-export const canPassOver = ({ isWindDown, queue }: Playback, index: number) =>
-  isWindDown && index + 1 < queue.length;
-
-/** After a wind-down's story, the soundscape stays as quiet as it is under one. */
-export const loopVolumeOf = ({ isWindDown }: Playback) =>
-  isWindDown ? 'layerVolume' : 'soundscapeVolume';

@@ -6,12 +6,12 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
 
   test('chapters run on, and the sound stops at the story’s end', async () => {
     const phone = await family([{}], { chapterSec: 30 });
-    phone.app.player.prefer({ layerId: 'rain' });
+    phone.app.profiles.prefer({ ambienceId: 'rain' });
     await phone.play();
     await phone.pass(120);
 
     expect(phone.playback.phase).toBe('ended');
-    expect([phone.main.isSounding, phone.layer.isSounding]).toEqual([false, false]);
+    expect([phone.main.isSounding, phone.ambience.isSounding]).toEqual([false, false]);
     expect(phone.sessions().map(({ itemId, seconds }) => [itemId, seconds])).toEqual([
       ['ship-1', 30],
       ['ship-2', 30],
@@ -70,13 +70,13 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
         positionMs: 120_000,
         problem: 'offline',
       });
-      expect(phone.place('ship-1')).toMatchObject({ positionMs: 120_000, completedAt: null });
+      expect(phone.place('ship-1')).toMatchObject({ positionMs: 120_000, finishedOn: [] });
 
       await phone.set({ host: 'healthy' });
       await phone.pass(5);
       expect(phone.main.isSounding).toBe(false);
       phone.app.player.resume();
-      await phone.pass(1.2);
+      await phone.pass(1);
       expect(phone.playback).toMatchObject({
         phase: 'playing',
         positionMs: 121_000,
@@ -115,30 +115,30 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
     expect(phone.place('ship-1').positionMs).toBe(240_000);
   });
 
-  test('a call pauses both layers and saves, and both come back', async () => {
+  test('a call pauses both channels and saves, and both come back', async () => {
     const phone = await family();
-    phone.app.player.prefer({ layerId: 'rain' });
+    phone.app.profiles.prefer({ ambienceId: 'rain' });
     await phone.play();
     await phone.pass(7);
     await phone.startCall();
     expect(phone.playback.phase).toBe('paused');
-    expect([phone.main.isSounding, phone.layer.isSounding]).toEqual([false, false]);
+    expect([phone.main.isSounding, phone.ambience.isSounding]).toEqual([false, false]);
     expect(phone.place('ship-1').positionMs).toBe(7000);
     expect(phone.bookedSeconds()).toBe(7);
 
     await phone.endCall();
-    expect([phone.main.isSounding, phone.layer.isSounding]).toEqual([true, true]);
+    expect([phone.main.isSounding, phone.ambience.isSounding]).toEqual([true, true]);
   });
 
   test('the lock screen’s Pause stops the rain too, and its Play regains audio focus', async () => {
     const phone = await family();
-    phone.app.player.prefer({ layerId: 'rain' });
+    phone.app.profiles.prefer({ ambienceId: 'rain' });
     await phone.play();
     await phone.pass(2);
-    expect(phone.layer.isSounding).toBe(true);
+    expect(phone.ambience.isSounding).toBe(true);
     phone.main.setPlaying(false);
     await phone.settle();
-    expect(phone.layer.isSounding).toBe(false);
+    expect(phone.ambience.isSounding).toBe(false);
     phone.main.setPlaying(true);
     await phone.settle();
     expect(phone.main.hasAudioFocus).toBe(true);
@@ -176,17 +176,16 @@ test('completion takes playback at 95%, and a replay leaves its date alone', asy
   phone.app.player.pause();
   phone.app.player.seek(290_000);
   await phone.pass(1);
-  expect(phone.place('ship-1').completedAt).toBeNull();
+  expect(phone.place('ship-1').finishedOn).toEqual([]);
 
   phone.app.player.resume();
   await phone.pass(12);
-  const { completedAt } = phone.place('ship-1');
-  expect(completedAt).not.toBeNull();
+  expect(phone.place('ship-1').finishedOn).toEqual(['2027-01-06']);
 
   await phone.play();
   expect(phone.playback).toMatchObject({ index: 0, positionMs: 0 });
   await phone.pass(301);
-  expect(phone.place('ship-1').completedAt).toBe(completedAt);
+  expect(phone.place('ship-1').finishedOn).toEqual(['2027-01-06']);
 });
 
 test('a session under 5 s is discarded', async () => {
@@ -234,13 +233,17 @@ test('rain outlasts the Wi-Fi going off, and every turn of the loop counts', asy
 
 test('nothing locked plays, and asking leaves what is playing alone', async () => {
   const phone = await Phone.withFamily();
-  phone.app.player.prefer({ layerId: 'ocean' });
+  phone.app.profiles.prefer({ ambienceId: 'ocean' });
   await phone.play();
-  for (const queue of [phone.story('well'), phone.soundscape('ocean'), phone.dua('last-words')]) {
-    expect(await phone.play(queue)).toBe('premium');
+  for (const playlist of [
+    phone.story('well'),
+    phone.soundscape('ocean'),
+    phone.dua('last-words'),
+  ]) {
+    expect(await phone.play(playlist)).toBe('premium');
   }
   expect(phone.sounded).toHaveLength(3);
-  expect(phone.sounded.every(({ main, layer }) => main.uri.includes('ship-1') && !layer)).toBe(
-    true,
-  );
+  expect(
+    phone.sounded.every(({ main, ambience }) => main.uri.includes('ship-1') && !ambience),
+  ).toBe(true);
 });

@@ -1,67 +1,75 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import type { Refusal } from '@/domain/access/refusal';
-import type { Preferences } from '@/domain/family/preferences';
-import { resumePosition } from '@/domain/listening/place';
-import type { Track } from '@/domain/playlist/track';
+import {
+  canPassOver,
+  type Playlist,
+  type Step,
+  type TimerChoice,
+} from '@/domain/playlist/playlist';
 import { clamp, SECOND } from '@/lib/numbers';
-import type { Watchable } from '@/lib/watchable';
 import type { Services } from '@/services/services';
 import type { Records } from '@/storage/records';
-import type { Surroundings } from './admission';
 import { createEngine } from './engine';
-import { currentTrack, isRunning, nextTrack, type Playback, silence } from './playback';
-import {
-  BEDTIME_MINUTES,
-  noTimer,
-  type SleepTimer,
-  startTimer,
-  type TimerChoice,
-} from './sleep-timer';
+import { currentTrack, hasNextStep, isRunning } from './playback';
+import type { Ports } from './ports';
+import { noTimer, restarted, startTimer } from './sleep-timer';
 
 const SKIP_BACK_MS = 15 * SECOND;
 
-/** What screens can ask of playback. Chapters, du'as and soundscapes all go through it. */
-export function createPlayer(services: Services, records: Records, around: Surroundings) {
-  const { catalog, hasPremium, media, profiles, progress } = around;
-  const engine = createEngine(services, records, around);
-  const { books, deck, timer } = engine;
-  const state: Watchable<Playback> = engine.state;
-  const sleepTimer: Watchable<SleepTimer> = timer.state;
-  const { getState: playback } = state;
+export type Player = ReturnType<typeof createPlayer>;
 
-  function savedPosition(track: Track): number {
-    const child = profiles.active.getState();
-    if (!child || track.type !== 'chapter' || playback().isWindDown) return 0;
-    return resumePosition(track.chapter, progress.places(child.id).getState()[track.id]);
-  }
+/** What the rest of the app can ask of playback. Every kind of sound goes through it. */
+export function createPlayer(services: Services, records: Records, ports: Ports) {
+  const { admission, books, listener } = ports;
+  const engine = createEngine(services, records, ports);
+  const { timer } = engine;
+  const playback = engine.state.getState;
 
-  function resume(): Refusal | null {
-    const { index, phase, positionMs } = playback();
-    if (!currentTrack(playback()) || isRunning(playback())) return null;
-    const refusal = engine.refusal();
-    if (refusal) return refusal;
-    if (phase === 'ended') engine.cue(0, 0, true);
-    else if (deck.uri() === null) engine.cue(index, positionMs, true);
-    else engine.run('loading');
-    return null;
+  /** Why nothing would play from this step on. */
+  function refusalFrom(playlist: Playlist, index: number): Refusal | null {
+    const step = playlist.steps[index];
+    const refusal = step ? admission.toStart(step.track) : null;
+    return refusal && canPassOver(playlist, index) && !refusalFrom(playlist, index + 1)
+      ? null
+      : refusal;
   }
 
   /** A refusal leaves whatever is playing alone. */
-  function start(queue: Track[], index: number, isWindDown: boolean): Refusal | null {
-    const track = queue[index];
-    if (!track || !profiles.active.getState()) return null;
-    const isCurrent = currentTrack(playback())?.audioPath === track.audioPath;
-    if (isCurrent && !isWindDown && playback().phase !== 'ended') {
-      engine.update({ queue, index, isWindDown });
-      return resume();
-    }
-    const refusal = engine.admission.toStart(track);
+  function choose(playlist: Playlist, index: number, { isNew = true } = {}): Refusal | null {
+    const refusal = refusalFrom(playlist, index);
     if (refusal) return refusal;
+    if (isNew) timer.beginPlaylist(playlist.timer);
+    engine.enter(playlist, index, { isChosen: true, andPlay: true });
+    return null;
+  }
 
-    const { choice } = sleepTimer.getState();
-    if (isWindDown) timer.set(startTimer(typeof choice === 'number' ? choice : BEDTIME_MINUTES));
-    else if (choice === 'off') timer.set(noTimer);
-    engine.state.setState({ queue, index, isWindDown });
-    engine.cue(index, savedPosition(track), true);
+  function resume(): Refusal | null {
+    const { playlist, phase } = playback();
+    if (!playlist || isRunning(playback())) return null;
+    if (phase === 'ended') return choose(playlist, 0);
+    const refusal = engine.refusal();
+    if (!refusal) engine.goOn();
+    return refusal;
+  }
+
+  /** Whether the step's sound is loaded already, at the place where it would start. */
+  function isCued(step: Step): boolean {
+    const { phase, positionMs } = playback();
+    if (phase === 'ended' || !shallow(currentTrack(playback())?.source, step.track.source)) {
+      return false;
+    }
+    books.savePlace();
+    const isLoop = step.track.durationMs === null;
+    return isLoop || Math.abs(engine.startOf(step, true) - positionMs) < SECOND;
+  }
+
+  function play(playlist: Playlist, index = 0): Refusal | null {
+    const step = playlist.steps[index];
+    if (!step || !listener.getState()) return null;
+    if (!isCued(step) || engine.refusal()) return choose(playlist, index);
+    timer.beginPlaylist(playlist.timer);
+    engine.select(playlist, index);
+    engine.goOn();
     return null;
   }
 
@@ -69,58 +77,34 @@ export function createPlayer(services: Services, records: Records, around: Surro
     const durationMs = currentTrack(playback())?.durationMs;
     if (!durationMs || engine.refusal() === 'premium') return;
     // The manifest rounds durations, and a seek past the real end would never arrive.
-    const positionMs = Math.round(clamp(wantedMs, 0, durationMs - SECOND));
-    deck.seek(positionMs);
-    books.sought(positionMs);
-    engine.update({ positionMs, ...(playback().phase === 'ended' && { phase: 'paused' }) });
-  }
-
-  function stop() {
-    engine.pause(silence);
-    deck.unload();
-    services.audio.showOnLockScreen(null);
+    engine.seek(Math.round(clamp(wantedMs, 0, durationMs - SECOND)));
   }
 
   function dropStaleTimer() {
     if (isRunning(playback())) return;
     timer.dropIfStale();
-    engine.update();
+    engine.refresh();
   }
 
   dropStaleTimer();
-  profiles.active.subscribe((child, before) => {
-    if (child?.id === before?.id) return engine.update();
-    stop();
+  listener.subscribe((now, before) => {
+    if (now?.id === before?.id) return engine.refresh();
+    const sleepTimer = timer.state.getState();
+    engine.stop();
     // The next child gets the whole timer, not what is left of it.
-    const { choice } = sleepTimer.getState();
-    if (choice !== null) timer.set(startTimer(choice));
-  });
-  hasPremium.subscribe(() =>
-    isRunning(playback()) && engine.refusal() === 'premium'
-      ? engine.pause()
-      : engine.update({ problem: null }),
-  );
-  catalog.online.subscribe((isOnline) => {
-    if (isOnline && playback().problem === 'offline') engine.update({ problem: null });
-  });
-  // A streamed loop is fetched again on every turn, so it moves to its cached copy at once.
-  media.held.subscribe(() => {
-    const track = currentTrack(playback());
-    if (track?.type !== 'soundscape' || !engine.admission.isOnDevice(track)) return;
-    if (deck.uri() !== null && deck.uri() !== media.uri(track.audioPath)) {
-      engine.cue(playback().index, 0, isRunning(playback()));
-    }
+    timer.set(restarted(sleepTimer));
   });
 
   return {
-    state,
-    sleepTimer,
+    state: engine.state,
+    sleepTimer: timer.state,
+    play,
     resume,
     seek,
-    stop,
     dropStaleTimer,
-    play: (queue: Track[], index = 0) => start(queue, index, false),
-    windDown: (queue: Track[]) => start(queue, 0, true),
+    stop: engine.stop,
+    close: engine.close,
+    setScrubbing: engine.setScrubbing,
     skipBack: () => seek(playback().positionMs - SKIP_BACK_MS),
     /** Brings the saved place up to date for a screen that is about to show it. */
     savePlace: books.savePlace,
@@ -130,28 +114,16 @@ export function createPlayer(services: Services, records: Records, around: Surro
     },
 
     next(): Refusal | null {
-      const track = nextTrack(playback());
-      const refusal = track ? engine.admission.toStart(track) : null;
-      if (track && !refusal) engine.cue(playback().index + 1, savedPosition(track), true);
-      return refusal;
+      const { playlist, index } = playback();
+      if (!playlist || !hasNextStep(playback())) return null;
+      return choose(playlist, index + 1, { isNew: false });
     },
 
     setTimer(choice: TimerChoice) {
-      timer.set(startTimer(choice));
-      engine.update();
-    },
-
-    /** Remembers the active child's choice and lets them hear it at once. */
-    prefer(changes: Partial<Preferences>) {
-      const child = profiles.active.getState();
-      if (child) profiles.prefer(child.id, changes);
-      engine.update();
-    },
-
-    close() {
-      stop();
-      deck.stop();
-      engine.layer.stop();
+      // An "off" from the daytime mustn't stand in the way of bedtime's own timer.
+      const isIdle = choice === 'off' && !listener.getState()?.isPastBedtime();
+      timer.set(isIdle ? noTimer : startTimer(choice));
+      engine.refresh();
     },
   };
 }

@@ -1,27 +1,34 @@
-import type { Chapter, ChapterKind, Dua, Soundscape, Story } from '@fanoos/catalog';
+import type { Chapter, Dua, Soundscape } from '@fanoos/catalog';
 import type { LibraryStory } from '@/domain/catalog/library';
+import type { Source } from '@/domain/media/media';
 import { SECOND } from '@/lib/numbers';
 
 interface Common {
   id: string;
   title: string;
   subtitle: string;
-  audioPath: string;
+  source: Source;
   picturePath: string;
   isFree: boolean;
   /** Null for a loop. */
   durationMs: number | null;
 }
 
-export type Track = Common &
-  ({ type: 'chapter'; story: Story; chapter: Chapter } | { type: 'dua' } | { type: 'soundscape' });
+export type DuaMode = 'listen' | 'practice';
 
-const chapterTrack = (story: Story, chapter: Chapter): Track => ({
+export type Track = Common &
+  (
+    | { type: 'chapter'; story: LibraryStory; chapter: Chapter }
+    | { type: 'dua'; dua: Dua; mode: DuaMode }
+    | { type: 'soundscape' }
+  );
+
+export const chapterTrack = (story: LibraryStory, chapter: Chapter): Track => ({
   type: 'chapter',
   id: chapter.id,
   title: chapter.title,
   subtitle: story.title,
-  audioPath: chapter.audioPath,
+  source: { host: chapter.audioPath },
   picturePath: story.coverPath,
   isFree: story.isFree,
   durationMs: chapter.durationSec * SECOND,
@@ -29,20 +36,19 @@ const chapterTrack = (story: Story, chapter: Chapter): Track => ({
   chapter,
 });
 
-export const queueOf = (story: LibraryStory, kind: ChapterKind) =>
-  story.chapters[kind].map((chapter) => chapterTrack(story, chapter));
-
-export function duaTrack(dua: Dua, mode: 'listen' | 'practice' = 'listen'): Track {
+export function duaTrack(dua: Dua, mode: DuaMode = 'listen'): Track {
   const { audioPath, durationSec } = mode === 'practice' ? dua.practice : dua;
   return {
     type: 'dua',
     id: dua.id,
     title: dua.title,
     subtitle: mode === 'practice' ? 'Say it with me' : 'Du’a',
-    audioPath,
+    source: { host: audioPath },
     picturePath: dua.picturePath,
     isFree: dua.isFree,
     durationMs: durationSec * SECOND,
+    dua,
+    mode,
   };
 }
 
@@ -51,7 +57,7 @@ export const soundscapeTrack = (soundscape: Soundscape): Track => ({
   id: soundscape.id,
   title: soundscape.name,
   subtitle: 'Soundscape',
-  audioPath: soundscape.loopPath,
+  source: { host: soundscape.loopPath },
   picturePath: soundscape.picturePath,
   isFree: soundscape.isFree,
   durationMs: null,

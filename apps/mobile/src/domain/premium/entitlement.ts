@@ -1,15 +1,22 @@
 import * as z from 'zod/mini';
 import { DAY } from '@/lib/numbers';
 import { plans } from '@/services/purchases';
+import { defineRecord } from '@/storage/record-kind';
 
 const TRUSTED_OFFLINE_MS = 7 * DAY;
 
-export const entitlementSchema = z.object({
+const entitlementSchema = z.object({
   plan: z.enum(['none', ...plans]),
   active: z.boolean(),
   expiresAt: z.nullable(z.number()),
   subscription: z.nullable(z.enum(plans)),
   lastCheckedAt: z.number(),
+});
+
+export const entitlementRecord = defineRecord({
+  key: 'entitlement',
+  owner: 'device',
+  schema: entitlementSchema,
 });
 
 export type Entitlement = z.infer<typeof entitlementSchema>;

@@ -41,10 +41,7 @@ test.each([
 test('a lapse lets the chapter finish and locks premium downloads, and Restore opens them', async () => {
   const phone = await Phone.withFamily([{}], { chapterSec: 30 });
   await phone.set({ subscription: 'monthly' });
-  for (const { story, chapter } of [...phone.story('well'), ...phone.story('ship')]) {
-    phone.app.downloads.add(story, [chapter]);
-  }
-  await phone.settle();
+  for (const id of ['well', 'ship']) await phone.download(phone.story(id));
   await phone.play(phone.story('well'));
   const files = [...phone.files.downloads.data.keys()];
   await phone.set({ subscription: null, host: 'offline' });

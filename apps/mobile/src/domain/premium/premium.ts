@@ -2,7 +2,7 @@ import { derive, type Watchable } from '@/lib/watchable';
 import type { Plan, PurchaseOutcome, StoreEntitlement } from '@/services/purchases';
 import type { Services } from '@/services/services';
 import type { Records } from '@/storage/records';
-import { entitlementSchema, grantsPremium, noEntitlement } from './entitlement';
+import { entitlementRecord, grantsPremium, noEntitlement } from './entitlement';
 
 export type Premium = ReturnType<typeof createPremium>;
 
@@ -11,7 +11,7 @@ export function createPremium(
   records: Records,
   now: Watchable<number>,
 ) {
-  const entitlement = records.cell('entitlement', entitlementSchema, noEntitlement);
+  const entitlement = records.cell(entitlementRecord, noEntitlement);
   const isActive = derive([entitlement, now], () =>
     grantsPremium(entitlement.getState(), clock.now()),
   );

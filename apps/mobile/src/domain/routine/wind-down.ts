@@ -1,45 +1,53 @@
 import type { AgeLayer } from '@fanoos/catalog';
+import { type Circumstances, refusalOf } from '@/domain/access/refusal';
 import type { Library } from '@/domain/catalog/library';
+import { isLearned, type Learned } from '@/domain/listening/learning';
 import type { Places } from '@/domain/listening/place';
-import { duaTrack, queueOf, soundscapeTrack, type Track } from '@/domain/playlist/track';
+import { type Playlist, stepOf } from '@/domain/playlist/playlist';
+import { chapterTrack, duaTrack, soundscapeTrack, type Track } from '@/domain/playlist/track';
 
 interface Listener {
   layer: AgeLayer;
   places: Places;
-  learned: Readonly<Record<string, number>>;
+  learned: Learned;
   soundscapeId: string | null;
 }
-
-/** The first that is preferred, or failing that the first. */
-const pick = (tracks: Track[], isPreferred: (track: Track) => boolean) =>
-  tracks.find(isPreferred) ?? tracks[0];
 
 /** A sleeping du'a, a micro chapter and a soundscape, each left out if none can play. */
 export function planWindDown(
   library: Library,
   { layer, places, learned, soundscapeId }: Listener,
-  canPlay: (track: Track) => boolean,
-): Track[] {
+  circumstances: Circumstances,
+): Playlist {
+  /** Of those that can play, the first that is preferred, or failing that the first. */
+  function pick(tracks: Track[], isPreferred: (track: Track) => boolean) {
+    const playable = tracks.filter((track) => !refusalOf(circumstances, track, track.source));
+    return playable.find(isPreferred) ?? playable[0];
+  }
   const heardAt = ({ id }: Track) => places[id]?.updatedAt ?? 0;
   const duas = library.duas.filter((dua) => dua.occasion === 'sleep').map((dua) => duaTrack(dua));
   const micros = library.stories
-    .flatMap((story) => queueOf(story, 'micro'))
+    .flatMap((story) => story.chapters.micro.map((chapter) => chapterTrack(story, chapter)))
     .sort((a, b) => heardAt(a) - heardAt(b));
-  return [
+  const steps = [
     // The same du'a comes back every night until it is learned.
-    pick(duas.filter(canPlay), ({ id }) => !(id in learned)),
-    pick(
-      micros.filter(canPlay),
-      (track) => track.type === 'chapter' && track.story.ageLayer === layer,
-    ),
-    pick(library.soundscapes.map(soundscapeTrack).filter(canPlay), ({ id }) => id === soundscapeId),
-  ].filter((track) => track !== undefined);
+    pick(duas, ({ id }) => !isLearned(learned, id)),
+    pick(micros, (track) => track.type === 'chapter' && track.story.ageLayer === layer),
+    pick(library.soundscapes.map(soundscapeTrack), ({ id }) => id === soundscapeId),
+  ]
+    .filter((track) => track !== undefined)
+    .map((track) => {
+      // After the story, the soundscape stays as quiet as it is under one.
+      const level = track.type === 'soundscape' ? 'quiet' : 'full';
+      return stepOf(track, { from: 'start', ifRefused: 'skip', level });
+    });
+  return { origin: 'routine', steps, timer: 30 };
 }
 
 /** "A du’a, a short story, then rain" */
-export function describeWindDown(plan: Track[]): string {
-  const parts = plan.map(
-    ({ type, title }) =>
+export function describeWindDown({ steps }: Playlist): string {
+  const parts = steps.map(
+    ({ track: { type, title } }) =>
       ({ dua: 'a du’a', chapter: 'a short story', soundscape: title.toLowerCase() })[type],
   );
   const text = parts.join(', ').replace(/, (?=[^,]*$)/, ', then ');

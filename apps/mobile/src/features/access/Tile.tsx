@@ -4,8 +4,8 @@ import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
 import { NEEDS_INTERNET, type Refusal } from '@/domain/access/refusal';
 import { Picture } from '@/features/media/Picture';
-import { night } from '@/theme/palettes';
 import { radius, space } from '@/theme/scale';
+import { themedStyles } from '@/theme/styles';
 import { refusalMarks } from './useAccess';
 
 interface TileProps {
@@ -23,6 +23,7 @@ interface TileProps {
 
 /** A picture to tap, marked with whatever stands in its way. */
 export function Tile(props: TileProps) {
+  const styles = useStyles();
   const { title, detail, picturePath, width, refusal, badge, mark, isLit, onPress } = props;
   const obstacle = refusal && refusalMarks[refusal];
   const caption = refusal === 'offline' ? NEEDS_INTERNET : detail;
@@ -53,10 +54,10 @@ export function Tile(props: TileProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   frame: { marginBottom: space.sm },
   dimmed: { opacity: 0.45 },
-  ring: { borderWidth: 3, borderColor: night.action, borderRadius: radius.card },
+  ring: { borderWidth: 3, borderColor: palette.action, borderRadius: radius.card },
   corners: {
     position: 'absolute',
     top: space.sm,
@@ -65,4 +66,4 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'space-between',
   },
-});
+}));

@@ -3,23 +3,14 @@ import { useStore } from 'zustand';
 import { useNotify } from '@/components/Notice';
 import { useApp } from '@/core/app-context';
 import { NEEDS_INTERNET, type Refusal, refusalOf } from '@/domain/access/refusal';
-import { folderHolding } from '@/domain/media/media';
-import { useIsOnline } from '@/features/catalog/useLibrary';
 
-/** The access rule for screens. An item with several files plays if any of them does. */
+export const useCircumstances = () => useStore(useApp().circumstances);
+
+/** The access rule, for a published item and its audio files. */
 export function useRefusal() {
-  const app = useApp();
-  const held = useStore(app.media.held);
-  const circumstances = {
-    hasPremium: useStore(app.hasPremium),
-    isOnline: useIsOnline(),
-    isAtLimit: useStore(app.stage) === 'goodnight',
-  };
-  return ({ isFree }: { isFree: boolean }, ...audioPaths: string[]) =>
-    refusalOf(
-      { isFree, isOnDevice: audioPaths.some((path) => folderHolding(held, path)) },
-      circumstances,
-    );
+  const circumstances = useCircumstances();
+  return (item: { isFree: boolean }, ...audioPaths: string[]) =>
+    refusalOf(circumstances, item, ...audioPaths.map((host) => ({ host })));
 }
 
 /** What a child asked for, so that they land on it after a purchase. */

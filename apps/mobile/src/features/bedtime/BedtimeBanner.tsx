@@ -7,7 +7,7 @@ import { useApp } from '@/core/app-context';
 import { NEEDS_INTERNET } from '@/domain/access/refusal';
 import { isRunning } from '@/domain/playback/playback';
 import { describeWindDown, planWindDown } from '@/domain/routine/wind-down';
-import { useAnswerRefusal, useRefusal } from '@/features/access/useAccess';
+import { useAnswerRefusal, useCircumstances } from '@/features/access/useAccess';
 import { useLibrary } from '@/features/catalog/useLibrary';
 import { useLearned, usePlaces } from '@/features/listening/useListening';
 import { useChild, useLayer, usePreferences } from '@/features/profiles/useChild';
@@ -18,7 +18,6 @@ export function BedtimeBanner() {
   const { player } = useApp();
   const { id } = useChild();
   const isTablet = useWindowDimensions().width >= TABLET_WIDTH;
-  const refusalOf = useRefusal();
   const answerRefusal = useAnswerRefusal();
   const listener = {
     layer: useLayer(),
@@ -26,12 +25,12 @@ export function BedtimeBanner() {
     learned: useLearned(id),
     soundscapeId: usePreferences().soundscapeId,
   };
-  const plan = planWindDown(useLibrary(), listener, (track) => !refusalOf(track, track.audioPath));
+  const plan = planWindDown(useLibrary(), listener, useCircumstances());
 
   const begin = () => {
-    if (plan.length === 0) return answerRefusal('offline');
+    if (plan.steps.length === 0) return answerRefusal('offline');
     const playback = player.state.getState();
-    if (!(playback.isWindDown && isRunning(playback))) player.windDown(plan);
+    if (!(playback.playlist?.origin === 'routine' && isRunning(playback))) player.play(plan);
     router.navigate('/player');
   };
 
@@ -43,7 +42,7 @@ export function BedtimeBanner() {
           It’s bedtime
         </Type>
         <Type variant="caption" tone="quiet">
-          {plan.length > 0 ? describeWindDown(plan) : NEEDS_INTERNET}
+          {plan.steps.length > 0 ? describeWindDown(plan) : NEEDS_INTERNET}
         </Type>
       </View>
       <RoundButton

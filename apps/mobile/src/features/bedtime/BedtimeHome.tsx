@@ -8,8 +8,6 @@ import { SHELF_LENGTH, useStories } from '@/features/library/useStories';
 import { SoundscapeTiles } from '@/features/soundscapes/SoundscapeTiles';
 import { BedtimeBanner } from './BedtimeBanner';
 
-const MICRO_ONLY = ['micro'] as const;
-
 export function BedtimeHome() {
   const { shelfTileWidth: width } = useGrid();
   const stories = useStories('micro').slice(0, SHELF_LENGTH);
@@ -17,7 +15,6 @@ export function BedtimeHome() {
   return (
     <Shelves>
       <BedtimeBanner />
-      <ContinueShelf kinds={MICRO_ONLY} />
       <Shelf
         title="Short and sleepy"
         link={{ label: 'All stories', onPress: () => router.navigate('/stories') }}
@@ -34,6 +31,7 @@ export function BedtimeHome() {
           <DuaTile key={dua.id} dua={dua} width={width} />
         ))}
       </Shelf>
+      <ContinueShelf hidesWhenEmpty />
     </Shelves>
   );
 }

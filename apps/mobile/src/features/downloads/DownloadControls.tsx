@@ -9,6 +9,7 @@ import { isPending } from '@/domain/downloads/download';
 import { useAnswerRefusal, useRefusal } from '@/features/access/useAccess';
 import { percentText } from '@/lib/wording';
 import { layout, target } from '@/theme/scale';
+import { failureWords } from './failure-words';
 import { useDownloadedFraction, useDownloads } from './useDownloads';
 
 interface Subject {
@@ -101,7 +102,7 @@ export function DownloadFailure(subject: Subject) {
   return (
     <Banner
       icon="alert-circle"
-      message={failed[0].error}
+      message={failureWords[failed[0].error]}
       action={<Button kind="link" size="small" label="Retry" onPress={retry} />}
     />
   );

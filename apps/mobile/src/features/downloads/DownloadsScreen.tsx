@@ -13,6 +13,7 @@ import { type Download, isPending } from '@/domain/downloads/download';
 import { useRefusal } from '@/features/access/useAccess';
 import { Picture } from '@/features/media/Picture';
 import { counted, dotted, percentText, sizeText } from '@/lib/wording';
+import { failureWords } from './failure-words';
 import { useDownloadedFraction, useDownloads, useStorageUsed } from './useDownloads';
 
 function DownloadRow({ download }: { download: Download }) {
@@ -23,7 +24,7 @@ function DownloadRow({ download }: { download: Download }) {
     queued: 'Waiting',
     downloading: percentText(useDownloadedFraction([download])),
     done: isLocked && 'Locked until Premium is restored',
-    failed: error,
+    failed: error && failureWords[error],
   }[state];
   return (
     <Row

@@ -1,17 +1,18 @@
 import type { Dua } from '@fanoos/catalog';
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
 import { NEEDS_INTERNET } from '@/domain/access/refusal';
+import { isLearned } from '@/domain/listening/learning';
 import { Tile } from '@/features/access/Tile';
 import { refusalMarks, useAnswerRefusal, useRefusal } from '@/features/access/useAccess';
 import { useLearned } from '@/features/listening/useListening';
 import { Picture } from '@/features/media/Picture';
 import { useChild } from '@/features/profiles/useChild';
-import { night } from '@/theme/palettes';
 import { layout, radius, space } from '@/theme/scale';
+import { themedStyles } from '@/theme/styles';
 
 const LEARNED = { icon: 'star', label: 'Learned', tone: 'done' } as const;
 
@@ -20,7 +21,7 @@ function useDuaLink(dua: Dua) {
   const answerRefusal = useAnswerRefusal();
   return {
     refusal,
-    mark: dua.id in useLearned(useChild().id) && LEARNED,
+    mark: isLearned(useLearned(useChild().id), dua.id) && LEARNED,
     // Offline it still opens, to be read.
     onPress: () =>
       refusal === 'premium'
@@ -30,6 +31,7 @@ function useDuaLink(dua: Dua) {
 }
 
 export function DuaCard({ dua, width }: { dua: Dua; width?: number }) {
+  const styles = useStyles();
   const { refusal, mark: learned, onPress } = useDuaLink(dua);
   const mark = refusal ? ({ ...refusalMarks[refusal], tone: 'quiet' } as const) : learned;
   return (
@@ -56,11 +58,11 @@ export function DuaTile({ dua, width }: { dua: Dua; width: number }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   card: {
-    backgroundColor: night.card,
+    backgroundColor: palette.card,
     borderRadius: radius.card,
     padding: space.sm,
     paddingRight: space.lg,
   },
-});
+}));

@@ -6,7 +6,8 @@ import { RoundButton } from '@/components/RoundButton';
 import { Screen } from '@/components/Screen';
 import { TopBar } from '@/components/TopBar';
 import { useApp } from '@/core/app-context';
-import { duaTrack } from '@/domain/playlist/track';
+import { isLearned } from '@/domain/listening/learning';
+import { duaPlaylist } from '@/domain/playlist/playlist';
 import { refusalMarks, useRefusal } from '@/features/access/useAccess';
 import { NotFoundScreen } from '@/features/catalog/NotFoundScreen';
 import { useLibrary } from '@/features/catalog/useLibrary';
@@ -24,11 +25,11 @@ import { DuaText } from './DuaText';
 import { recitalOf } from './recital';
 
 function DuaView({ dua }: { dua: Dua }) {
-  const { player, progress } = useApp();
+  const { learning, player } = useApp();
   const child = useChild();
   const { play } = useControls();
   const refusal = useRefusal()(dua, dua.audioPath);
-  const isLearned = dua.id in useLearned(child.id);
+  const hasStar = isLearned(useLearned(child.id), dua.id);
   const { mode, phrase, isChildsTurn } = usePlayback(useShallow((now) => recitalOf(dua, now)));
   const phase = usePlayback((playback) => playback.phase);
   const isUnderWay = mode !== null && phase !== 'ended';
@@ -58,7 +59,7 @@ function DuaView({ dua }: { dua: Dua }) {
               icon={refusal ? refusalMarks[refusal].icon : 'play'}
               ground="action"
               size={size}
-              onPress={() => play([duaTrack(dua)])}
+              onPress={() => play(duaPlaylist(dua))}
             />
           )}
         </View>
@@ -71,18 +72,18 @@ function DuaView({ dua }: { dua: Dua }) {
               icon={isChildsTurn ? 'happy' : 'chatbubbles-outline'}
               text={isChildsTurn ? 'Your turn' : 'Say it with me'}
               state={isPractising ? 'set' : 'off'}
-              onPress={() => (isPractising ? player.stop() : play([duaTrack(dua, 'practice')]))}
+              onPress={() => (isPractising ? player.stop() : play(duaPlaylist(dua, 'practice')))}
             />
           </View>
           <View style={layout.fill}>
             <Chip
               role="switch"
               aria-label="Learned"
-              aria-checked={isLearned}
-              icon={isLearned ? 'star' : 'star-outline'}
+              aria-checked={hasStar}
+              icon={hasStar ? 'star' : 'star-outline'}
               text="Learned"
-              state={isLearned ? 'done' : 'off'}
-              onPress={() => progress.setLearned(child.id, dua.id, !isLearned)}
+              state={hasStar ? 'done' : 'off'}
+              onPress={() => learning.mark(child.id, dua.id, !hasStar)}
             />
           </View>
         </View>

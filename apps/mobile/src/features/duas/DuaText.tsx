@@ -1,12 +1,12 @@
 import type { Dua } from '@fanoos/catalog';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Divider } from '@/components/Card';
 import { Type } from '@/components/Type';
 import { useFollowScroll } from '@/components/useFollowScroll';
 import { Picture } from '@/features/media/Picture';
 import { dotted } from '@/lib/wording';
-import { night } from '@/theme/palettes';
 import { layout, radius, space } from '@/theme/scale';
+import { themedStyles } from '@/theme/styles';
 
 interface DuaTextProps {
   dua: Dua;
@@ -16,6 +16,7 @@ interface DuaTextProps {
 
 /** Each phrase has its transliteration beneath it, so both are in sight however long the du'a. */
 export function DuaText({ dua, litPhrase, hasPicture }: DuaTextProps) {
+  const styles = useStyles();
   const { scrollProps, placeRow } = useFollowScroll(litPhrase);
   return (
     <ScrollView
@@ -69,9 +70,9 @@ export function DuaText({ dua, litPhrase, hasPicture }: DuaTextProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   picture: { aspectRatio: 2.1, borderRadius: radius.card, marginBottom: space.md },
-  paper: { backgroundColor: night.card, paddingHorizontal: space.lg },
+  paper: { backgroundColor: palette.card, paddingHorizontal: space.lg },
   head: {
     height: radius.card,
     borderTopLeftRadius: radius.card,
@@ -85,4 +86,4 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
-});
+}));

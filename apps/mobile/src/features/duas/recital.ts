@@ -1,10 +1,11 @@
 import type { Dua } from '@fanoos/catalog';
 import { currentTrack, type Playback } from '@/domain/playback/playback';
+import type { DuaMode } from '@/domain/playlist/track';
 import { indexAt } from '@/features/read-along/timing';
 
 export interface Recital {
   /** Which of the du'a's two tracks is loaded, if either. */
-  mode: 'listen' | 'practice' | null;
+  mode: DuaMode | null;
   /** −1 when none is lit. */
   phrase: number;
   /** In the silence after a practised phrase. */
@@ -16,7 +17,7 @@ export function recitalOf(dua: Dua, playback: Playback): Recital {
   if (track?.type !== 'dua' || track.id !== dua.id) {
     return { mode: null, phrase: -1, isChildsTurn: false };
   }
-  const mode = track.audioPath === dua.practice.audioPath ? 'practice' : 'listen';
+  const { mode } = track;
   const { phrases } = mode === 'practice' ? dua.practice : dua;
   const phrase = playback.phase === 'ended' ? -1 : indexAt(phrases, playback.positionMs);
   const hasBeenSaid = playback.positionMs > (phrases[phrase]?.endMs ?? Number.POSITIVE_INFINITY);

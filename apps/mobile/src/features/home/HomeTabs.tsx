@@ -1,15 +1,15 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
 import { WhenLibraryLoaded } from '@/features/catalog/WhenLibraryLoaded';
 import { NowPlayingBar } from '@/features/player/NowPlayingBar';
-import { night } from '@/theme/palettes';
 import { layout, target } from '@/theme/scale';
+import { themedStyles } from '@/theme/styles';
 import { Greeting } from './Greeting';
 
 const tabs = [
@@ -19,6 +19,7 @@ const tabs = [
 ] as const;
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
   return (
     <>
       <NowPlayingBar isAboveTabs />
@@ -51,6 +52,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 /** The tabs share one sky, so a tab that isn't shown can't hide behind an opaque one. */
 function TabScene({ name, children }: { name: string; children: ReactNode }) {
+  const styles = useStyles();
   const isShown = useNavigationState((state) => state.routes[state.index]?.name === name);
   return (
     <View style={isShown ? layout.fill : styles.hidden}>
@@ -60,6 +62,7 @@ function TabScene({ name, children }: { name: string; children: ReactNode }) {
 }
 
 export function HomeTabs() {
+  const styles = useStyles();
   return (
     <Screen bleeds={['bottom']}>
       <Greeting />
@@ -76,10 +79,10 @@ export function HomeTabs() {
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { backgroundColor: night.ground, borderTopWidth: 1, borderTopColor: night.line },
+const useStyles = themedStyles((palette) => ({
+  bar: { backgroundColor: palette.ground, borderTopWidth: 1, borderTopColor: palette.line },
   tabs: { flexDirection: 'row' },
   tab: { flex: 1, minHeight: target.large },
   scene: { backgroundColor: 'transparent' },
   hidden: { display: 'none' },
-});
+}));

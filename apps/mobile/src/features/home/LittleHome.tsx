@@ -1,4 +1,4 @@
-import { categories, chapterKinds } from '@fanoos/catalog';
+import { categories } from '@fanoos/catalog';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { Shelf, Shelves, TILE_GAP, useGrid } from '@/components/Shelf';
@@ -32,7 +32,7 @@ export function LittleHome() {
           </Touch>
         ))}
       </View>
-      <ContinueShelf kinds={chapterKinds} />
+      <ContinueShelf />
       <Shelf
         title="Stories for you"
         shape="grid"

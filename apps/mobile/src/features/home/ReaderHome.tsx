@@ -1,4 +1,4 @@
-import { categories, chapterKinds } from '@fanoos/catalog';
+import { categories } from '@fanoos/catalog';
 import { ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
 import { Shelves } from '@/components/Shelf';
@@ -25,7 +25,7 @@ export function ReaderHome() {
           />
         ))}
       </ScrollView>
-      <ContinueShelf kinds={chapterKinds} />
+      <ContinueShelf />
       <LayerShelf layer="reader" />
       <LayerShelf layer="little" />
     </Shelves>

@@ -1,24 +1,17 @@
-import { act, render, screen } from '@testing-library/react-native';
-import { ExpoRoot } from 'expo-router';
+import { screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import * as text from '@/components/Type';
-import { AppContext } from '@/core/app-context';
 import { NowPlayingBar } from '@/features/player/NowPlayingBar';
 import { PlayerScreen } from '@/features/player/PlayerScreen';
 import { Phone } from '@/test/phone';
+import { show } from '@/test/show';
 import { HomeScreen } from './HomeScreen';
 
 async function whilePlaying(screens) {
   const phone = await Phone.withFamily([{ age: 9 }]);
   await phone.play();
   phone.app.player.setTimer(15);
-  const route = { default: () => <AppContext value={phone.app}>{screens}</AppContext> };
-  const routes = Object.assign(() => route, { keys: () => ['./index.tsx'] });
-  render(<ExpoRoot context={routes} location="/" />);
-  await act(() => phone.settle());
-  return async (seconds) => {
-    for (let step = 0; step < seconds * 5; step++) await act(() => phone.pass(0.2));
-  };
+  return show(phone, screens);
 }
 
 test('Home does not render while sound plays', async () => {

@@ -1,19 +1,12 @@
-import type { Chapter, ChapterKind } from '@fanoos/catalog';
 import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { ProgressLine } from '@/components/ProgressLine';
 import { Shelf, useGrid } from '@/components/Shelf';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
-import type { LibraryStory } from '@/domain/catalog/library';
-import {
-  chapterToContinue,
-  fractionOf,
-  lastHeardAt,
-  resumePosition,
-} from '@/domain/listening/place';
-import { queueOf } from '@/domain/playlist/track';
+import { storiesUnderWay, type UnderWay } from '@/domain/listening/under-way';
+import { storyPlaylist } from '@/domain/playlist/playlist';
 import { refusalMarks, useRefusal } from '@/features/access/useAccess';
 import { useLibrary } from '@/features/catalog/useLibrary';
 import { usePlaces } from '@/features/listening/useListening';
@@ -22,19 +15,11 @@ import { useControls } from '@/features/player/usePlayback';
 import { useChild, useLayer } from '@/features/profiles/useChild';
 import { dotted, percentText } from '@/lib/wording';
 import { scenes } from '@/theme/art';
-import { night } from '@/theme/palettes';
 import { layout, radius, space } from '@/theme/scale';
+import { themedStyles } from '@/theme/styles';
 
-const MOST_SHOWN = 6;
-
-interface ContinueCardProps {
-  story: LibraryStory;
-  chapter: Chapter;
-  fraction: number;
-  width: number;
-}
-
-function ContinueCard({ story, chapter, fraction, width }: ContinueCardProps) {
+function ContinueCard({ story, chapter, fraction, width }: UnderWay & { width: number }) {
+  const styles = useStyles();
   const { playAndOpen } = useControls();
   const refusal = useRefusal()(story, chapter.audioPath);
   const isLittle = useLayer() === 'little';
@@ -43,7 +28,7 @@ function ContinueCard({ story, chapter, fraction, width }: ContinueCardProps) {
   const where = chapter.kind === 'micro' ? 'Micro' : `Chapter ${index + 1} of ${siblings.length}`;
   return (
     <Touch
-      onPress={() => playAndOpen(queueOf(story, chapter.kind), index)}
+      onPress={() => playAndOpen(storyPlaylist(story, chapter.kind), index)}
       style={[layout.row, styles.card, { width }]}
     >
       <Picture path={story.coverPath} size={isLittle ? 76 : 64} />
@@ -68,29 +53,20 @@ function ContinueCard({ story, chapter, fraction, width }: ContinueCardProps) {
   );
 }
 
-export function ContinueShelf({ kinds }: { kinds: readonly ChapterKind[] }) {
-  const places = usePlaces(useChild().id);
+export function ContinueShelf({ hidesWhenEmpty }: { hidesWhenEmpty?: boolean }) {
+  const styles = useStyles();
   const refusalOf = useRefusal();
   const { width } = useGrid();
-  const underWay = useLibrary()
-    .stories.flatMap((story) =>
-      kinds.flatMap((kind) => {
-        const chapter = chapterToContinue(story.chapters[kind], places);
-        if (!chapter || refusalOf(story) === 'premium') return [];
-        return [{ story, chapter, heardAt: lastHeardAt(story.chapters[kind], places) }];
-      }),
-    )
-    .sort((a, b) => b.heardAt - a.heardAt)
-    .slice(0, MOST_SHOWN);
+  const unlocked = useLibrary().stories.filter((story) => refusalOf(story) !== 'premium');
+  const underWay = storiesUnderWay(unlocked, usePlaces(useChild().id));
+  if (hidesWhenEmpty && underWay.length === 0) return null;
 
   return (
     <Shelf title="Continue">
-      {underWay.map(({ story, chapter }) => (
+      {underWay.map((begun) => (
         <ContinueCard
-          key={chapter.id}
-          story={story}
-          chapter={chapter}
-          fraction={fractionOf(chapter, resumePosition(chapter, places[chapter.id]))}
+          key={begun.chapter.id}
+          {...begun}
           width={Math.min(380, underWay.length > 1 ? width - space.xxl : width)}
         />
       ))}
@@ -106,10 +82,15 @@ export function ContinueShelf({ kinds }: { kinds: readonly ChapterKind[] }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { backgroundColor: night.card, borderRadius: radius.card, padding: space.md },
+const useStyles = themedStyles((palette) => ({
+  card: { backgroundColor: palette.card, borderRadius: radius.card, padding: space.md },
   line: { marginTop: space.xs },
-  play: { width: 60, height: 60, borderRadius: radius.pill, backgroundColor: night.line },
-  empty: { borderWidth: 1, borderColor: night.line, borderRadius: radius.card, padding: space.sm },
+  play: { width: 60, height: 60, borderRadius: radius.pill, backgroundColor: palette.line },
+  empty: {
+    borderWidth: 1,
+    borderColor: palette.line,
+    borderRadius: radius.card,
+    padding: space.sm,
+  },
   nest: { width: 44, height: 44, borderRadius: radius.small },
-});
+}));

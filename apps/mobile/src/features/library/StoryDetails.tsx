@@ -7,7 +7,7 @@ import { Segmented } from '@/components/Choices';
 import { Type } from '@/components/Type';
 import type { LibraryStory } from '@/domain/catalog/library';
 import { chapterToContinue } from '@/domain/listening/place';
-import { queueOf } from '@/domain/playlist/track';
+import { storyPlaylist } from '@/domain/playlist/playlist';
 import { useRefusal } from '@/features/access/useAccess';
 import { categoryNames, kindOptions, layerBadges } from '@/features/catalog/labels';
 import { useLibrary } from '@/features/catalog/useLibrary';
@@ -45,7 +45,7 @@ export function StoryDetails({ story, firstKind }: StoryDetailsProps) {
   const chapters = story.chapters[kind];
   const everything = { story, chapters: [...story.chapters.full, ...story.chapters.micro] };
   const underWay = chapterToContinue(chapters, places);
-  const playFrom = (index: number) => playAndOpen(queueOf(story, kind), index);
+  const playFrom = (index: number) => playAndOpen(storyPlaylist(story, kind), index);
 
   return (
     <View style={[layout.formColumn, styles.details]}>
@@ -62,7 +62,7 @@ export function StoryDetails({ story, firstKind }: StoryDetailsProps) {
         </Type>
         <View style={[layout.wrap, styles.figure]}>
           <Type tone="quiet" style={layout.shrink}>
-            {story.figure}, {story.honorific}
+            {story.honorific ? `${story.figure}, ${story.honorific}` : story.figure}
           </Type>
           <Type tone="done" style={[arabicType(18), layout.shrink]}>
             {story.figureArabic}

@@ -8,11 +8,12 @@ import { NotFoundScreen } from '@/features/catalog/NotFoundScreen';
 import { useLibrary } from '@/features/catalog/useLibrary';
 import { Picture } from '@/features/media/Picture';
 import { NowPlayingBar } from '@/features/player/NowPlayingBar';
-import { night } from '@/theme/palettes';
+import { usePalette } from '@/theme/palettes';
 import { layout, maxWidth, space, TABLET_WIDTH } from '@/theme/scale';
 import { StoryDetails } from './StoryDetails';
 
 export function StoryScreen() {
+  const palette = usePalette();
   const { id, kind } = useLocalSearchParams<{ id: string; kind?: string }>();
   const story = useLibrary().storyById.get(id);
   const { width, height } = useWindowDimensions();
@@ -37,12 +38,12 @@ export function StoryScreen() {
     );
   }
   return (
-    <Screen sky={night.ground} bleeds={['top', 'bottom']}>
+    <Screen sky={palette.ground} bleeds={['top', 'bottom']}>
       <ScrollView showsVerticalScrollIndicator={false}>
         <View style={[styles.hero, { height: Math.min(width * 0.88, height * 0.44) + top / 2 }]}>
           <Picture path={story.coverPath} style={layout.fill} />
           <LinearGradient
-            colors={[`${night.ground}00`, night.ground]}
+            colors={[`${palette.ground}00`, palette.ground]}
             locations={[0.72, 0.98]}
             style={StyleSheet.absoluteFill}
           />

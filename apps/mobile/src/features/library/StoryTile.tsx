@@ -2,7 +2,7 @@ import type { ChapterKind } from '@fanoos/catalog';
 import { router } from 'expo-router';
 import type { LibraryStory } from '@/domain/catalog/library';
 import { isFinished } from '@/domain/listening/place';
-import { queueOf } from '@/domain/playlist/track';
+import { storyPlaylist } from '@/domain/playlist/playlist';
 import { Tile } from '@/features/access/Tile';
 import { useAnswerRefusal } from '@/features/access/useAccess';
 import { layerBadges } from '@/features/catalog/labels';
@@ -32,7 +32,7 @@ export function StoryTile({ story, kind, width, hasBadge, playsAtOnce }: StoryTi
   const chapters = story.chapters[kind];
 
   const open = () => {
-    if (playsAtOnce) playAndOpen(queueOf(story, kind));
+    if (playsAtOnce) playAndOpen(storyPlaylist(story, kind));
     else if (refusal === 'premium') answerRefusal(refusal, { story: story.id });
     else router.navigate({ pathname: '/story/[id]', params: { id: story.id, kind } });
   };

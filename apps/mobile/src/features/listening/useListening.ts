@@ -6,7 +6,7 @@ import { type Day, dayOf, daysOfWeek, weekOf } from '@/lib/calendar';
 
 export const usePlaces = (profileId: string) => useStore(useApp().progress.places(profileId));
 
-export const useLearned = (profileId: string) => useStore(useApp().progress.learned(profileId));
+export const useLearned = (profileId: string) => useStore(useApp().learning.learned(profileId));
 
 export const useToday = () => useNow(dayOf);
 

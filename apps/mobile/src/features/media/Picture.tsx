@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useApp } from '@/core/app-context';
 import { useIsOnline } from '@/features/catalog/useLibrary';
 import { scenes } from '@/theme/art';
-import { night } from '@/theme/palettes';
+import { usePalette } from '@/theme/palettes';
 import { radius } from '@/theme/scale';
 
 interface PictureProps {
@@ -17,6 +17,7 @@ interface PictureProps {
 
 /** Published art. The lantern stands in for a picture that can't load, until the host is back. */
 export function Picture({ path, size, style }: PictureProps) {
+  const palette = usePalette();
   const { media } = useApp();
   const uri = useStore(media.held, (held) => media.uri(path, held));
   const attempt = `${uri} ${useIsOnline()}`;
@@ -28,7 +29,7 @@ export function Picture({ path, size, style }: PictureProps) {
       recyclingKey={path}
       onError={() => setFailedAttempt(attempt)}
       style={[
-        { backgroundColor: night.card },
+        { backgroundColor: palette.card },
         size !== undefined && {
           width: size,
           height: size,

@@ -10,7 +10,7 @@ import { editChild } from './ChildrenSection';
 
 /** The ways on from Limit Reached. */
 export function LimitChoices({ child }: { child: Profile }) {
-  const { meter } = useApp();
+  const { limit } = useApp();
   const siblings = useChildren().filter(({ id }) => id !== child.id);
   const handOver = useHandOver();
   return (
@@ -19,7 +19,7 @@ export function LimitChoices({ child }: { child: Profile }) {
       <Button
         label="Ten more minutes today"
         onPress={() => {
-          meter.giveMoreToday(child);
+          limit.giveMoreToday(child);
           handOver(child.id);
         }}
       />

@@ -1,7 +1,6 @@
 import { type Href, router } from 'expo-router';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Divider, RowCard, Section } from '@/components/Card';
 import { useGoBack } from '@/components/navigation';
@@ -16,6 +15,7 @@ import { sizeText } from '@/lib/wording';
 import { space } from '@/theme/scale';
 import { ChildrenSection } from './ChildrenSection';
 import { LimitChoices } from './LimitChoices';
+import { StorageNotices } from './StorageNotices';
 
 const opens = (href: Href) => () => router.navigate(href);
 
@@ -40,8 +40,7 @@ function ThisWeek() {
 export function ParentZoneScreen() {
   const app = useApp();
   const listener = useStore(app.profiles.active);
-  const isAtLimit = useStore(app.stage) === 'goodnight';
-  const { failing } = useStore(app.storageHealth);
+  const { isAtLimit } = useStore(app.circumstances);
   const { plan } = useStore(app.premium.entitlement);
   const hasPremium = useStore(app.hasPremium);
   const usedBytes = useStorageUsed();
@@ -54,13 +53,7 @@ export function ParentZoneScreen() {
         <Button size="small" label="Done" onPress={leave} style={{ paddingHorizontal: space.xl }} />
       }
     >
-      {failing && (
-        <Banner
-          icon="alert-circle"
-          tone="danger"
-          message="Fanoos can’t save on this device just now. Check that it has free space."
-        />
-      )}
+      <StorageNotices />
       {isAtLimit && listener && <LimitChoices child={listener} />}
       <ThisWeek />
       <ChildrenSection />

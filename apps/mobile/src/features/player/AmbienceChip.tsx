@@ -11,8 +11,8 @@ import { refusalMarks, useAnswerRefusal, useRefusal } from '@/features/access/us
 import { useLibrary } from '@/features/catalog/useLibrary';
 import { Picture } from '@/features/media/Picture';
 import { usePreferences } from '@/features/profiles/useChild';
-import { night } from '@/theme/palettes';
 import { layout, radius, space } from '@/theme/scale';
+import { themedStyles } from '@/theme/styles';
 import { Chip } from './Chip';
 import { VolumeSlider } from './VolumeSlider';
 
@@ -25,6 +25,7 @@ interface ChoiceProps {
 }
 
 function Choice({ name, picturePath, refusal, isChosen, onPress }: ChoiceProps) {
+  const styles = useStyles();
   return (
     <Touch
       role="radio"
@@ -50,8 +51,9 @@ function Choice({ name, picturePath, refusal, isChosen, onPress }: ChoiceProps) 
 
 /** Chooses the soundscape under the story. */
 export function AmbienceChip() {
-  const { player } = useApp();
-  const { layerId } = usePreferences();
+  const styles = useStyles();
+  const { profiles } = useApp();
+  const { ambienceId } = usePreferences();
   const refusalOf = useRefusal();
   const answerRefusal = useAnswerRefusal();
   const [isOpen, setOpen] = useState(false);
@@ -59,10 +61,10 @@ export function AmbienceChip() {
     ...soundscape,
     refusal: refusalOf(soundscape, soundscape.loopPath),
   }));
-  const chosen = soundscapes.find(({ id, refusal }) => id === layerId && !refusal);
+  const chosen = soundscapes.find(({ id, refusal }) => id === ambienceId && !refusal);
 
   const choose = (id: string, refusal: Refusal | null) => {
-    if (!refusal) return player.prefer({ layerId: id, soundscapeId: id });
+    if (!refusal) return profiles.prefer({ ambienceId: id, soundscapeId: id });
     setOpen(false);
     answerRefusal(refusal);
   };
@@ -78,12 +80,12 @@ export function AmbienceChip() {
       />
       {isOpen && (
         <Sheet title="Under the story" onClose={() => setOpen(false)}>
-          <VolumeSlider of="layerVolume" />
+          <VolumeSlider of="ambienceVolume" />
           <View role="radiogroup" aria-label="Soundscape" style={styles.choices}>
             <Choice
               name="None"
               isChosen={!chosen}
-              onPress={() => player.prefer({ layerId: null })}
+              onPress={() => profiles.prefer({ ambienceId: null })}
             />
             {soundscapes.map(({ id, name, picturePath, refusal }) => (
               <Choice
@@ -102,7 +104,7 @@ export function AmbienceChip() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   choices: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
   choice: { width: '33.3%', gap: space.xs, paddingHorizontal: space.xs },
   frame: {
@@ -110,8 +112,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.card,
     borderWidth: 3,
-    borderColor: night.ground,
-    backgroundColor: night.card,
+    borderColor: palette.ground,
+    backgroundColor: palette.card,
   },
-  chosen: { borderColor: night.action },
-});
+  chosen: { borderColor: palette.action },
+}));

@@ -5,21 +5,14 @@ import { Divided } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Type } from '@/components/Type';
-import { fractionOf, resumePosition } from '@/domain/listening/place';
+import { fractionOf, isComplete, resumePosition } from '@/domain/listening/place';
 import { refusalMarks, useRefusal } from '@/features/access/useAccess';
 import { usePlaces } from '@/features/listening/useListening';
 import { useChild } from '@/features/profiles/useChild';
 import { dotted, lengthText, percentText } from '@/lib/wording';
-import { night } from '@/theme/palettes';
 import { layout, radius, target } from '@/theme/scale';
+import { themedStyles } from '@/theme/styles';
 import { useIsPlaying } from './usePlayback';
-
-const disc = {
-  width: target.normal,
-  height: target.normal,
-  borderRadius: radius.pill,
-  backgroundColor: night.card,
-};
 
 interface ChapterRowProps {
   story: Story;
@@ -29,17 +22,19 @@ interface ChapterRowProps {
 }
 
 function ChapterRow({ story, chapter, ...row }: ChapterRowProps) {
+  const styles = useStyles();
   const place = usePlaces(useChild().id)[chapter.id];
   const refusal = useRefusal()(story, chapter.audioPath);
-  const isPlaying = useIsPlaying(chapter.audioPath);
+  const isPlaying = useIsPlaying('chapter', chapter.id);
   const resumeMs = resumePosition(chapter, place);
-  const isFinished = place?.completedAt != null && resumeMs === 0;
+  const isFinished = isComplete(place);
 
   const state =
     (isPlaying && ({ icon: 'volume-medium', label: 'Playing', tone: 'action' } as const)) ||
     (refusal && ({ ...refusalMarks[refusal], tone: 'quiet' } as const)) ||
     (isFinished && ({ icon: 'checkmark', label: 'Finished', tone: 'done' } as const));
-  const percent = !isPlaying && resumeMs > 0 && percentText(fractionOf(chapter, resumeMs));
+  const percent =
+    !isPlaying && !isFinished && resumeMs > 0 && percentText(fractionOf(chapter, resumeMs));
 
   return (
     <Row
@@ -48,7 +43,7 @@ function ChapterRow({ story, chapter, ...row }: ChapterRowProps) {
       detail={dotted(lengthText(chapter.durationSec), percent, state ? state.label : null)}
       mark={null}
       leading={
-        <View aria-hidden style={[layout.centre, disc]}>
+        <View aria-hidden style={[layout.centre, styles.disc]}>
           {state ? (
             <Icon name={state.icon} tone={state.tone} />
           ) : (
@@ -84,3 +79,12 @@ export function ChapterList({ story, chapters, onPick, actionsFor }: ChapterList
     </View>
   );
 }
+
+const useStyles = themedStyles((palette) => ({
+  disc: {
+    width: target.normal,
+    height: target.normal,
+    borderRadius: radius.pill,
+    backgroundColor: palette.card,
+  },
+}));

@@ -1,15 +1,15 @@
-import type { Story } from '@fanoos/catalog';
+import type { ChapterKind } from '@fanoos/catalog';
 import { useState } from 'react';
 import { RoundButton } from '@/components/RoundButton';
 import { Sheet } from '@/components/Sheet';
+import type { LibraryStory } from '@/domain/catalog/library';
+import { storyPlaylist } from '@/domain/playlist/playlist';
 import { ChapterList } from './ChapterList';
-import { useControls, usePlayback } from './usePlayback';
+import { useControls } from './usePlayback';
 
-export function ChaptersButton({ story }: { story: Story }) {
-  const queue = usePlayback((playback) => playback.queue);
+export function ChaptersButton({ story, kind }: { story: LibraryStory; kind: ChapterKind }) {
   const { play } = useControls();
   const [isOpen, setOpen] = useState(false);
-  const chapters = queue.flatMap((track) => (track.type === 'chapter' ? [track.chapter] : []));
   return (
     <>
       <RoundButton label="Chapters" icon="list" onPress={() => setOpen(true)} />
@@ -17,10 +17,10 @@ export function ChaptersButton({ story }: { story: Story }) {
         <Sheet title={story.title} onClose={() => setOpen(false)}>
           <ChapterList
             story={story}
-            chapters={chapters}
+            chapters={story.chapters[kind]}
             onPick={(index) => {
               setOpen(false);
-              play(queue, index);
+              play(storyPlaylist(story, kind), index);
             }}
           />
         </Sheet>

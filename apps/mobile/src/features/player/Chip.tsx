@@ -1,9 +1,9 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { Touch, type TouchProps } from '@/components/Touch';
 import { Type } from '@/components/Type';
-import { night } from '@/theme/palettes';
 import { layout, radius, space, target } from '@/theme/scale';
+import { themedStyles } from '@/theme/styles';
 
 interface ChipProps extends TouchProps {
   icon: IconName;
@@ -15,6 +15,7 @@ const tones = { off: 'text', set: 'action', on: 'onAction', done: 'done' } as co
 
 /** Three share a line under the controls, on the narrowest phone too. */
 export function Chip({ icon, text, state, ...touch }: ChipProps) {
+  const styles = useStyles();
   const isNarrow = useWindowDimensions().width < 360;
   return (
     <Touch {...touch} style={[layout.centre, styles.chip, state === 'on' && styles.on]}>
@@ -32,7 +33,7 @@ export function Chip({ icon, text, state, ...touch }: ChipProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   chip: {
     flexDirection: 'row',
     flexGrow: 1,
@@ -41,7 +42,7 @@ const styles = StyleSheet.create({
     minHeight: target.normal,
     paddingHorizontal: space.sm + 2,
     borderRadius: radius.pill,
-    backgroundColor: night.card,
+    backgroundColor: palette.card,
   },
-  on: { backgroundColor: night.action },
-});
+  on: { backgroundColor: palette.action },
+}));

@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ProgressLine } from '@/components/ProgressLine';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
 import { currentTrack } from '@/domain/playback/playback';
 import { Picture } from '@/features/media/Picture';
-import { night } from '@/theme/palettes';
 import { layout, space, target } from '@/theme/scale';
+import { themedStyles } from '@/theme/styles';
 import { PlayButton } from './PlayButton';
 import { problemMarks } from './ProblemBanner';
 import { SleepTimerChip } from './SleepTimerChip';
-import { usePlayback } from './usePlayback';
+import { useOrigin, usePlayback } from './usePlayback';
 
 function Thread({ durationMs }: { durationMs: number | null }) {
   const percent = usePlayback(({ positionMs }) =>
@@ -22,18 +22,17 @@ function Thread({ durationMs }: { durationMs: number | null }) {
 
 /** The compact player. Unless tabs stand under it, it also covers the home bar's inset. */
 export function NowPlayingBar({ isAboveTabs }: { isAboveTabs?: boolean }) {
+  const styles = useStyles();
   const track = usePlayback(currentTrack);
   const problem = usePlayback((playback) => playback.problem);
-  const isWindDown = usePlayback((playback) => playback.isWindDown);
+  const origin = useOrigin();
   const { bottom } = useSafeAreaInsets();
   const inset = { paddingBottom: isAboveTabs ? 0 : bottom };
   if (!track) return <View style={inset} />;
 
   const open = () =>
     router.navigate(
-      track.type === 'dua' && !isWindDown
-        ? { pathname: '/dua/[id]', params: { id: track.id } }
-        : '/player',
+      origin === 'dua' ? { pathname: '/dua/[id]', params: { id: track.id } } : '/player',
     );
 
   return (
@@ -58,8 +57,8 @@ export function NowPlayingBar({ isAboveTabs }: { isAboveTabs?: boolean }) {
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { backgroundColor: night.card },
+const useStyles = themedStyles((palette) => ({
+  bar: { backgroundColor: palette.card },
   line: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
   track: { flex: 1, minHeight: target.large, paddingLeft: space.lg },
-});
+}));

@@ -2,11 +2,12 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { RoundButton, type RoundButtonProps } from '@/components/RoundButton';
 import { useApp } from '@/core/app-context';
 import { isRunning } from '@/domain/playback/playback';
-import { night } from '@/theme/palettes';
+import { usePalette } from '@/theme/palettes';
 import { useControls, usePlayback } from './usePlayback';
 
 /** Plays or pauses whatever is loaded. */
 export function PlayButton({ size, ground }: Pick<RoundButtonProps, 'size' | 'ground'>) {
+  const palette = usePalette();
   const { player } = useApp();
   const { resume } = useControls();
   const running = usePlayback(isRunning);
@@ -26,7 +27,7 @@ export function PlayButton({ size, ground }: Pick<RoundButtonProps, 'size' | 'gr
         <ActivityIndicator
           aria-hidden
           size={ground === 'action' ? 'large' : 'small'}
-          color={ground === 'action' ? night.onAction : night.action}
+          color={ground === 'action' ? palette.onAction : palette.action}
           style={StyleSheet.absoluteFill}
         />
       )}

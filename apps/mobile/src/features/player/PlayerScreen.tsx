@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Screen } from '@/components/Screen';
 import { useApp } from '@/core/app-context';
-import { currentTrack, loopVolumeOf } from '@/domain/playback/playback';
+import { currentStep, currentTrack } from '@/domain/playback/playback';
 import { useLayer, usePreferences } from '@/features/profiles/useChild';
 import { ReadAlong } from '@/features/read-along/ReadAlong';
 import { layout, SHORT_HEIGHT, space, TABLET_WIDTH } from '@/theme/scale';
@@ -19,10 +19,10 @@ import { useControls, usePlayback } from './usePlayback';
 import { VolumeSlider } from './VolumeSlider';
 
 export function PlayerScreen() {
-  const { player } = useApp();
+  const { player, profiles } = useApp();
   const { resume } = useControls();
   const track = usePlayback(currentTrack);
-  const loopVolume = usePlayback(loopVolumeOf);
+  const isQuiet = usePlayback((playback) => currentStep(playback)?.level === 'quiet');
   const isReader = useLayer() === 'reader';
   const readAlong = usePreferences().readAlong ?? isReader;
   const { width, height } = useWindowDimensions();
@@ -57,7 +57,7 @@ export function PlayerScreen() {
         <ProblemBanner />
         <View style={styles.slider}>
           {track.durationMs === null ? (
-            <VolumeSlider of={loopVolume} />
+            <VolumeSlider of={isQuiet ? 'ambienceVolume' : 'soundscapeVolume'} />
           ) : (
             <Scrubber durationMs={track.durationMs} />
           )}
@@ -72,7 +72,7 @@ export function PlayerScreen() {
               icon="reader-outline"
               text="Read along"
               state={readAlong ? 'on' : 'off'}
-              onPress={() => player.prefer({ readAlong: !readAlong })}
+              onPress={() => profiles.prefer({ readAlong: !readAlong })}
             />
           )}
           <SleepTimerChip />

@@ -4,21 +4,19 @@ import { BackButton, TopBar } from '@/components/TopBar';
 import { Type } from '@/components/Type';
 import { useApp } from '@/core/app-context';
 import type { TextSize } from '@/domain/family/preferences';
-import { currentTrack, type Playback } from '@/domain/playback/playback';
 import type { Track } from '@/domain/playlist/track';
 import { usePreferences } from '@/features/profiles/useChild';
 import { layout, target } from '@/theme/scale';
 import { ChaptersButton } from './ChaptersButton';
-import { usePlayback } from './usePlayback';
+import { useOrigin } from './usePlayback';
 
 const nextSize: Record<TextSize, TextSize> = { small: 'medium', medium: 'large', large: 'small' };
 
-function whereabouts(playback: Playback): string {
-  const track = currentTrack(playback);
-  if (playback.isWindDown) return 'Winding down';
-  if (track?.type !== 'chapter') return '';
-  if (track.chapter.kind === 'micro') return 'Micro chapter';
-  return `Chapter ${playback.index + 1} of ${playback.queue.length}`;
+function whereabouts(track: Track): string {
+  if (track.type !== 'chapter') return '';
+  const { story, chapter } = track;
+  if (chapter.kind === 'micro') return 'Micro chapter';
+  return `Chapter ${story.chapters.full.indexOf(chapter) + 1} of ${story.chapters.full.length}`;
 }
 
 interface PlayerTopBarProps {
@@ -29,10 +27,11 @@ interface PlayerTopBarProps {
 }
 
 export function PlayerTopBar({ track, showsText, showsTitle }: PlayerTopBarProps) {
-  const { player } = useApp();
+  const { profiles } = useApp();
   const { textSize } = usePreferences();
-  const place = usePlayback(whereabouts);
-  const hasChapters = usePlayback(({ isWindDown, queue }) => !isWindDown && queue.length > 1);
+  const isRoutine = useOrigin() === 'routine';
+  const hasChapters =
+    !isRoutine && track.type === 'chapter' && track.story.chapters[track.chapter.kind].length > 1;
   return (
     <TopBar
       leading={<BackButton label="Close player" icon="chevron-down" />}
@@ -42,10 +41,10 @@ export function PlayerTopBar({ track, showsText, showsTitle }: PlayerTopBarProps
             <RoundButton
               label={`Text size, ${textSize}`}
               icon="text"
-              onPress={() => player.prefer({ textSize: nextSize[textSize] })}
+              onPress={() => profiles.prefer({ textSize: nextSize[textSize] })}
             />
           )}
-          {hasChapters && track.type === 'chapter' && <ChaptersButton story={track.story} />}
+          {hasChapters && <ChaptersButton story={track.story} kind={track.chapter.kind} />}
         </View>
       }
     >
@@ -60,7 +59,7 @@ export function PlayerTopBar({ track, showsText, showsTitle }: PlayerTopBarProps
         </>
       ) : (
         <Type variant="overline" centred maxFontSizeMultiplier={1.4}>
-          {place}
+          {isRoutine ? 'Winding down' : whereabouts(track)}
         </Type>
       )}
     </TopBar>

@@ -8,7 +8,15 @@ import { useControls, usePlayback } from './usePlayback';
 export const problemMarks = {
   ...refusalMarks,
   unplayable: { icon: 'alert-circle', label: 'This won’t play just now' },
+  interrupted: { icon: 'cloud-done', label: 'Paused when the internet dropped' },
 } as const;
+
+const waysOn = {
+  premium: 'Ask a grown-up',
+  offline: 'Retry',
+  unplayable: 'Retry',
+  interrupted: 'Go on',
+};
 
 export function ProblemBanner() {
   const { catalog } = useApp();
@@ -24,7 +32,7 @@ export function ProblemBanner() {
         <Button
           kind="link"
           size="small"
-          label={problem === 'premium' ? 'Ask a grown-up' : 'Retry'}
+          label={waysOn[problem]}
           busy={isBusy}
           onPress={() => runOnce(() => catalog.refresh().then(resume))}
         />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RangeSlider } from '@/components/RangeSlider';
 import { Type } from '@/components/Type';
@@ -13,6 +13,7 @@ export function Scrubber({ durationMs }: { durationMs: number }) {
   const playedSeconds = usePlayback(({ positionMs }) => Math.floor(positionMs / SECOND));
   const [heldSeconds, setHeldSeconds] = useState<number | null>(null);
   const shownMs = Math.floor(heldSeconds ?? playedSeconds) * SECOND;
+  useEffect(() => () => player.setScrubbing(false), [player]);
   return (
     <View>
       <RangeSlider
@@ -21,9 +22,11 @@ export function Scrubber({ durationMs }: { durationMs: number }) {
         max={durationMs / SECOND}
         valueText={`${clockText(shownMs)} of ${clockText(durationMs)}`}
         step={10}
+        onGrab={() => player.setScrubbing(true)}
         onSlide={setHeldSeconds}
         onCommit={(seconds) => {
           player.seek(seconds * SECOND);
+          player.setScrubbing(false);
           setHeldSeconds(null);
         }}
       />

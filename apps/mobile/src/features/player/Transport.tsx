@@ -3,16 +3,16 @@ import { Icon } from '@/components/Icon';
 import { RoundButton } from '@/components/RoundButton';
 import { Type } from '@/components/Type';
 import { useApp } from '@/core/app-context';
-import { nextTrack } from '@/domain/playback/playback';
+import { hasNextStep } from '@/domain/playback/playback';
 import { layout, space, target } from '@/theme/scale';
 import { PlayButton } from './PlayButton';
-import { useControls, usePlayback } from './usePlayback';
+import { useControls, useOrigin, usePlayback } from './usePlayback';
 
 export function Transport({ isLoop, playSize }: { isLoop: boolean; playSize: number }) {
   const { player } = useApp();
   const { next } = useControls();
-  const hasNext = usePlayback((playback) => nextTrack(playback) !== undefined);
-  const isWindDown = usePlayback((playback) => playback.isWindDown);
+  const hasNext = usePlayback(hasNextStep);
+  const isStory = useOrigin() === 'story';
   const side = { ground: 'card', size: target.large } as const;
   return (
     <View style={[layout.centre, styles.transport]}>
@@ -30,7 +30,7 @@ export function Transport({ isLoop, playSize }: { isLoop: boolean; playSize: num
       {!isLoop && (
         <RoundButton
           {...side}
-          label={isWindDown ? 'Next' : 'Next chapter'}
+          label={isStory ? 'Next chapter' : 'Next'}
           icon="play-skip-forward"
           disabled={!hasNext}
           onPress={next}

@@ -9,11 +9,11 @@ import { layout } from '@/theme/scale';
 /** A remembered 0 would look like a broken soundscape the next night. */
 const QUIETEST = 0.05;
 
-export function VolumeSlider({ of }: { of: 'layerVolume' | 'soundscapeVolume' }) {
-  const { player } = useApp();
+export function VolumeSlider({ of }: { of: 'ambienceVolume' | 'soundscapeVolume' }) {
+  const { profiles } = useApp();
   const volume = usePreferences()[of];
   const set = (percent: number) =>
-    player.prefer({ [of]: Math.max(QUIETEST, Math.round(percent) / 100) });
+    profiles.prefer({ [of]: Math.max(QUIETEST, Math.round(percent) / 100) });
   return (
     <View style={layout.tightRow}>
       <Icon name="volume-low" tone="quiet" />

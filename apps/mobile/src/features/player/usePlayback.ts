@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useApp } from '@/core/app-context';
 import type { Refusal } from '@/domain/access/refusal';
 import { currentTrack, isRunning, type Playback } from '@/domain/playback/playback';
+import type { Playlist } from '@/domain/playlist/playlist';
 import type { Track } from '@/domain/playlist/track';
 import { useAnswerRefusal, type Wanted } from '@/features/access/useAccess';
 
@@ -14,8 +15,13 @@ export function usePlayback<T>(pick: (playback: Playback) => T): T {
   return useStore(useApp().player.state, pick);
 }
 
-export const useIsPlaying = (audioPath: string) =>
-  usePlayback((playback) => isRunning(playback) && currentTrack(playback)?.audioPath === audioPath);
+export const useOrigin = () => usePlayback(({ playlist }) => playlist?.origin);
+
+export const useIsPlaying = (type: Track['type'], id: string) =>
+  usePlayback((playback) => {
+    const track = currentTrack(playback);
+    return isRunning(playback) && track?.type === type && track.id === id;
+  });
 
 function wantedBy(track: Track | undefined): Wanted {
   if (track?.type === 'chapter') return { story: track.story.id };
@@ -30,13 +36,14 @@ export function useControls() {
     answerRefusal(refusal, wantedBy(track));
     return refusal === null;
   };
-  const play = (queue: Track[], index = 0) => answer(player.play(queue, index), queue[index]);
+  const play = (playlist: Playlist, index = 0) =>
+    answer(player.play(playlist, index), playlist.steps[index]?.track);
   return {
     play,
     resume: () => answer(player.resume()),
     next: () => answer(player.next()),
-    playAndOpen(queue: Track[], index = 0) {
-      if (play(queue, index)) setTimeout(() => router.navigate('/player'), SOUND_HEAD_START_MS);
+    playAndOpen(playlist: Playlist, index = 0) {
+      if (play(playlist, index)) setTimeout(() => router.navigate('/player'), SOUND_HEAD_START_MS);
     },
   };
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
@@ -9,14 +9,15 @@ import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
 import { useApp } from '@/core/app-context';
 import { MAX_PROFILES } from '@/domain/family/profile';
-import { night } from '@/theme/palettes';
 import { layout, maxWidth, radius, space } from '@/theme/scale';
+import { themedStyles } from '@/theme/styles';
 import { Avatar } from './Avatar';
 import { ParentZoneButton } from './ParentZoneButton';
 import { useChildren } from './useChild';
 import { useHandOver } from './useHandOver';
 
 export function ProfilePickerScreen() {
+  const styles = useStyles();
   const children = useChildren();
   const { activeProfileId, pinToSwitch } = useStore(useApp().profiles.family);
   const handOver = useHandOver();
@@ -74,7 +75,7 @@ export function ProfilePickerScreen() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   content: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -90,7 +91,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     paddingVertical: space.lg,
   },
-  child: { backgroundColor: night.card, borderColor: night.card },
-  add: { borderColor: night.line, borderStyle: 'dashed' },
+  child: { backgroundColor: palette.card, borderColor: palette.card },
+  add: { borderColor: palette.line, borderStyle: 'dashed' },
   name: { alignSelf: 'stretch', paddingHorizontal: space.xs },
-});
+}));

@@ -13,4 +13,4 @@ export const useLayer = () => layerOf(useChild());
 
 export const useChildren = () => useStore(useApp().profiles.all);
 
-export const usePreferences = () => useStore(useApp().profiles.preferences(useChild().id));
+export const usePreferences = () => useStore(useApp().profiles.activePreferences);

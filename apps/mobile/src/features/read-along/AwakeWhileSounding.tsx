@@ -2,6 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useIsFocused } from 'expo-router';
 import { useStore } from 'zustand';
 import { useApp } from '@/core/app-context';
+import { isRunning } from '@/domain/playback/playback';
 
 function Awake() {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -10,9 +11,6 @@ function Awake() {
 
 /** Stands beside text that follows the voice. */
 export function AwakeWhileSounding() {
-  const isSounding = useStore(
-    useApp().player.state,
-    ({ phase }) => phase === 'playing' || phase === 'loading',
-  );
+  const isSounding = useStore(useApp().player.state, isRunning);
   return useIsFocused() && isSounding && <Awake />;
 }

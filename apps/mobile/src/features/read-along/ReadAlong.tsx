@@ -6,7 +6,7 @@ import { useFollowScroll } from '@/components/useFollowScroll';
 import { useApp } from '@/core/app-context';
 import type { TextSize } from '@/domain/family/preferences';
 import { usePreferences } from '@/features/profiles/useChild';
-import { night } from '@/theme/palettes';
+import { usePalette } from '@/theme/palettes';
 import { layout } from '@/theme/scale';
 import { AwakeWhileSounding } from './AwakeWhileSounding';
 import { Sentence } from './Sentence';
@@ -53,10 +53,11 @@ export function ReadAlong({
   path,
   onPlayFrom,
 }: { path: string } & Pick<SentencesProps, 'onPlayFrom'>) {
+  const palette = usePalette();
   const transcript = useTranscript(path);
   if (transcript === 'loading') {
     return (
-      <ActivityIndicator aria-label="Loading the words" color={night.quiet} style={layout.fill} />
+      <ActivityIndicator aria-label="Loading the words" color={palette.quiet} style={layout.fill} />
     );
   }
   if (transcript === 'missing') {

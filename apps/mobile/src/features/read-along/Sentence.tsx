@@ -5,8 +5,8 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
 import { arabicType } from '@/theme/fonts';
-import { night } from '@/theme/palettes';
 import { layout, motion, radius, space, target } from '@/theme/scale';
+import { themedStyles } from '@/theme/styles';
 import { piecesOf } from './pieces';
 import { useSpokenWord } from './useSpokenWord';
 
@@ -18,6 +18,7 @@ interface SentenceProps {
 }
 
 export const Sentence = memo(function Sentence(props: SentenceProps) {
+  const styles = useStyles();
   const { segment, fontSize, isCurrent, onPlayFrom } = props;
   const spoken = useSpokenWord(isCurrent ? segment.words : undefined);
   const arabic = arabicType(Math.round(fontSize * 0.92));
@@ -61,7 +62,7 @@ export const Sentence = memo(function Sentence(props: SentenceProps) {
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   sentence: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -71,8 +72,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm + 2,
   },
-  glow: { zIndex: -1, backgroundColor: night.raised, borderRadius: radius.card },
+  glow: { zIndex: -1, backgroundColor: palette.raised, borderRadius: radius.card },
   word: { paddingHorizontal: 3, maxWidth: '100%' },
   term: { flexDirection: 'row', alignItems: 'center' },
-  spoken: { backgroundColor: night.action, borderRadius: 6, overflow: 'hidden' },
-});
+  spoken: { backgroundColor: palette.action, borderRadius: 6, overflow: 'hidden' },
+}));

@@ -1,7 +1,7 @@
 import type { Soundscape } from '@fanoos/catalog';
 import { useApp } from '@/core/app-context';
 import { playableFirst } from '@/domain/access/refusal';
-import { soundscapeTrack } from '@/domain/playlist/track';
+import { soundscapePlaylist } from '@/domain/playlist/playlist';
 import { Tile } from '@/features/access/Tile';
 import { useRefusal } from '@/features/access/useAccess';
 import { useLibrary } from '@/features/catalog/useLibrary';
@@ -10,13 +10,13 @@ import { useControls, useIsPlaying } from '@/features/player/usePlayback';
 const PLAYING = { icon: 'volume-high', label: 'Playing', tone: 'action' } as const;
 
 function SoundscapeTile({ soundscape, width }: { soundscape: Soundscape; width: number }) {
-  const { player } = useApp();
+  const { player, profiles } = useApp();
   const { play } = useControls();
-  const isPlaying = useIsPlaying(soundscape.loopPath);
+  const isPlaying = useIsPlaying('soundscape', soundscape.id);
 
   const toggle = () => {
     if (isPlaying) player.pause();
-    else if (play([soundscapeTrack(soundscape)])) player.prefer({ soundscapeId: soundscape.id });
+    else if (play(soundscapePlaylist(soundscape))) profiles.prefer({ soundscapeId: soundscape.id });
   };
 
   return (

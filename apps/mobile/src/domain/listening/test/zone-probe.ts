@@ -1,3 +1,5 @@
+import { dayOf } from '@/lib/calendar';
+import { mapValues } from '@/lib/map-values';
 import { buildReport } from '../report';
 import { dailySeconds } from '../session';
 import { extend, sessionsOf } from '../stretch';
@@ -13,7 +15,12 @@ function listen(from: Date, minutes: number) {
 }
 
 const reportOf = (week, sessions, learned = {}) =>
-  buildReport(week, dailySeconds(week, sessions), {}, learned);
+  buildReport(
+    week,
+    dailySeconds(week, sessions),
+    {},
+    mapValues(learned, (at) => ({ day: dayOf(at) })),
+  );
 
 function weekFrom(monday: string) {
   const [year, month, date] = monday.split('-').map(Number);
