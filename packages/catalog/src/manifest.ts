@@ -1,6 +1,12 @@
 import * as z from 'zod/mini';
 import { atMost } from './limits';
-import { chapterSchema, duaSchema, soundscapeSchema, storySchema } from './records';
+import {
+  chapterSchema,
+  collectionSchema,
+  duaSchema,
+  soundscapeSchema,
+  storySchema,
+} from './records';
 
 /** What the server promises to send. */
 export const manifestSchema = z.object({
@@ -9,6 +15,8 @@ export const manifestSchema = z.object({
   chapters: z.array(chapterSchema),
   soundscapes: z.array(soundscapeSchema),
   duas: z.array(duaSchema),
+  // Older releases, and the copies that phones keep of them, have no such list.
+  collections: z._default(z.array(collectionSchema), []),
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;
@@ -32,4 +40,5 @@ export const receivedManifestSchema = z.object({
   chapters: readableRecords(chapterSchema),
   soundscapes: readableRecords(soundscapeSchema),
   duas: readableRecords(duaSchema),
+  collections: z._default(readableRecords(collectionSchema), []),
 });

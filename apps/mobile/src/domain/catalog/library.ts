@@ -1,4 +1,12 @@
-import type { Chapter, ChapterKind, Dua, Manifest, Soundscape, Story } from '@fanoos/catalog';
+import type {
+  Chapter,
+  ChapterKind,
+  Collection,
+  Dua,
+  Manifest,
+  Soundscape,
+  Story,
+} from '@fanoos/catalog';
 
 export interface LibraryStory extends Story {
   chapters: Record<ChapterKind, Chapter[]>;
@@ -8,6 +16,7 @@ export interface Library {
   stories: LibraryStory[];
   soundscapes: Soundscape[];
   duas: Dua[];
+  collections: Collection[];
   storyById: ReadonlyMap<string, LibraryStory>;
   chapterById: ReadonlyMap<string, Chapter>;
 }
@@ -37,6 +46,7 @@ export function buildLibrary(
     stories: [...storyById.values()],
     soundscapes: manifest?.soundscapes ?? [],
     duas: manifest?.duas ?? [],
+    collections: manifest?.collections ?? [],
     storyById,
     chapterById,
   };
