@@ -17,9 +17,10 @@ const files = readdirSync(__dirname, { recursive: true }).filter(
   (file) => /\.tsx?$/.test(file) && !/(^|\/)test\/|\.test\./.test(file),
 );
 
+const textOf = (file) => readFileSync(path.join(__dirname, file), 'utf8');
+
 const imports = files.flatMap((file) => {
-  const text = readFileSync(path.join(__dirname, file), 'utf8');
-  return preProcessFile(text, true, true).importedFiles.map(({ fileName: name }) => ({
+  return preProcessFile(textOf(file), true, true).importedFiles.map(({ fileName: name }) => ({
     file,
     name,
     to: name.startsWith('.') ? path.join(path.dirname(file), name) : /^@\/(.*)/.exec(name)?.[1],
@@ -38,6 +39,13 @@ test('the domain has no React, no screens’ parts and no device library', () =>
   expect(ofDomain.length).toBeGreaterThan(100);
   const forbidden = /react|expo|^zustand$|^@\/(components|theme)\//;
   expect(ofDomain.filter(({ name }) => forbidden.test(name))).toEqual([]);
+});
+
+test('screens follow stores and time only through core, which holds them back while locked', () => {
+  const ofScreens = files.filter((file) => /^(features|components)\//.test(file));
+  expect(ofScreens.length).toBeGreaterThan(100);
+  const ownWay = /\.subscribe\(|useSyncExternalStore|setInterval/;
+  expect(ofScreens.filter((file) => ownWay.test(textOf(file)))).toEqual([]);
 });
 
 test.each(['domain', 'features'])('the folders of %s form no cycle', (layer) => {

@@ -25,6 +25,7 @@ import type { Services } from '@/services/services';
 import { openRecords } from '@/storage/records';
 import { finishInterruptedErasure } from './erase';
 import { watchListener } from './listener';
+import { createScreens } from './screens';
 
 export type App = Awaited<ReturnType<typeof openApp>>;
 
@@ -89,6 +90,9 @@ export async function openApp(services: Services) {
     },
   );
 
+  // What was last drawn shows for a moment on return, and that must never be the Parent Zone.
+  const screens = createScreens(lifecycle, { neverHeld: gate.state });
+
   let stopTicking = () => {};
   function tick() {
     stopTicking();
@@ -145,6 +149,7 @@ export async function openApp(services: Services) {
     premium,
     profiles,
     progress,
+    screens,
     stage,
     storageHealth: records.health,
     losses: records.losses,
@@ -152,7 +157,7 @@ export async function openApp(services: Services) {
 
     /** After this, nothing of this app writes to the device. */
     async close() {
-      for (const stop of [...subscriptions, stopTicking, gate.stop]) stop();
+      for (const stop of [...subscriptions, stopTicking, gate.stop, screens.stop]) stop();
       player.close();
       await Promise.all([catalog.close(), downloads.stop(), media.stop()]);
       await records.close();

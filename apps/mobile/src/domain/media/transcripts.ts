@@ -19,7 +19,7 @@ export const createTranscriptLoader =
       if (transcript === 'missing') {
         cancelRetry = clock.after(retryDelayMs(attempt), () => load(attempt + 1));
       }
-      show(transcript);
+      if (transcript !== 'missing' || attempt === 1) show(transcript);
     }
 
     void load(1);

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
-import { useStore } from 'zustand';
 import { useNotify } from '@/components/Notice';
-import { useApp } from '@/core/app-context';
+import { useApp, useStore } from '@/core/app-context';
 import { NEEDS_INTERNET, type Refusal, refusalOf } from '@/domain/access/refusal';
 
 export const useCircumstances = () => useStore(useApp().circumstances);

@@ -1,5 +1,4 @@
-import { useStore } from 'zustand';
-import { useApp } from '@/core/app-context';
+import { useApp, useStore } from '@/core/app-context';
 
 export const useLibrary = () => useStore(useApp().library);
 

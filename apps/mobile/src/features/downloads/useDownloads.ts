@@ -1,5 +1,4 @@
-import { useStore } from 'zustand';
-import { useApp } from '@/core/app-context';
+import { useApp, useStore } from '@/core/app-context';
 import type { Download } from '@/domain/downloads/download';
 import { sum } from '@/lib/numbers';
 

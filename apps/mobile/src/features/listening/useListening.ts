@@ -1,5 +1,4 @@
-import { useStore } from 'zustand';
-import { useApp, useNow } from '@/core/app-context';
+import { useApp, useNow, useStore } from '@/core/app-context';
 import { buildReport } from '@/domain/listening/report';
 import { dailySeconds, withSession } from '@/domain/listening/session';
 import { type Day, dayOf, daysOfWeek, weekOf } from '@/lib/calendar';

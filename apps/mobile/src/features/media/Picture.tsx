@@ -1,8 +1,7 @@
 import { Image, type ImageStyle } from 'expo-image';
 import { useState } from 'react';
 import type { StyleProp } from 'react-native';
-import { useStore } from 'zustand';
-import { useApp } from '@/core/app-context';
+import { useApp, useStore } from '@/core/app-context';
 import { useIsOnline } from '@/features/catalog/useLibrary';
 import { scenes } from '@/theme/art';
 import { usePalette } from '@/theme/palettes';

@@ -1,8 +1,7 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
-import { useStore } from 'zustand';
 import { NoticeProvider } from '@/components/Notice';
 import { useStackOptions } from '@/components/navigation';
-import { useApp } from '@/core/app-context';
+import { useApp, useStore } from '@/core/app-context';
 import { night } from '@/theme/palettes';
 import { motion } from '@/theme/scale';
 

@@ -1,6 +1,5 @@
 import { type Href, Redirect } from 'expo-router';
-import { useStore } from 'zustand';
-import { useApp } from '@/core/app-context';
+import { useApp, useStore } from '@/core/app-context';
 import type { Stage } from '@/core/open-app';
 
 const startOf: Record<Stage, Href> = {

@@ -1,13 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { useGoBack } from '@/components/navigation';
 import { Row } from '@/components/Row';
 import { ConfirmSheet } from '@/components/Sheet';
-import { useApp } from '@/core/app-context';
+import { useApp, useStore } from '@/core/app-context';
 import { NotFoundScreen } from '@/features/catalog/NotFoundScreen';
 import { ProfileForm } from '@/features/profiles/form/ProfileForm';
 import { useChildren } from '@/features/profiles/useChild';

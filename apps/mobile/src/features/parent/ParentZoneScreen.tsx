@@ -1,12 +1,11 @@
 import { type Href, router } from 'expo-router';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Divider, RowCard, Section } from '@/components/Card';
 import { useGoBack } from '@/components/navigation';
 import { Page } from '@/components/Page';
 import { Row } from '@/components/Row';
-import { useApp } from '@/core/app-context';
+import { useApp, useStore } from '@/core/app-context';
 import { useStorageUsed } from '@/features/downloads/useDownloads';
 import { planNames } from '@/features/premium/plan-words';
 import { useReportView } from '@/features/report/useReportView';

@@ -1,7 +1,6 @@
-import { useStore } from 'zustand';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { useApp } from '@/core/app-context';
+import { useApp, useStore } from '@/core/app-context';
 import { useChildren } from '@/features/profiles/useChild';
 import { lossSentences } from './loss-words';
 

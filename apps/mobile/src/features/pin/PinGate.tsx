@@ -1,8 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
-import { useApp } from '@/core/app-context';
+import { useApp, useStore } from '@/core/app-context';
 import { layout } from '@/theme/scale';
 import { AskGrownUp } from './AskGrownUp';
 import { AskPin } from './AskPin';

@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { useStore } from 'zustand';
 import { Pills } from '@/components/Choices';
 import { RoundButton } from '@/components/RoundButton';
 import { Sheet } from '@/components/Sheet';
 import { Type } from '@/components/Type';
-import { useApp } from '@/core/app-context';
+import { useApp, useStore } from '@/core/app-context';
 import { currentTrack } from '@/domain/playback/playback';
 import type { SleepTimer } from '@/domain/playback/sleep-timer';
 import { type TimerChoice, timerChoices } from '@/domain/playlist/playlist';

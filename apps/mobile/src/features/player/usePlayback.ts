@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
-import { useStore } from 'zustand';
-import { useApp } from '@/core/app-context';
+import { useApp, useStore } from '@/core/app-context';
 import type { Refusal } from '@/domain/access/refusal';
 import { currentTrack, isRunning, type Playback } from '@/domain/playback/playback';
 import type { Playlist } from '@/domain/playlist/playlist';

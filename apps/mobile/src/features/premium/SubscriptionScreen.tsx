@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card, RowCard, Section } from '@/components/Card';
 import { Page } from '@/components/Page';
 import { Row } from '@/components/Row';
 import { Type } from '@/components/Type';
-import { useApp } from '@/core/app-context';
+import { useApp, useStore } from '@/core/app-context';
 import { canBuy } from '@/domain/premium/offer-rules';
 import { planNames, stateText } from './plan-words';
 import { useStoreActions } from './useStoreActions';

@@ -6,7 +6,7 @@ import type { Wanted } from '@/features/access/useAccess';
 
 /** A purchase, a restore or a late approval takes the child to what they asked for. */
 export function useLeaveWhenUnlocked() {
-  const { premium } = useApp();
+  const { premium, screens } = useApp();
   const { story, dua } = useLocalSearchParams<Wanted>();
   const goBack = useGoBack();
 
@@ -19,11 +19,11 @@ export function useLeaveWhenUnlocked() {
   useEffect(() => {
     const held = () => premium.isActive.getState() && premium.entitlement.getState().plan;
     const before = held();
-    const stop = premium.entitlement.subscribe(() => {
+    const stop = screens.watch(premium.entitlement, () => {
       if (!held() || held() === before) return;
       stop();
       leave();
     });
     return stop;
-  }, [premium]);
+  }, [premium, screens]);
 }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
-import { useStore } from 'zustand';
 import { RoundButton } from '@/components/RoundButton';
-import { useApp } from '@/core/app-context';
+import { useApp, useStore } from '@/core/app-context';
 
 export function ParentZoneButton() {
   const hasNews = useStore(useApp().losses).length > 0;

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import { ScrollView, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
 import { TILE_GAP, useGrid } from '@/components/Shelf';
 import { TopBar } from '@/components/TopBar';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
-import { useApp } from '@/core/app-context';
+import { useApp, useStore } from '@/core/app-context';
 import { MAX_PROFILES } from '@/domain/family/profile';
 import { layout, maxWidth, radius, space } from '@/theme/scale';
 import { themedStyles } from '@/theme/styles';

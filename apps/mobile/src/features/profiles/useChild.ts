@@ -1,5 +1,4 @@
-import { useStore } from 'zustand';
-import { useApp } from '@/core/app-context';
+import { useApp, useStore } from '@/core/app-context';
 import { layerOf, type Profile } from '@/domain/family/profile';
 
 /** For a child's screens, whose routes exist only while a child is chosen. */

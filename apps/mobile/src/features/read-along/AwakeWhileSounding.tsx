@@ -1,7 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useIsFocused } from 'expo-router';
-import { useStore } from 'zustand';
-import { useApp } from '@/core/app-context';
+import { useApp, useStore } from '@/core/app-context';
 import { isRunning } from '@/domain/playback/playback';
 
 function Awake() {

@@ -1,9 +1,8 @@
 import type { Segment } from '@fanoos/catalog';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
-import { useStore } from 'zustand';
 import { StateView } from '@/components/StateView';
 import { useFollowScroll } from '@/components/useFollowScroll';
-import { useApp } from '@/core/app-context';
+import { useApp, useStore } from '@/core/app-context';
 import type { TextSize } from '@/domain/family/preferences';
 import { usePreferences } from '@/features/profiles/useChild';
 import { usePalette } from '@/theme/palettes';

@@ -5,7 +5,7 @@ import { indexAt } from './timing';
 
 /** Short words fall between two player statuses, so the next word's start is timed from the last. */
 export function useSpokenWord(words: readonly Span[] | undefined): number {
-  const { player } = useApp();
+  const { player, screens } = useApp();
   const [spoken, setSpoken] = useState(-1);
 
   useEffect(() => {
@@ -22,12 +22,12 @@ export function useSpokenWord(words: readonly Span[] | undefined): number {
       }
     };
     mark();
-    const unsubscribe = player.state.subscribe(mark);
+    const unsubscribe = screens.watch(player.state, mark);
     return () => {
       unsubscribe();
       clearTimeout(timer);
     };
-  }, [player, words]);
+  }, [player, screens, words]);
 
   return words ? spoken : -1;
 }

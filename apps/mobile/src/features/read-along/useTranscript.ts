@@ -6,7 +6,7 @@ type Transcript = Segment[] | 'loading' | 'missing';
 
 /** Sound comes first, so this waits for the player. */
 export function useTranscript(path: string): Transcript {
-  const { loadTranscript, player } = useApp();
+  const { loadTranscript, player, screens } = useApp();
   const [loaded, setLoaded] = useState<{ path: string; transcript: Transcript }>();
 
   useEffect(() => {
@@ -15,13 +15,13 @@ export function useTranscript(path: string): Transcript {
     const load = () => {
       if (player.state.getState().phase !== 'loading') cancel ??= loadTranscript(path, show);
     };
-    const unsubscribe = player.state.subscribe(load);
+    const unsubscribe = screens.watch(player.state, load);
     load();
     return () => {
       cancel?.();
       unsubscribe();
     };
-  }, [loadTranscript, player, path]);
+  }, [loadTranscript, player, screens, path]);
 
   return loaded?.path === path ? loaded.transcript : 'loading';
 }

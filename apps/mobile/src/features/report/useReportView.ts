@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { useStore } from 'zustand';
-import { useApp } from '@/core/app-context';
+import { useApp, useStore } from '@/core/app-context';
 import type { Profile } from '@/domain/family/profile';
 import { useToday } from '@/features/listening/useListening';
 import { useChildren } from '@/features/profiles/useChild';
