@@ -7,6 +7,7 @@ import { Sheet } from '@/components/Sheet';
 import { DAY } from '@/lib/numbers';
 import { SAMPLE_PIN } from './sample-family';
 import { switches } from './services';
+import { paidFor } from './stand-ins/test-store';
 import type { Switches } from './switches';
 
 interface SwitchProps<Name extends keyof Switches> {
@@ -41,6 +42,19 @@ function ClockSwitch() {
   );
 }
 
+function PendingPurchase() {
+  const plan = useStore(switches, (state) => state.pendingPlan);
+  if (!plan) return null;
+  const answer = (change: Partial<Switches>) => () =>
+    switches.setState({ ...change, pendingPlan: null });
+  return (
+    <Section title={`Pending: ${plan}`}>
+      <Button kind="plain" size="small" label="Approve" onPress={answer(paidFor(plan))} />
+      <Button kind="plain" size="small" label="Decline" onPress={answer({})} />
+    </Section>
+  );
+}
+
 export function DevPanel({ onClose, onSeed }: { onClose: () => void; onSeed: () => void }) {
   return (
     <Sheet title="Developer panel" onClose={onClose}>
@@ -70,13 +84,21 @@ export function DevPanel({ onClose, onSeed }: { onClose: () => void; onSeed: () 
       <Switch
         title="Store"
         name="store"
-        choices={{ Healthy: 'healthy', Failing: 'failing', Unreachable: 'unreachable' }}
+        choices={{
+          Healthy: 'healthy',
+          Pending: 'pending',
+          Failing: 'failing',
+          Hanging: 'hanging',
+          Unreachable: 'unreachable',
+        }}
       />
+      <PendingPurchase />
       <Switch
         title="Subscription"
         name="subscription"
         choices={{ 'None or lapsed': null, Weekly: 'weekly', Monthly: 'monthly', Yearly: 'yearly' }}
       />
+      <Switch title="Renewal" name="isOnHold" choices={{ Paid: false, 'On hold': true }} />
       <Switch
         title="Lifetime"
         name="lifetime"

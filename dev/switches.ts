@@ -5,10 +5,13 @@ export interface Switches {
   /** The real API, or the fake host with its small fixed catalog. */
   catalog: 'api' | 'fixed';
   host: 'healthy' | 'slow' | 'hanging' | 'error' | 'offline';
-  store: 'healthy' | 'failing' | 'unreachable';
+  /** With `pending`, a purchase awaits approval. */
+  store: 'healthy' | 'pending' | 'failing' | 'hanging' | 'unreachable';
   /** What the store account holds. */
   subscription: Exclude<Plan, 'lifetime'> | null;
+  isOnHold: boolean;
   lifetime: 'none' | 'bought' | 'shared';
+  pendingPlan: Plan | null;
   clockOffsetMs: number;
   /** Runs listening time, and the sound with it, faster. */
   speed: number;
@@ -22,7 +25,9 @@ export const defaultSwitches: Switches = {
   host: 'healthy',
   store: 'healthy',
   subscription: null,
+  isOnHold: false,
   lifetime: 'none',
+  pendingPlan: null,
   clockOffsetMs: 0,
   speed: 1,
   isDiskFull: false,

@@ -17,6 +17,29 @@ export function contentAddress(): string {
   return address;
 }
 
+const contactSettings = [
+  {
+    name: 'EXPO_PUBLIC_CONTACT_EMAIL',
+    shape: /^[\w.+-]+@[\w-]+(\.[\w-]+)+$/,
+    wanted: 'the email address that parents write to, such as help@example.org',
+  },
+  {
+    name: 'EXPO_PUBLIC_PRIVACY_URL',
+    shape: /^https:\/\/[^\s/?#]+\S*$/,
+    wanted: "the privacy policy's https address, such as https://example.org/privacy",
+  },
+];
+
+/** Throws on a wrong setting, and returns advice on each missing one: only the stores need them. */
+export function checkContactSettings(): string[] {
+  return contactSettings.flatMap(({ name, shape, wanted }) => {
+    const value = process.env[name];
+    if (!value) return [`Before submitting to a store, set ${name} to ${wanted}.`];
+    if (!shape.test(value)) throw new Error(`Set ${name} to ${wanted}. It is "${value}".`);
+    return [];
+  });
+}
+
 /** With a source map to hold them, Hermes leaves debug tables out of the bundle, as on Android. */
 const withIosSourceMap: ConfigPlugin = (config) =>
   withXcodeProject(config, (project) => {
@@ -34,5 +57,6 @@ const withoutMirroring: ConfigPlugin = (config) =>
 
 export default function releaseConfig({ config }: ConfigContext) {
   contentAddress();
+  checkContactSettings();
   return withIosSourceMap(withoutMirroring(config as ExpoConfig));
 }

@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Linking } from 'react-native';
 import { Root } from '@/Root';
 import { createAudioOutput } from '@/services/audio';
 import { deviceClock } from '@/services/clock';
@@ -19,6 +20,11 @@ const network = createDeviceNetwork();
 const services: Services = {
   audio: createAudioOutput({ createAudioPlayer, setAudioModeAsync }),
   clock: deviceClock,
+  contact: {
+    email: process.env.EXPO_PUBLIC_CONTACT_EMAIL,
+    privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL,
+    open: (url) => Linking.openURL(url),
+  },
   // app.config.ts refuses to build without it.
   content: createContentHost(String(process.env.EXPO_PUBLIC_API_URL)),
   cryptography: deviceCryptography,
@@ -27,7 +33,7 @@ const services: Services = {
   network,
   purchases: createStorePurchases(storeBilling, {
     isOnline: network.isConnected,
-    now: deviceClock.now,
+    clock: deviceClock,
   }),
   secrets: deviceSecrets,
   storage: deviceStorage,

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { type Fanoos, YUSUF } from './fanoos';
 import { answerGrownUpQuestion } from './grown-up';
+import { storeTours } from './store-tours';
 
 const BIG_FAMILY = [
   { name: 'Abdurrahman Muhammad', avatar: 'camel', dailyLimitMin: 240 },
@@ -161,6 +162,8 @@ export const tours: Record<
     await expect(app.text('Offline')).toBeVisible();
     await see('home-offline');
   },
+
+  ...storeTours,
 
   async limits(app, see) {
     await app.start({ children: [{}, YUSUF], hasHistory: true });

@@ -29,7 +29,7 @@ test.each([
 });
 
 test.each([
-  '/dev/stand-ins/local-store.ts',
+  '/dev/stand-ins/test-store.ts',
   '/node_modules/@fanoos/dev/sample-family.ts',
   '/e2e/family.ts',
   '/apps/mobile/src/services/store-purchases/test/stand-in-store.ts',

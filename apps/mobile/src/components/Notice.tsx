@@ -35,7 +35,9 @@ export function NoticeProvider({ children }: { children: ReactNode }) {
       {notice && (
         <View role="alert" style={[layout.tightRow, styles.notice, { top }]}>
           <Icon name={notice.icon} tone="action" />
-          <Type variant="strong">{notice.message}</Type>
+          <Type variant="strong" style={layout.shrink}>
+            {notice.message}
+          </Type>
         </View>
       )}
     </NoticeContext>
@@ -46,6 +48,7 @@ const styles = StyleSheet.create({
   notice: {
     position: 'absolute',
     alignSelf: 'center',
+    maxWidth: '92%',
     pointerEvents: 'none',
     backgroundColor: night.line,
     borderRadius: radius.pill,

@@ -19,6 +19,7 @@ import { createGate } from '@/domain/pin/gate';
 import { isRunning } from '@/domain/playback/playback';
 import { createPlayer } from '@/domain/playback/player';
 import { createPremium } from '@/domain/premium/premium';
+import { createStoreVisits } from '@/domain/premium/store-visits';
 import { SECOND } from '@/lib/numbers';
 import { derive } from '@/lib/watchable';
 import type { Services } from '@/services/services';
@@ -135,6 +136,7 @@ export async function openApp(services: Services) {
   return {
     catalog,
     circumstances,
+    contact: services.contact,
     downloads,
     gate,
     hasPremium,
@@ -151,6 +153,7 @@ export async function openApp(services: Services) {
     progress,
     screens,
     stage,
+    storeVisits: createStoreVisits(premium, gate.holdOpenDuring),
     storageHealth: records.health,
     losses: records.losses,
     dismissLosses: records.dismissLosses,

@@ -4,7 +4,7 @@ import { SECOND } from './numbers';
 const DEVICE_TIMEOUT_MS = 5 * SECOND;
 
 /** Stops waiting for a call to the device that never settles. The call itself can't be cancelled. */
-export function createPatience(clock: Clock) {
+export function createPatience(clock: Clock, timeoutMs = DEVICE_TIMEOUT_MS) {
   const waiting = new Set<{ until: number; giveUp: () => void }>();
   return {
     waitFor<T>(call: Promise<T>): Promise<T> {
@@ -17,8 +17,8 @@ export function createPatience(clock: Clock) {
           finish();
           reject(new Error('The device didn’t answer'));
         };
-        const wait = { until: clock.monotonic() + DEVICE_TIMEOUT_MS, giveUp };
-        const cancelTimer = clock.after(DEVICE_TIMEOUT_MS, giveUp);
+        const wait = { until: clock.monotonic() + timeoutMs, giveUp };
+        const cancelTimer = clock.after(timeoutMs, giveUp);
         waiting.add(wait);
         void call.then(resolve, reject).then(finish);
       });

@@ -1,3 +1,13 @@
+import { SECOND } from '@/lib/numbers';
+import { createPatience } from '@/lib/patience';
+import type { Clock } from './clock';
+
+const STORE_TIMEOUT_MS = 10 * SECOND;
+
+/** Rejects when the store stays silent too long. */
+export const storeAnswer = <T>(clock: Clock, call: Promise<T>): Promise<T> =>
+  createPatience(clock, STORE_TIMEOUT_MS).waitFor(call);
+
 export const plans = ['weekly', 'monthly', 'yearly', 'lifetime'] as const;
 export type Plan = (typeof plans)[number];
 
@@ -5,6 +15,8 @@ export interface PlanOffer {
   plan: Plan;
   /** As the store formats it for this buyer. */
   price: string;
+  /** The same price as a number, for comparing plans. */
+  amount: number;
   /** True only where the store itself shares the plan with a family. */
   familyShareable: boolean;
 }
@@ -17,16 +29,20 @@ export interface StoreEntitlement {
   expiresAt: number | null;
   /** A subscription that the store still holds, also when Lifetime outranks it. */
   subscription: Exclude<Plan, 'lifetime'> | null;
+  /** Listed as awaiting approval or payment. Google Play lists these, and Apple doesn't. */
+  pending: Plan[];
 }
 
-/** A purchase that awaits approval is `cancelled`; the approval arrives through `onChange`. */
 export type PurchaseOutcome = 'purchased' | 'cancelled' | 'failed';
 
-/** Reads reject when the store can't tell, which is never the same as owning nothing. */
+/** Reads reject when the store can't tell in time, which is never the same as owning nothing. */
 export interface PurchaseService {
   getPlans(): Promise<PlanOffer[]>;
-  /** Never rejects. */
-  buy(plan: Plan): Promise<PurchaseOutcome>;
+  /**
+   * Never rejects. A purchase that awaits approval calls `onPending` and is `cancelled` for now;
+   * the approval arrives through `onChange`.
+   */
+  buy(plan: Plan, onPending?: () => void): Promise<PurchaseOutcome>;
   restore(): Promise<StoreEntitlement>;
   getEntitlement(): Promise<StoreEntitlement>;
   /** Opens the store's own page for changing or cancelling a subscription. */

@@ -1,5 +1,6 @@
 import type { AudioOutput } from './audio';
 import type { Clock } from './clock';
+import type { Contact } from './contact';
 import type { ContentHost } from './content';
 import type { Cryptography } from './cryptography';
 import type { Files } from './folders';
@@ -13,6 +14,7 @@ import type { KeyValueStorage } from './storage';
 export interface Services {
   audio: AudioOutput;
   clock: Clock;
+  contact: Contact;
   content: ContentHost;
   cryptography: Cryptography;
   files: Files;

@@ -4,11 +4,12 @@ import { duaPlaylist, soundscapePlaylist, storyPlaylist } from '@/domain/playlis
 import { createAudioOutput, STATUS_INTERVAL_MS } from '@/services/audio';
 import { createContentHost } from '@/services/content';
 import { folderNames } from '@/services/folders';
+import { createStorePurchases } from '@/services/store-purchases';
 import { amina } from '../../../../dev/sample-family';
 import { createFakeHost } from '../../../../dev/stand-ins/fake-host';
 import { fixedCatalog } from '../../../../dev/stand-ins/fixed-catalog';
-import { createLocalStore } from '../../../../dev/stand-ins/local-store';
 import { switchedNetwork, withHostSwitches } from '../../../../dev/stand-ins/switched-host';
+import { createTestStore } from '../../../../dev/stand-ins/test-store';
 import { defaultSwitches } from '../../../../dev/switches';
 import { createManualClock } from './manual-clock';
 import { createMemoryFiles, createMemoryStorage, createSignal } from './memory-devices';
@@ -35,7 +36,9 @@ export class Phone {
   isInForeground = true;
   /** Says which streams the host fails, while it answers for everything else. */
   failsToStream = (_uri) => false;
+  /** A promise keeps the store's sheet open. */
   confirmsPurchase = true;
+  contact = {};
 
   constructor({ platform = 'android', time = '2027-01-06T12:00:00', chapterSec = 300 } = {}) {
     this.platform = platform;
@@ -92,6 +95,7 @@ export class Phone {
         ...this.clock,
         after: (ms, run) => this.clock.after(ms, () => this.life === life && run()),
       },
+      contact: this.contact,
       content: createContentHost('https://content.invalid', withHostSwitches(send, switches)),
       cryptography: nodeCryptography,
       files: {
@@ -104,7 +108,14 @@ export class Phone {
         onBackground: this.background.on,
       },
       network: switchedNetwork({ isConnected: () => true, onChange: () => () => {} }, switches),
-      purchases: createLocalStore(switches, this.clock.now, async () => this.confirmsPurchase),
+      purchases: createStorePurchases(
+        createTestStore(switches, {
+          now: this.clock.now,
+          showSheet: async () => this.confirmsPurchase,
+          listsPending: this.platform === 'android',
+        }),
+        { isOnline: () => getState().store !== 'unreachable', clock: this.clock },
+      ),
       secrets: whileAlive(this.secrets),
       storage: whileAlive(this.storage),
     };

@@ -30,8 +30,22 @@ export const noEntitlement: Entitlement = {
 };
 
 /** An unreachable store is not a lapse, so its last word stands for a week. */
-export function grantsPremium(entitlement: Entitlement, now: number): boolean {
-  const { plan, active, expiresAt, lastCheckedAt } = entitlement;
-  const trustedUntil = Math.max(expiresAt ?? 0, lastCheckedAt) + TRUSTED_OFFLINE_MS;
-  return active && (plan === 'lifetime' || now <= trustedUntil);
+export const trustedUntil = ({ expiresAt, lastCheckedAt }: Entitlement): number =>
+  Math.max(expiresAt ?? 0, lastCheckedAt) + TRUSTED_OFFLINE_MS;
+
+export const grantsPremium = (owned: Entitlement, now: number): boolean =>
+  owned.active && (owned.plan === 'lifetime' || now <= trustedUntil(owned));
+
+/** Past its paid time with no word from the store, a plan is `trusted` and then `unconfirmed`. */
+export type Standing = 'free' | 'active' | 'trusted' | 'unconfirmed' | 'on-hold';
+
+export function standingOf(owned: Entitlement, now: number): Standing {
+  if (owned.plan === 'none') return 'free';
+  if (!owned.active) return 'on-hold';
+  if (!grantsPremium(owned, now)) return 'unconfirmed';
+  return owned.expiresAt !== null && owned.expiresAt <= now ? 'trusted' : 'active';
 }
+
+/** The family has a plan, and yet no Premium. */
+export const isInterrupted = (standing: Standing): boolean =>
+  standing === 'on-hold' || standing === 'unconfirmed';

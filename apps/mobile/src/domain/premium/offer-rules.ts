@@ -1,12 +1,50 @@
 import type { Library } from '@/domain/catalog/library';
 import { counted } from '@/lib/wording';
-import type { Plan } from '@/services/purchases';
-import type { Entitlement } from './entitlement';
+import type { Plan, PlanOffer } from '@/services/purchases';
+import type { PurchaseRequest } from './approvals';
+import { type Entitlement, isInterrupted, type Standing } from './entitlement';
 
-/** A second subscription would be billed beside the first, and nothing adds to Lifetime. */
-export const canBuy = (plan: Plan, owned: Entitlement) =>
-  owned.plan !== 'lifetime' &&
-  (plan === 'lifetime' || (owned.subscription === null && !owned.active));
+const MONTHS_A_YEAR = 12;
+const LEAST_SAVING = 0.01;
+
+/** All that is known of the family's store account. */
+export interface Account {
+  owned: Entitlement;
+  standing: Standing;
+  waiting: PurchaseRequest[];
+}
+
+/**
+ * A second subscription would be billed beside the first, and nothing adds to Lifetime. A request
+ * that the store doesn't list may have been declined, so it blocks nothing.
+ */
+export function canBuy(plan: Plan, { owned, waiting }: Account): boolean {
+  const pending = waiting.filter(({ isListed }) => isListed).map((request) => request.plan);
+  if (owned.plan === 'lifetime' || pending.includes('lifetime')) return false;
+  return plan === 'lifetime' || (owned.plan === 'none' && pending.length === 0);
+}
+
+/** Lifetime is never put forward as the way out of a payment problem or a wait. */
+export function suggestedOffer(offers: PlanOffer[], account: Account): PlanOffer | undefined {
+  if (isInterrupted(account.standing)) return undefined;
+  const open = offers.filter(({ plan }) => canBuy(plan, account));
+  const asked = account.waiting.at(-1);
+  if (asked) return open.find(({ plan }) => plan === asked.plan);
+  return open.find(({ plan }) => plan === 'monthly') ?? open[0];
+}
+
+/** The plans that would be paid for beside this one, should they be approved. */
+export const waitingBeside = (plan: Plan, { waiting }: Account): Plan[] =>
+  waiting.map((request) => request.plan).filter((other) => other !== plan);
+
+/** The fraction of twelve Monthly payments that Yearly saves, if it saves anything. */
+export function yearlySaving(offers: PlanOffer[]): number | null {
+  const amountOf = (wanted: Plan) => offers.find(({ plan }) => plan === wanted)?.amount;
+  const [monthly, yearly] = [amountOf('monthly'), amountOf('yearly')];
+  if (!monthly || !yearly) return null;
+  const saving = 1 - yearly / (MONTHS_A_YEAR * monthly);
+  return saving >= LEAST_SAVING ? saving : null;
+}
 
 /** What Premium adds, counted from the catalog. */
 export function benefitsOf({ stories, soundscapes, duas }: Library) {

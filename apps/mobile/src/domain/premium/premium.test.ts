@@ -10,7 +10,7 @@ test.each(plans)('buying %s opens a locked story, and offers no second bill', as
   expect(await phone.app.premium.buy(plan)).toBe('purchased');
   expect(await phone.play(phone.story('well'))).toBeNull();
   const owned = phone.app.premium.entitlement.getState();
-  expect(plans.filter((other) => canBuy(other, owned))).toEqual(
+  expect(plans.filter((other) => canBuy(other, { owned, waiting: [] }))).toEqual(
     plan === 'lifetime' ? [] : ['lifetime'],
   );
 });

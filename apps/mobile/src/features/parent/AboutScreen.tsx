@@ -1,5 +1,6 @@
 import { Passages } from '@/components/Card';
 import { Page } from '@/components/Page';
+import { ContactSection } from '@/features/contact/ContactSection';
 
 const about = {
   'What stays on this device': [
@@ -25,6 +26,7 @@ const about = {
 export function AboutScreen() {
   return (
     <Page title="About and privacy">
+      <ContactSection />
       <Passages passages={about} />
     </Page>
   );

@@ -7,7 +7,8 @@ import { Page } from '@/components/Page';
 import { Row } from '@/components/Row';
 import { useApp, useStore } from '@/core/app-context';
 import { useStorageUsed } from '@/features/downloads/useDownloads';
-import { planNames } from '@/features/premium/plan-words';
+import { summaryText } from '@/features/premium/plan-words';
+import { useAccount } from '@/features/premium/useAccount';
 import { useReportView } from '@/features/report/useReportView';
 import { WeekCard } from '@/features/report/WeekCard';
 import { sizeText } from '@/lib/wording';
@@ -40,8 +41,7 @@ export function ParentZoneScreen() {
   const app = useApp();
   const listener = useStore(app.profiles.active);
   const { isAtLimit } = useStore(app.circumstances);
-  const { plan } = useStore(app.premium.entitlement);
-  const hasPremium = useStore(app.hasPremium);
+  const account = useAccount();
   const usedBytes = useStorageUsed();
   const leave = useGoBack();
   return (
@@ -69,7 +69,7 @@ export function ParentZoneScreen() {
             icon="star-outline"
             title="Subscription"
             detail="Buy, restore or cancel"
-            value={hasPremium || plan === 'none' ? planNames[plan] : 'Not active'}
+            value={summaryText(account)}
             onPress={opens('/parent/subscription')}
           />
           <Row

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
-import { dotted } from '@/lib/wording';
+import { dotted, percentText } from '@/lib/wording';
 import type { PlanOffer } from '@/services/purchases';
 import { usePalette } from '@/theme/palettes';
 import { layout, radius, space, target } from '@/theme/scale';
@@ -10,12 +10,14 @@ import { billingTerms, planNames } from './plan-words';
 
 interface PlanChoiceProps {
   offer: PlanOffer;
+  /** Against paying monthly, as a fraction. */
+  saving: number | null;
   isChosen: boolean;
   disabled: boolean;
   onPress: () => void;
 }
 
-export function PlanChoice({ offer, isChosen, ...touch }: PlanChoiceProps) {
+export function PlanChoice({ offer, saving, isChosen, ...touch }: PlanChoiceProps) {
   const palette = usePalette();
   const look = {
     backgroundColor: palette.card,
@@ -32,6 +34,11 @@ export function PlanChoice({ offer, isChosen, ...touch }: PlanChoiceProps) {
         <Type variant="caption" tone="quiet">
           {dotted(billingTerms[offer.plan], offer.familyShareable && 'Family Sharing')}
         </Type>
+        {saving !== null && (
+          <Type variant="caption" tone="done">
+            {percentText(saving)} less than monthly
+          </Type>
+        )}
       </View>
       <Type variant="button">{offer.price}</Type>
     </Touch>

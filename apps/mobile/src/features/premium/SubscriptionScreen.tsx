@@ -6,25 +6,26 @@ import { Card, RowCard, Section } from '@/components/Card';
 import { Page } from '@/components/Page';
 import { Row } from '@/components/Row';
 import { Type } from '@/components/Type';
-import { useApp, useStore } from '@/core/app-context';
 import { canBuy } from '@/domain/premium/offer-rules';
 import { planNames, stateText } from './plan-words';
+import { OutcomeBanner, WaitingBanner } from './StoreBanners';
+import { useAccount } from './useAccount';
 import { useStoreActions } from './useStoreActions';
 
 export function SubscriptionScreen() {
-  const { premium } = useApp();
-  const owned = useStore(premium.entitlement);
-  const hasPremium = useStore(premium.isActive);
-  const { restore, manage, isBusy, message } = useStoreActions();
+  const account = useAccount();
+  const { owned, standing, waiting } = account;
+  const { restore, manage, isBusy } = useStoreActions();
   return (
     <Page
       title="Subscription"
       footer={
         <>
-          {message && <Banner icon="information-circle" message={message} />}
-          {canBuy('lifetime', owned) && (
+          <OutcomeBanner />
+          {standing === 'on-hold' && <Button label="Open the store" onPress={manage} />}
+          {canBuy('lifetime', account) && (
             <Button
-              kind={hasPremium ? 'plain' : 'action'}
+              kind={standing === 'free' && waiting.length === 0 ? 'action' : 'plain'}
               label={owned.subscription ? 'Buy Lifetime' : 'Buy Premium'}
               onPress={() => router.navigate('/parent/premium')}
             />
@@ -39,9 +40,10 @@ export function SubscriptionScreen() {
             Your plan
           </Type>
           <Type variant="display">{planNames[owned.plan]}</Type>
-          <Type tone={hasPremium ? 'done' : 'quiet'}>{stateText(owned, hasPremium)}</Type>
+          <Type tone={standing === 'active' ? 'done' : 'quiet'}>{stateText(account)}</Type>
         </View>
       </Card>
+      <WaitingBanner />
       {owned.plan === 'lifetime' && owned.subscription && (
         <Banner
           icon="alert-circle"

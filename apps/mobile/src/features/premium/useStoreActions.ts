@@ -1,45 +1,27 @@
-import { useState } from 'react';
-import { useBusy } from '@/components/useBusy';
-import { useApp } from '@/core/app-context';
+import { useRoute } from 'expo-router/react-navigation';
+import { useNotify } from '@/components/Notice';
+import { useApp, useStore } from '@/core/app-context';
 import type { Plan } from '@/services/purchases';
-import { STORE_UNAVAILABLE } from './plan-words';
+import { outcomeWords } from './plan-words';
 
-const buyMessages = {
-  purchased: null,
-  unconfirmed: 'The purchase went through. Tap Restore to finish.',
-  cancelled: 'Purchase not completed',
-  failed: 'Purchase not completed',
-};
-
-const restoreMessages = {
-  restored: 'Premium is restored',
-  nothing: 'No purchase was found for this store account',
-  unreachable: STORE_UNAVAILABLE,
-};
-
-/** Everything that opens the store's own sheet, one at a time, with what to say afterwards. */
+/** This screen's visits to the store. Its route outlasts a shut gate, and so does their outcome. */
 export function useStoreActions() {
-  const { gate, premium } = useApp();
-  const [isBusy, runOnce] = useBusy();
-  const [message, setMessage] = useState<string | null>(null);
-
-  const run = (action: () => Promise<string | null>) =>
-    runOnce(async () => {
-      setMessage(null);
-      setMessage(await gate.holdOpenDuring(action));
-    });
+  const { gate, storeVisits } = useApp();
+  const notify = useNotify();
+  const { key } = useRoute();
+  const latest = useStore(storeVisits.latest);
 
   return {
-    isBusy,
-    message,
-    buy: (plan: Plan) => run(async () => buyMessages[await premium.buy(plan)]),
-    restore: () => run(async () => restoreMessages[await premium.restore()]),
-    manage: () =>
-      run(() =>
-        premium.manage().then(
-          () => null,
-          () => STORE_UNAVAILABLE,
-        ),
-      ),
+    isBusy: latest?.isUnderWay ?? false,
+    visit: latest?.from === key ? latest : null,
+    restore: () => storeVisits.restore(key),
+    manage: () => storeVisits.manage(key),
+
+    async buy(plan: Plan) {
+      const outcome = await storeVisits.buy(key, plan);
+      const message = outcome && outcomeWords[outcome];
+      // After a long wait the PIN pad stands where the screen was, so it is said there too.
+      if (message && !gate.state.getState().isOpen) notify({ icon: 'information-circle', message });
+    },
   };
 }

@@ -34,8 +34,10 @@ test('a pending purchase is neither granted nor acknowledged until it is approve
   const changed = jest.fn();
   service.onChange(changed);
   store.sheetResult = 'pending';
-  expect(await service.buy('lifetime')).toBe('cancelled');
-  expect(await service.getEntitlement()).toEqual(NOTHING);
+  const onPending = jest.fn();
+  expect(await service.buy('lifetime', onPending)).toBe('cancelled');
+  expect(onPending).toHaveBeenCalledTimes(1);
+  expect(await service.getEntitlement()).toEqual({ ...NOTHING, pending: ['lifetime'] });
   expect(store.calls).not.toContain('acknowledge');
 
   store.announce({ state: 'purchased' });
@@ -124,6 +126,7 @@ describe('nobody pays twice', () => {
       active: true,
       expiresAt: null,
       subscription: 'monthly',
+      pending: [],
     });
   });
 });

@@ -8,7 +8,7 @@ import { isSubscription, productIdOf } from './products';
 export function createCheckout(billing: StoreBilling, needs: StoreNeeds, onRefusal: () => void) {
   let busy = false;
 
-  async function attempt(plan: Plan): Promise<PurchaseOutcome> {
+  async function attempt(plan: Plan, onPending?: () => void): Promise<PurchaseOutcome> {
     const holdings = await readHoldings(billing, needs);
     if (owns(holdings, plan)) return 'purchased';
     if (wouldPayTwice(holdings, plan)) {
@@ -25,16 +25,18 @@ export function createCheckout(billing: StoreBilling, needs: StoreNeeds, onRefus
       case 'unverified':
         return owns(await readHoldings(billing, needs), plan) ? 'purchased' : 'failed';
       case 'pending':
+        onPending?.();
+        return 'cancelled';
       case 'cancelled':
         return 'cancelled';
     }
   }
 
-  return async function buy(plan: Plan): Promise<PurchaseOutcome> {
+  return async function buy(plan: Plan, onPending?: () => void): Promise<PurchaseOutcome> {
     if (busy) return 'failed';
     busy = true;
     try {
-      return await attempt(plan);
+      return await attempt(plan, onPending);
     } catch {
       return 'failed';
     } finally {

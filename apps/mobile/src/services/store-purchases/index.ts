@@ -1,5 +1,5 @@
 import type { StoreBilling } from '../../../modules/store-billing';
-import type { PurchaseService } from '../purchases';
+import { type PurchaseService, storeAnswer } from '../purchases';
 import { createCheckout } from './checkout';
 import { readHoldings, restoreHoldings, type StoreNeeds } from './ledger';
 import { entitlementOf } from './ownership';
@@ -30,7 +30,7 @@ export function createStorePurchases(
   billing.addListener('onPurchasesChanged', announceChange);
 
   return {
-    getPlans: () => loadOffers(billing),
+    getPlans: () => storeAnswer(needs.clock, loadOffers(billing)),
     buy: createCheckout(billing, needs, announceChange),
     restore: async () => entitlementOf(await restoreHoldings(billing, needs)),
     getEntitlement: async () => entitlementOf(await readHoldings(billing, needs)),

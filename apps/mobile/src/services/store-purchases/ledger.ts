@@ -1,16 +1,18 @@
 import type { StoreBilling } from '../../../modules/store-billing';
+import type { Clock } from '../clock';
+import { storeAnswer } from '../purchases';
 import { grantsAccess, type Holding, holdingsOf } from './ownership';
 
 export interface StoreNeeds {
   isOnline(): boolean | Promise<boolean>;
-  /** Epoch milliseconds. */
-  now(): number;
+  clock: Clock;
 }
 
 /** Rejects when the store can't tell what is held. */
 export async function readHoldings(billing: StoreBilling, needs: StoreNeeds): Promise<Holding[]> {
   const wasOnline = await needs.isOnline();
-  const holdings = holdingsOf(await billing.getPurchases(), needs.now());
+  const purchases = await storeAnswer(needs.clock, billing.getPurchases());
+  const holdings = holdingsOf(purchases, needs.clock.now());
   const granting = holdings.filter(grantsAccess);
 
   for (const { token } of granting.filter(({ acknowledged }) => !acknowledged)) {

@@ -3,7 +3,13 @@ import { plans } from '../purchases';
 import { DAY, held, NOTHING, NOW, storeHolding } from './test/stand-in-store';
 
 const entitlement = (...purchases) => storeHolding(...purchases).service.getEntitlement();
-const subscribed = (plan, expiresAt) => ({ plan, active: true, expiresAt, subscription: plan });
+const subscribed = (plan, expiresAt) => ({
+  plan,
+  active: true,
+  expiresAt,
+  subscription: plan,
+  pending: [],
+});
 
 test('a subscription carries its expiry where the store tells one', async () => {
   expect(await entitlement(held('weekly', { expiresAt: NOW + DAY }))).toEqual(

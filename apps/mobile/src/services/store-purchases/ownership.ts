@@ -31,11 +31,12 @@ export function entitlementOf(holdings: readonly Holding[]): StoreEntitlement {
     .filter(({ familyShared }) => !familyShared)
     .map(({ plan }) => plan);
   const subscription = ownPlans.filter(isSubscription).at(-1) ?? null;
+  const pending = holdings.filter(({ state }) => state === 'pending').map(({ plan }) => plan);
 
   const longest = granting.at(-1);
   return longest
-    ? { plan: longest.plan, active: true, expiresAt: accessEnd(longest), subscription }
-    : { plan: subscription ?? 'none', active: false, expiresAt: null, subscription };
+    ? { plan: longest.plan, active: true, expiresAt: accessEnd(longest), subscription, pending }
+    : { plan: subscription ?? 'none', active: false, expiresAt: null, subscription, pending };
 }
 
 export const owns = (holdings: readonly Holding[], plan: Plan): boolean =>

@@ -19,5 +19,5 @@ export async function loadOffers(billing: StoreBilling): Promise<PlanOffer[]> {
   const subscriptionIds = plans.filter(isSubscription).map(productIdOf);
   const products = byPlan(await billing.getProducts(subscriptionIds, [productIdOf('lifetime')]));
   if (products.length === 0) throw new Error('The store listed no plans.');
-  return products.map(({ plan, price, familyShareable }) => ({ plan, price, familyShareable }));
+  return products.map(({ productId: _id, ...offer }) => offer);
 }

@@ -1,3 +1,4 @@
+import { createManualClock } from '@/test/manual-clock';
 import type {
   SheetResult,
   StoreBilling,
@@ -8,7 +9,13 @@ import { createStorePurchases } from '..';
 
 export const NOW = Date.UTC(2027, 0, 15);
 export const DAY = 86_400_000;
-export const NOTHING = { plan: 'none', active: false, expiresAt: null, subscription: null };
+export const NOTHING = {
+  plan: 'none',
+  active: false,
+  expiresAt: null,
+  subscription: null,
+  pending: [],
+};
 
 const record = (productId: string, details: Partial<StorePurchase>): StorePurchase => ({
   token: `token for ${productId}`,
@@ -100,6 +107,7 @@ const renews = (productId: string) => !productId.endsWith('lifetime');
 export function storeHolding(...purchases: StorePurchase[]) {
   const store = new StandInStore();
   store.purchases = purchases;
-  const service = createStorePurchases(store, { isOnline: () => store.online, now: () => NOW });
+  const clock = createManualClock(new Date(NOW).toISOString());
+  const service = createStorePurchases(store, { isOnline: () => store.online, clock });
   return { store, service };
 }
