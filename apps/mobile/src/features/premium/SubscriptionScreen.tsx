@@ -23,7 +23,7 @@ export function SubscriptionScreen() {
         <>
           <OutcomeBanner />
           {standing === 'on-hold' && <Button label="Open the store" onPress={manage} />}
-          {canBuy('lifetime', account) && (
+          {standing !== 'on-hold' && canBuy('lifetime', account) && (
             <Button
               kind={standing === 'free' && waiting.length === 0 ? 'action' : 'plain'}
               label={owned.subscription ? 'Buy Lifetime' : 'Buy Premium'}
