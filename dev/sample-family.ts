@@ -29,6 +29,11 @@ export const sampleFamily: Family = {
 
 /** Minutes listened today, yesterday and so on back. */
 const EVENINGS = [15, 22, 9, 26, 18, 0, 12, 28, 20, 0, 16, 24];
+const SECONDS_A_MINUTE = [
+  ['chapter', 26],
+  ['dua', 6],
+  ['soundscape', 28],
+] as const;
 
 async function addHistory(app: App, child: Profile, now: number) {
   const { stories, duas } = app.library.getState();
@@ -39,14 +44,16 @@ async function addHistory(app: App, child: Profile, now: number) {
   app.progress.save(child.id, first.id, 0, true);
   app.progress.save(child.id, second.id, Math.round(second.durationSec * 0.42 * SECOND), false);
   for (const { id } of duas.slice(0, 1)) app.learning.mark(child.id, id, true);
-  const sessions = EVENINGS.map((minutes, daysAgo) => ({
-    id: `sample-${daysAgo}`,
-    itemId: first.id,
-    itemType: 'chapter' as const,
-    startedAt: now - daysAgo * DAY,
-    day: dayOf(now - daysAgo * DAY),
-    seconds: minutes * 60,
-  }));
+  const sessions = EVENINGS.flatMap((minutes, daysAgo) =>
+    SECONDS_A_MINUTE.map(([itemType, seconds]) => ({
+      id: `sample-${daysAgo}-${itemType}`,
+      itemId: first.id,
+      itemType,
+      startedAt: now - daysAgo * DAY,
+      day: dayOf(now - daysAgo * DAY),
+      seconds: minutes * seconds,
+    })),
+  );
   await app.history.book(child.id, sessions);
 }
 

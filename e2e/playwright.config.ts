@@ -6,7 +6,10 @@ import { API_PORT, API_URL, APP_URL } from './hosts';
 
 const server = { cwd: repoPath(), timeout: 300_000, reuseExistingServer: !process.env.CI };
 
-export default defineConfig({
+/** Checks 4 and 5 each wait a minute for audio, so by default only Jest repeats them at night. */
+const nightChecks = process.env.ALL_NIGHT_CHECKS ? /check [12457]:/ : /check [127]:/;
+
+export default defineConfig<{ startsAt: string }>({
   testMatch: '*.spec.ts',
   outputDir: repoPath('test-results'),
   fullyParallel: true,
@@ -23,6 +26,11 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions,
   },
+  projects: [
+    { name: 'noon' },
+    { name: '20:00', grep: nightChecks, use: { startsAt: '2027-01-06T20:00:00Z' } },
+    { name: '02:00', grep: nightChecks, use: { startsAt: '2027-01-07T02:00:00Z' } },
+  ],
   webServer: [
     {
       ...server,

@@ -29,7 +29,7 @@ test('check 11: a whole evening sends only anonymous reads to the content host',
   await app.role('textbox', 'Name').fill('Zubayda');
   await app.tap('Save', 'Zubayda');
   await app.setClock('2027-01-06T20:00:00Z');
-  await app.tap('Play the wind-down');
+  await app.tap('Play bedtime');
   await app.expectSound();
   await page.reload();
   await app.openParentZone();

@@ -112,7 +112,14 @@ export class Fanoos {
     await expect(this.heading('Parent Zone')).toBeVisible();
   }
 
+  async isBedtime() {
+    await expect(this.button(/ min(, .*)?$/).first()).toBeVisible();
+    return this.heading('It’s bedtime').isVisible();
+  }
+
+  /** Past bedtime, Home's own covers play micro chapters, so this goes by the Story List. */
   async playStory(title: string) {
+    if (await this.isBedtime()) await this.tap(/^All stories/);
     await this.tap(new RegExp(`^${title},`), 'Play');
     await this.expectSound();
   }

@@ -3,8 +3,10 @@ import { Fanoos, WEDNESDAY_NOON } from './fanoos';
 
 export { expect };
 
-export const test = base.extend<{ app: Fanoos }>({
-  async app({ page }, use) {
+export const test = base.extend<{ app: Fanoos; startsAt: string }>({
+  startsAt: [WEDNESDAY_NOON, { option: true }],
+
+  async app({ page, startsAt }, use) {
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(String(error)));
     page.on('console', (message) => {
@@ -14,8 +16,8 @@ export const test = base.extend<{ app: Fanoos }>({
         errors.push(message.text());
       }
     });
-    await page.addInitScript((noon) => {
-      const state = { clockOffsetMs: Date.parse(noon) - Date.now() };
+    await page.addInitScript((time) => {
+      const state = { clockOffsetMs: Date.parse(time) - Date.now() };
       localStorage['dev/switches'] ??= JSON.stringify({ state, version: 0 });
       // expo-audio never puts its elements in the page.
       window.audioElements = [];
@@ -26,7 +28,7 @@ export const test = base.extend<{ app: Fanoos }>({
           return element;
         },
       });
-    }, WEDNESDAY_NOON);
+    }, startsAt);
 
     const app = new Fanoos(page);
     await use(app);

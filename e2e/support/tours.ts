@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { bedtimeTours } from './bedtime-tours';
 import { type Fanoos, YUSUF } from './fanoos';
 import { answerGrownUpQuestion } from './grown-up';
 import { storeTours } from './store-tours';
@@ -69,14 +70,10 @@ export const tours: Record<
     await see('player-soundscape');
   },
 
-  async bedtime(app, see) {
+  ...bedtimeTours,
+
+  async duas(app, see) {
     await app.start({ subscription: 'yearly' });
-    await app.setClock('2027-01-06T20:00:00Z');
-    await expect(app.heading('It’s bedtime')).toBeVisible();
-    await see('home-bedtime');
-    await app.tap('Play the wind-down');
-    await see('wind-down');
-    await app.tap('Pause', 'Close player');
     await app.role('tab', 'Du’as').click();
     await see('duas');
     await app.tap('When I lie down');

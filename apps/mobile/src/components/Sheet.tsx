@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/theme/palettes';
@@ -9,14 +9,22 @@ import { RoundButton } from './RoundButton';
 import { Touch } from './Touch';
 import { Type } from './Type';
 
+const WIDEST = 520;
+
+/** The room inside a sheet. */
+export const useSheetWidth = () =>
+  Math.min(WIDEST, useWindowDimensions().width) - 2 * (space.lg + 1);
+
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** Stays in sight while the rest scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Open for as long as it is rendered. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   return (
@@ -44,11 +52,12 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             contentContainerStyle={[
               layout.gutter,
               layout.stack,
-              { paddingBottom: insets.bottom + space.xl },
+              { paddingBottom: footer ? 0 : insets.bottom + space.xl },
             ]}
           >
             {children}
           </ScrollView>
+          {footer && <View style={[styles.head, { marginBottom: insets.bottom }]}>{footer}</View>}
         </View>
       </View>
     </Modal>
@@ -81,7 +90,7 @@ const styles = StyleSheet.create({
   stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
   sheet: {
     width: '100%',
-    maxWidth: 520,
+    maxWidth: WIDEST,
     maxHeight: '88%',
     borderWidth: 1,
     borderBottomWidth: 0,

@@ -13,10 +13,11 @@ export function useStackOptions() {
   } as const;
 }
 
-/** Goes to the first screen of the app's present stage, with nothing behind it. */
+/** Goes to the first screen of the app's present stage, or its player, with nothing behind it. */
 export function useStartAgain() {
   const root = useNavigation('/');
-  return () => root.dispatch(CommonActions.reset({ routes: [{ name: 'index' }] }));
+  return (at?: 'player') =>
+    root.dispatch(CommonActions.reset({ routes: [{ name: 'index', params: at && { at } }] }));
 }
 
 /** Back, or to the start for a screen that was opened by a link. A second tap does nothing. */
@@ -32,7 +33,7 @@ export function useGoBack() {
 /** While `isHeld`, the iOS swipe is off and Android's Back button calls `onBack` instead. */
 export function useHoldBack(isHeld: boolean, onBack: () => void) {
   const navigation = useNavigation();
-  const back = useEffectEvent(onBack);
+  useAndroidBack(isHeld, onBack);
   useEffect(() => {
     if (!isHeld) return;
     // The swipe on a stack's first screen belongs to the stack above it.
@@ -43,7 +44,10 @@ export function useHoldBack(isHeld: boolean, onBack: () => void) {
     allowSwipe(false);
     return () => allowSwipe(true);
   }, [isHeld, navigation]);
+}
 
+export function useAndroidBack(isHeld: boolean, onBack: () => void) {
+  const back = useEffectEvent(onBack);
   useEffect(() => {
     if (!isHeld || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -17,7 +17,7 @@ export function watchListener(clock: Clock, profiles: Profiles, library: Watchab
     return {
       id: child.id,
       ambience: ambience ? soundscapeTrack(ambience) : null,
-      loopVolumes: { full: soundscapeVolume, quiet: ambienceVolume },
+      loopVolumes: { full: soundscapeVolume, quiet: ambienceVolume, faint: ambienceVolume / 2 },
       isPastBedtime: () => isPastBedtime(child.bedtime, clock.now()),
     };
   });

@@ -24,6 +24,7 @@ import { SECOND } from '@/lib/numbers';
 import { derive } from '@/lib/watchable';
 import type { Services } from '@/services/services';
 import { openRecords } from '@/storage/records';
+import { createBedtime } from './bedtime';
 import { finishInterruptedErasure } from './erase';
 import { watchListener } from './listener';
 import { createScreens } from './screens';
@@ -79,6 +80,19 @@ export async function openApp(services: Services) {
     books: createBookkeeper(meter, progress),
   });
 
+  const learning = createLearning(services, records);
+  const bedtime = createBedtime(clock, records, {
+    circumstances,
+    gate,
+    learning,
+    library,
+    limit,
+    now,
+    player,
+    profiles,
+    progress,
+  });
+
   const stage = derive(
     [profiles.all, profiles.active, gate.state, player.state, circumstances],
     (): Stage => {
@@ -111,6 +125,7 @@ export async function openApp(services: Services) {
   const subscriptions = [
     lifecycle.onForeground(() => {
       player.dropStaleTimer();
+      bedtime.onForeground();
       void gate.onForeground();
       void media.rescan();
       catchUp();
@@ -119,6 +134,7 @@ export async function openApp(services: Services) {
       gate.onBackground();
       player.setScrubbing(false);
     }),
+    now.subscribe(player.dropExpired),
     network.onChange(catchUp),
     purchases.onChange(() => void premium.recheck()),
     // Sounds that a new release has replaced would otherwise stay cached for good.
@@ -134,6 +150,7 @@ export async function openApp(services: Services) {
   downloads.resumeQueue();
 
   return {
+    bedtime,
     catalog,
     circumstances,
     contact: services.contact,
@@ -141,7 +158,7 @@ export async function openApp(services: Services) {
     gate,
     hasPremium,
     history,
-    learning: createLearning(services, records),
+    learning,
     library,
     limit,
     loadTranscript: createTranscriptLoader(clock, media),

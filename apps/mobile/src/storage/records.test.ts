@@ -40,7 +40,7 @@ async function expectWhole(phone) {
       learned: ['lying-down'],
       preferences: { ambienceId: 'rain', ambienceVolume: 0.4, textSize: 'large' },
       seconds: [300, 18],
-      folded: { '2026-01-05': [0, 600, 0, 0, 0, 0, 0] },
+      folded: { '2026-01-05': { unsplit: [0, 600, 0, 0, 0, 0, 0] } },
     },
     { name: 'يوسف' },
   ]);

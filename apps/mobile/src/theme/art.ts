@@ -7,8 +7,10 @@ export const scenes = {
   premium: require('../../assets/scenes/premium.webp'),
 };
 
+export const lantern = require('../../assets/splash.png');
+
 /** The flat colours at the scenes' edges, which the screens around them continue. */
-export const sceneGrounds = { welcome: '#1B1D42', bedtime: '#1F2A57' };
+export const sceneGrounds = { welcome: '#1B1D42' };
 
 export const categoryPictures = {
   prophets: require('../../assets/categories/prophets.webp'),

@@ -21,6 +21,8 @@ export const night = {
   danger: '#F2A08F',
   /** Behind text and icons that stand on a picture, and behind a sheet. */
   veil: 'rgba(11, 16, 38, 0.78)',
+  /** The report's bars, by what was heard. */
+  chart: { chapter: '#6CC79A', dua: '#F0B860', soundscape: '#6F82CF', unsplit: '#B5B3C9' },
 };
 
 export type Palette = typeof night;
@@ -41,7 +43,22 @@ export const paper: Palette = {
   done: '#2A7354',
   danger: '#B03A2B',
   veil: 'rgba(42, 33, 24, 0.5)',
+  chart: { chapter: '#2A7354', dua: '#C2811C', soundscape: '#7F92D6', unsplit: '#6B5F52' },
 };
+
+/** For eyes that have been asleep. Its text is as dark as a contrast of 4.5 allows. */
+export const dim: Palette = {
+  ...night,
+  sky: '#070A16',
+  ground: '#070A16',
+  card: '#0E1328',
+  glass: '#0E1328',
+  text: '#B3AA9C',
+  quiet: '#807F92',
+  action: '#AD8548',
+};
+
+export const BLACK = '#000000';
 
 export type Tone = 'text' | 'quiet' | 'action' | 'onAction' | 'done' | 'danger';
 

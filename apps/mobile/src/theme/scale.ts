@@ -5,7 +5,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 }
 export const radius = { small: 12, card: 20, pill: 999 };
 
 /** Milliseconds. */
-export const motion = { highlight: 150, fade: 250, slide: 300 };
+export const motion = { highlight: 150, fade: 250, slide: 300, dusk: 1500 };
 
 /** The least size of anything tapped, and of a little child's main controls. */
 export const target = { normal: 48, large: 64 };

@@ -26,7 +26,7 @@ test('no du’a’s Arabic has changed by a letter or a mark', () => {
   expect(Object.fromEntries(checksums)).toEqual(CHECKSUMS);
 });
 
-test('eight are free, and the wind-down has a free one for going to sleep', () => {
+test('eight are free, and a routine has a free one for going to sleep', () => {
   const free = duas.filter((dua) => dua.free);
   expect(free.length).toBeGreaterThanOrEqual(8);
   expect(free.map(({ occasion }) => occasion)).toContain('sleep');

@@ -1,8 +1,12 @@
+import { parseISO } from 'date-fns/parseISO';
+import { type Day, dayOf, shiftDay } from '@/lib/calendar';
 import { twoDigits } from '@/lib/wording';
 
 const MINUTES_A_DAY = 24 * 60;
 /** A night ends at 05:00. */
 export const MORNING_MINUTE = 5 * 60;
+const NOON_MINUTE = 12 * 60;
+const SOON_MINUTES = 60;
 
 const minuteOf = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
@@ -12,12 +16,30 @@ export const timeAt = (minute: number) =>
 
 const sinceMorning = (minute: number) => (minute - MORNING_MINUTE + MINUTES_A_DAY) % MINUTES_A_DAY;
 
-export function isPastBedtime(bedtime: string, now: number): boolean {
+function minuteAt(now: number): number {
   const local = new Date(now);
-  return (
-    sinceMorning(local.getHours() * 60 + local.getMinutes()) >= sinceMorning(minuteOf(bedtime))
-  );
+  return local.getHours() * 60 + local.getMinutes();
 }
+
+const minutesUntil = (bedtime: string, now: number) =>
+  sinceMorning(minuteOf(bedtime)) - sinceMorning(minuteAt(now));
+
+export const isPastBedtime = (bedtime: string, now: number) => minutesUntil(bedtime, now) <= 0;
+
+/** `soon` is the hour before bedtime. */
+export function partOfDay(bedtime: string, now: number): 'morning' | 'day' | 'soon' | 'bedtime' {
+  if (isPastBedtime(bedtime, now)) return 'bedtime';
+  if (minutesUntil(bedtime, now) <= SOON_MINUTES) return 'soon';
+  return minuteAt(now) >= MORNING_MINUTE && minuteAt(now) < NOON_MINUTE ? 'morning' : 'day';
+}
+
+/** A night is named by the day of its evening. */
+export const nightOf = (now: number): Day =>
+  minuteAt(now) < MORNING_MINUTE ? shiftDay(dayOf(now), -1) : dayOf(now);
+
+/** The next 05:00. */
+export const endOfNight = (now: number) =>
+  parseISO(`${shiftDay(nightOf(now), 1)}T${timeAt(MORNING_MINUTE)}`).getTime();
 
 /** "7:30 pm" */
 export function bedtimeText(bedtime: string): string {

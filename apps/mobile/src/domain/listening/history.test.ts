@@ -1,6 +1,6 @@
 import { shiftDay, weekOf } from '@/lib/calendar';
 import { Phone } from '@/test/phone';
-import { dailySeconds } from './session';
+import { weekSeconds } from './session';
 
 async function withDaysOfHistory(days) {
   const phone = await Phone.withFamily();
@@ -30,7 +30,7 @@ test.each([false, true])(
     const folded = history.folded(phone.childId()).getState();
     const weeks = [...new Set(sessions.map(({ day }) => weekOf(day)))];
     expect(Object.keys(folded).sort()).toEqual(weeks.slice(9).sort());
-    for (const week of weeks.slice(9)) expect(folded[week]).toEqual(dailySeconds(week, sessions));
+    for (const week of weeks.slice(9)) expect(folded[week]).toEqual(weekSeconds(week, sessions));
     expect(phone.sessions()).toHaveLength(3 + 8 * 7);
   },
 );

@@ -1,9 +1,16 @@
 import * as z from 'zod/mini';
 import { type Day, dayOf, shiftDay, weekOf } from '@/lib/calendar';
+import { mapValues } from '@/lib/map-values';
 import type { Services } from '@/services/services';
-import { defineRecord } from '@/storage/record-kind';
+import { defineRecord, migration } from '@/storage/record-kind';
 import type { Records } from '@/storage/records';
-import { dailySeconds, type Session, sessionSchema, withSession } from './session';
+import {
+  type Session,
+  sessionSchema,
+  weekSeconds,
+  weekSecondsSchema,
+  withSession,
+} from './session';
 
 const WEEKS_KEPT_WHOLE = 8;
 
@@ -23,11 +30,16 @@ export const openSessionsRecord = defineRecord({
   schema: sessionsSchema,
 });
 
-/** Seconds for Monday to Sunday, for weeks too old to keep whole. */
+/** By Monday, for weeks too old to keep whole. */
 export const foldedWeeksRecord = defineRecord({
   key: 'folded-weeks',
   owner: 'child',
-  schema: z.record(z.iso.date(), z.array(z.int()).check(z.length(7))),
+  schema: z.record(z.iso.date(), weekSecondsSchema),
+  migrations: [
+    migration(z.record(z.string(), z.unknown()), (old) =>
+      mapValues(old, (unsplit) => ({ unsplit })),
+    ),
+  ],
 });
 
 export type History = ReturnType<typeof createHistory>;
@@ -72,7 +84,7 @@ export function createHistory({ clock }: Pick<Services, 'clock'>, records: Recor
         .filter((monday) => monday < oldestKept);
       if (old.length === 0) return;
       const totals = Object.fromEntries(
-        old.map((monday) => [monday, dailySeconds(monday, week(profileId, monday).getState())]),
+        old.map((monday) => [monday, weekSeconds(monday, week(profileId, monday).getState())]),
       );
       // A week that is already folded stands: this fold repeats one that was cut short.
       if (await folded(profileId).save({ ...totals, ...folded(profileId).getState() })) {

@@ -25,6 +25,8 @@ export const learnedRecord = defineRecord({
 
 export const isLearned = (learned: Learned, duaId: string) => learned[duaId]?.isMarked ?? false;
 
+export type Learning = ReturnType<typeof createLearning>;
+
 /** The du'as that each child has learned. A past week's report keeps what it listed. */
 export function createLearning({ clock }: Pick<Services, 'clock'>, records: Records) {
   const learned = (id: string) => records.childCell(id, learnedRecord, {});

@@ -88,9 +88,9 @@ export function createDailyLimit(clock: Clock, records: Records, sources: Source
     /** For when the day may have changed unseen: `now` stands still on a locked Android phone. */
     recheck,
 
-    giveMoreToday(child: Profile) {
+    giveMoreToday(child: Profile, extraMs = EXTRA_MS) {
       const day = dayOf(clock.now());
-      const allowed = usedMs(child, day) + EXTRA_MS;
+      const allowed = usedMs(child, day) + extraMs;
       void extension(child.id).save({ day, limitMin: child.dailyLimitMin, allowedMs: allowed });
       recheck();
     },

@@ -1,10 +1,10 @@
 import { Phone } from '@/test/phone';
 import { isLearned } from './learning';
 import { buildReport } from './report';
-import { dailySeconds } from './session';
+import { weekSeconds } from './session';
 
 function reportOf({ app, childId }, week) {
-  const seconds = dailySeconds(week, app.history.week(childId(), week).getState());
+  const seconds = weekSeconds(week, app.history.week(childId(), week).getState());
   const places = app.progress.places(childId()).getState();
   return buildReport(week, seconds, places, app.learning.learned(childId()).getState());
 }
@@ -55,4 +55,20 @@ test('a scrub to the end and 2 s of sound make a report that agrees with itself'
   await phone.pass(2);
   phone.app.player.pause();
   expect(reportOf(phone, WEEKS[0])).toMatchObject({ totalMinutes: 0, finishedChapterIds: [] });
+});
+
+test('a day splits into stories, du’as and soundscapes, whose minutes add up to its own', () => {
+  const heard = { chapter: 90, dua: 8, soundscape: 1350 };
+  const sessions = Object.entries(heard).map(([itemType, seconds]) => ({
+    itemType,
+    seconds,
+    day: WEEKS[0],
+  }));
+  const { minutes, shares } = buildReport(WEEKS[0], weekSeconds(WEEKS[0], sessions), {}, {});
+  expect(minutes).toEqual([24, 0, 0, 0, 0, 0, 0]);
+  expect(shares[0]).toEqual([
+    { kind: 'chapter', seconds: 90, minutes: 2 },
+    { kind: 'dua', seconds: 8, minutes: 0 },
+    { kind: 'soundscape', seconds: 1350, minutes: 22 },
+  ]);
 });

@@ -1,14 +1,17 @@
 import { createStore } from 'zustand/vanilla';
 import type { Refusal } from '@/domain/access/refusal';
-import { canPassOver, type Playlist, type Step } from '@/domain/playlist/playlist';
-import { MINUTE, SECOND } from '@/lib/numbers';
+import type { Playlist, Step } from '@/domain/playlist/playlist';
+import { SECOND } from '@/lib/numbers';
 import type { Watchable } from '@/lib/watchable';
 import type { Activity } from '@/services/audio';
 import type { Services } from '@/services/services';
 import type { Records } from '@/storage/records';
 import { createDeck } from './deck';
 import { createLockScreen } from './lock-screen';
+import { watchLull } from './lull';
+import { createMishaps } from './mishaps';
 import { LIMIT_FADE_MS } from './mix';
+import { passingOver, wayPast } from './passing-over';
 import {
   currentStep,
   currentTrack,
@@ -17,6 +20,7 @@ import {
   type Playback,
   type Problem,
   silence,
+  turnedTo,
 } from './playback';
 import type { Ports } from './ports';
 import { countDown, isFading, noTimer, timerForLoop } from './sleep-timer';
@@ -39,11 +43,17 @@ export function createEngine(services: Services, records: Records, ports: Ports)
   const listener = ports.listener.getState;
   const timer = createTimerKeeper(clock, records);
   const speakers = createSpeakers(services, ports);
+  const { failed, endedEarly, outdate } = createMishaps(supply, {
+    playback,
+    update,
+    load,
+    runOn,
+    giveUp,
+  });
+  const lull = watchLull(clock, state);
   const deck = createDeck(audio.main, clock, { moved, became, failed, endedEarly, wanted });
   const lockScreen = createLockScreen(audio, supply);
   let unsavedMs = 0;
-  /** Tells an answer that took a while whether another track has been loaded since. */
-  let loads = 0;
   /** While the scrubber is held, the track's end waits for it. */
   let scrub: { hasEnded: boolean } | null = null;
 
@@ -86,9 +96,7 @@ export function createEngine(services: Services, records: Records, ports: Ports)
   }
 
   function select(playlist: Playlist, index: number) {
-    const until = playlist.steps[index]?.until;
-    const stepLeftMs = typeof until === 'object' ? until.minutes * MINUTE : null;
-    store.setState({ playlist, index, stepLeftMs });
+    store.setState(turnedTo(playback(), playlist, index));
   }
 
   function startOf({ track, from }: Step, isChosen: boolean): number {
@@ -110,7 +118,7 @@ export function createEngine(services: Services, records: Records, ports: Ports)
     const track = currentTrack(playback());
     const id = listener()?.id;
     if (!track || !id) return;
-    loads += 1;
+    outdate();
     unsavedMs = 0;
     books.begin(id, track);
     store.setState({ positionMs, problem: null });
@@ -122,10 +130,12 @@ export function createEngine(services: Services, records: Records, ports: Ports)
     lockScreen.show(track);
   }
 
-  function giveUp(reason: Refusal | Problem, andPlay: boolean) {
+  function giveUp(reason: Refusal | Problem, andPlay: boolean, willDo?: (step: Step) => boolean) {
     const { playlist, index } = playback();
-    if (playlist && reason !== 'limit' && canPassOver(playlist, index)) {
-      return enter(playlist, index + 1, { isChosen: false, andPlay });
+    const next = playlist && wayPast(playlist, index, willDo);
+    if (next && reason !== 'limit') {
+      store.setState(passingOver(playback(), next, reason));
+      return enter(playlist, next, { isChosen: false, andPlay });
     }
     deck.unload();
     rest({ problem: reason === 'limit' ? null : reason });
@@ -190,33 +200,6 @@ export function createEngine(services: Services, records: Records, ports: Ports)
     runOn();
   }
 
-  /** A scrub to the very end and a broken stream look alike. Only the stream has lost its host. */
-  async function endedEarly(uri: string) {
-    const { source } = currentTrack(playback()) ?? {};
-    const isFromFile = source && supply.isOnDevice(source) && supply.locate(source) === uri;
-    if (isFromFile) return runOn();
-    const thisLoad = loads;
-    if (isRunning(playback())) update({ phase: 'loading' });
-    const hasHost = await supply.reachHost();
-    if (loads !== thisLoad) return;
-    if (hasHost) runOn();
-    else await failed(uri);
-  }
-
-  async function failed(uri: string) {
-    const before = playback();
-    const track = currentTrack(before);
-    if (!track) return;
-    const thisLoad = loads;
-    void supply.reachHost();
-    await supply.rescan();
-    if (loads !== thisLoad || currentTrack(playback()) !== track) return;
-    const andPlay = isRunning(before) && isRunning(playback());
-    // The file may have vanished, or finished downloading, since it was loaded.
-    if (supply.locate(track.source) !== uri) load(playback().positionMs, andPlay);
-    else giveUp(supply.isOnDevice(track.source) ? 'unplayable' : 'offline', andPlay);
-  }
-
   /** The lock screen's Play, on a track that was given up. */
   function wanted() {
     if (playback().problem) load(playback().positionMs, true, admission.toRetry);
@@ -233,9 +216,14 @@ export function createEngine(services: Services, records: Records, ports: Ports)
   /** We may not have asked for it: the lock screen and the end of a call both start sound. */
   function sounded() {
     if (!isRunning(playback()) && refusal()) return deck.pause();
+    if (lull.hasExpired()) return stop();
+    const { playlist, phase } = playback();
+    if (phase === 'ended' && playlist?.replayFrom !== undefined) {
+      return enter(playlist, playlist.replayFrom, { isChosen: true, andPlay: true });
+    }
     run('playing');
     lockScreen.addCover();
-    for (const { track } of playback().playlist?.steps ?? []) {
+    for (const { track } of playlist?.steps ?? []) {
       if (track.type !== 'chapter') supply.keep(track.source);
     }
   }
@@ -268,10 +256,12 @@ export function createEngine(services: Services, records: Records, ports: Ports)
   return {
     state,
     timer,
+    lull,
     refusal,
     startOf,
     select,
     enter,
+    giveUp,
     stop,
     pause: () => pause(),
     /** Call it when something that the volumes depend on has changed. */

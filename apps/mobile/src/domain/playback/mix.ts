@@ -6,7 +6,7 @@ import { fadeLevel, type SleepTimer } from './sleep-timer';
 export const LIMIT_FADE_MS = 5 * SECOND;
 
 const FULL = { main: 1, ambience: 1 };
-const VOICE_VOLUMES = { full: 1, quiet: 0.5 };
+const VOICE_VOLUMES = { full: 1, quiet: 0.5, faint: 0.4 };
 
 interface Scene {
   playback: Playback;

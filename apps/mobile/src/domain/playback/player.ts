@@ -1,15 +1,13 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Refusal } from '@/domain/access/refusal';
-import {
-  canPassOver,
-  type Playlist,
-  type Step,
-  type TimerChoice,
-} from '@/domain/playlist/playlist';
+import type { Playlist, Step, TimerChoice } from '@/domain/playlist/playlist';
 import { clamp, SECOND } from '@/lib/numbers';
 import type { Services } from '@/services/services';
 import type { Records } from '@/storage/records';
 import { createEngine } from './engine';
+import { watchHostWait } from './host-wait';
+import { atSameLevel, joined } from './joining';
+import { wayPast } from './passing-over';
 import { currentTrack, hasNextStep, isRunning } from './playback';
 import type { Ports } from './ports';
 import { noTimer, restarted, startTimer } from './sleep-timer';
@@ -29,9 +27,8 @@ export function createPlayer(services: Services, records: Records, ports: Ports)
   function refusalFrom(playlist: Playlist, index: number): Refusal | null {
     const step = playlist.steps[index];
     const refusal = step ? admission.toStart(step.track) : null;
-    return refusal && canPassOver(playlist, index) && !refusalFrom(playlist, index + 1)
-      ? null
-      : refusal;
+    const next = refusal && wayPast(playlist, index);
+    return next && !refusalFrom(playlist, next) ? null : refusal;
   }
 
   /** A refusal leaves whatever is playing alone. */
@@ -44,9 +41,10 @@ export function createPlayer(services: Services, records: Records, ports: Ports)
   }
 
   function resume(): Refusal | null {
+    dropExpired();
     const { playlist, phase } = playback();
     if (!playlist || isRunning(playback())) return null;
-    if (phase === 'ended') return choose(playlist, 0);
+    if (phase === 'ended') return choose(playlist, playlist.replayFrom ?? 0);
     const refusal = engine.refusal();
     if (!refusal) engine.goOn();
     return refusal;
@@ -63,7 +61,7 @@ export function createPlayer(services: Services, records: Records, ports: Ports)
     return isLoop || Math.abs(engine.startOf(step, true) - positionMs) < SECOND;
   }
 
-  function play(playlist: Playlist, index = 0): Refusal | null {
+  function begin(playlist: Playlist, index: number): Refusal | null {
     const step = playlist.steps[index];
     if (!step || !listener.getState()) return null;
     if (!isCued(step) || engine.refusal()) return choose(playlist, index);
@@ -71,6 +69,32 @@ export function createPlayer(services: Services, records: Records, ports: Ports)
     engine.select(playlist, index);
     engine.goOn();
     return null;
+  }
+
+  function play(wanted: Playlist, index = 0): Refusal | null {
+    if (!wanted.joins || engine.lull.isLong()) return begin(wanted, index);
+    const joint = joined(playback(), wanted, index);
+    if (!joint) return begin(atSameLevel(playback(), wanted, index), index);
+    return joint === playback().playlist
+      ? resume()
+      : choose(joint, playback().index, { isNew: false });
+  }
+
+  /** Moves within the playlist. */
+  function goTo(step: Step | undefined, positionMs = 0): Refusal | null {
+    const { playlist } = playback();
+    if (!step || !playlist?.steps.includes(step)) return null;
+    const refusal =
+      admission.toStart(step.track) ??
+      choose(playlist, playlist.steps.indexOf(step), { isNew: false });
+    if (!refusal && positionMs > 0) seek(positionMs);
+    return refusal;
+  }
+
+  function next(): Refusal | null {
+    const { playlist, index } = playback();
+    if (!playlist || !hasNextStep(playback())) return null;
+    return choose(playlist, index + 1, { isNew: false });
   }
 
   function seek(wantedMs: number) {
@@ -86,7 +110,16 @@ export function createPlayer(services: Services, records: Records, ports: Ports)
     engine.refresh();
   }
 
+  function dropExpired() {
+    if (!engine.lull.hasExpired()) return;
+    engine.stop();
+    dropStaleTimer();
+  }
+
   dropStaleTimer();
+  watchHostWait(services.clock, ports.supply, engine.state, (willDo) =>
+    engine.giveUp('offline', true, willDo),
+  );
   listener.subscribe((now, before) => {
     if (now?.id === before?.id) return engine.refresh();
     const sleepTimer = timer.state.getState();
@@ -101,6 +134,9 @@ export function createPlayer(services: Services, records: Records, ports: Ports)
     play,
     resume,
     seek,
+    goTo,
+    next,
+    dropExpired,
     dropStaleTimer,
     stop: engine.stop,
     close: engine.close,
@@ -113,10 +149,9 @@ export function createPlayer(services: Services, records: Records, ports: Ports)
       if (isRunning(playback())) engine.pause();
     },
 
-    next(): Refusal | null {
-      const { playlist, index } = playback();
-      if (!playlist || !hasNextStep(playback())) return null;
-      return choose(playlist, index + 1, { isNew: false });
+    /** Ends this step, and not the ones after it. */
+    leaveStep() {
+      if (!hasNextStep(playback()) || next()) engine.stop();
     },
 
     setTimer(choice: TimerChoice) {

@@ -62,3 +62,7 @@ export const soundscapeTrack = (soundscape: Soundscape): Track => ({
   isFree: soundscape.isFree,
   durationMs: null,
 });
+
+/** What a child calls it: a chapter goes by its story. */
+export const nameOf = (track: Track) =>
+  track.type === 'chapter' ? track.story.title : track.title;

@@ -8,6 +8,8 @@ import { radius, space } from '@/theme/scale';
 import { themedStyles } from '@/theme/styles';
 import { refusalMarks } from './useAccess';
 
+export const PLAYING = { icon: 'volume-high', label: 'Playing', tone: 'action' } as const;
+
 interface TileProps {
   title: string;
   detail?: string;
@@ -18,6 +20,7 @@ interface TileProps {
   /** Its label is spoken, not shown. */
   mark?: Required<BadgeProps> | false;
   isLit?: boolean;
+  isCentred?: boolean;
   onPress: () => void;
 }
 
@@ -42,7 +45,12 @@ export function Tile(props: TileProps) {
           )}
         </View>
       </View>
-      <Type variant="strong" tone={isLit ? 'action' : 'text'} numberOfLines={3}>
+      <Type
+        variant="strong"
+        tone={isLit ? 'action' : 'text'}
+        centred={props.isCentred}
+        numberOfLines={3}
+      >
         {title}
       </Type>
       {caption && (

@@ -6,7 +6,7 @@ import { ContinueShelf } from '@/features/library/ContinueShelf';
 import { StoryTile } from '@/features/library/StoryTile';
 import { SHELF_LENGTH, useStories } from '@/features/library/useStories';
 import { SoundscapeTiles } from '@/features/soundscapes/SoundscapeTiles';
-import { BedtimeBanner } from './BedtimeBanner';
+import { TonightCard } from './TonightCard';
 
 export function BedtimeHome() {
   const { shelfTileWidth: width } = useGrid();
@@ -14,7 +14,7 @@ export function BedtimeHome() {
   const duas = useDuas().filter(({ occasion }) => occasion === 'sleep' || occasion === 'evening');
   return (
     <Shelves>
-      <BedtimeBanner />
+      <TonightCard />
       <Shelf
         title="Short and sleepy"
         link={{ label: 'All stories', onPress: () => router.navigate('/stories') }}

@@ -20,9 +20,9 @@ import { ProblemBanner } from '@/features/player/ProblemBanner';
 import { useControls, usePlayback } from '@/features/player/usePlayback';
 import { useChild } from '@/features/profiles/useChild';
 import { AwakeWhileSounding } from '@/features/read-along/AwakeWhileSounding';
+import { recitalOf } from '@/features/read-along/recital';
 import { layout, SHORT_HEIGHT, space } from '@/theme/scale';
 import { DuaText } from './DuaText';
-import { recitalOf } from './recital';
 
 function DuaView({ dua }: { dua: Dua }) {
   const { learning, player } = useApp();
@@ -72,7 +72,9 @@ function DuaView({ dua }: { dua: Dua }) {
               icon={isChildsTurn ? 'happy' : 'chatbubbles-outline'}
               text={isChildsTurn ? 'Your turn' : 'Say it with me'}
               state={isPractising ? 'set' : 'off'}
-              onPress={() => (isPractising ? player.stop() : play(duaPlaylist(dua, 'practice')))}
+              onPress={() =>
+                isPractising ? player.leaveStep() : play(duaPlaylist(dua, 'practice'))
+              }
             />
           </View>
           <View style={layout.fill}>

@@ -4,6 +4,7 @@ import { Divider } from '@/components/Card';
 import { Type } from '@/components/Type';
 import { useFollowScroll } from '@/components/useFollowScroll';
 import { Picture } from '@/features/media/Picture';
+import { DuaPhrase } from '@/features/read-along/DuaPhrase';
 import { dotted } from '@/lib/wording';
 import { layout, radius, space } from '@/theme/scale';
 import { themedStyles } from '@/theme/styles';
@@ -28,31 +29,14 @@ export function DuaText({ dua, litPhrase, hasPicture }: DuaTextProps) {
     >
       {hasPicture && <Picture path={dua.picturePath} style={styles.picture} />}
       <View style={[styles.paper, styles.head]} />
-      {dua.phrases.map(({ arabic, transliteration, count, startMs }, index) => (
-        <View
-          key={startMs}
-          aria-current={index === litPhrase}
+      {dua.phrases.map((phrase, index) => (
+        <DuaPhrase
+          key={phrase.startMs}
+          phrase={phrase}
+          isLit={index === litPhrase}
           onLayout={(event) => placeRow(index, event.nativeEvent.layout)}
-          style={[styles.paper, styles.phrase]}
-        >
-          <Type
-            accessibilityLanguage="ar"
-            variant="arabic"
-            tone={index === litPhrase ? 'action' : 'text'}
-            centred
-            style={styles.arabic}
-          >
-            {arabic}
-          </Type>
-          <Type variant="lead" tone={index === litPhrase ? 'action' : 'quiet'} centred>
-            {transliteration}
-          </Type>
-          {count && (
-            <Type variant="label" tone="done" centred>
-              {count} times
-            </Type>
-          )}
-        </View>
+          style={styles.paper}
+        />
       ))}
       <View style={[styles.paper, styles.foot]}>
         {dua.count && (
@@ -78,8 +62,6 @@ const useStyles = themedStyles((palette) => ({
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
-  phrase: { paddingBottom: space.md },
-  arabic: { writingDirection: 'rtl' },
   foot: {
     gap: space.md,
     paddingBottom: space.lg,

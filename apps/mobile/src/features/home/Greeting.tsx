@@ -10,7 +10,7 @@ import { ParentZoneButton } from '@/features/profiles/ParentZoneButton';
 import { useChild } from '@/features/profiles/useChild';
 import { layout } from '@/theme/scale';
 
-export function Greeting() {
+export function Greeting({ isStillNight }: { isStillNight: boolean }) {
   const { name, avatar } = useChild();
   const isOnline = useIsOnline();
   return (
@@ -18,7 +18,9 @@ export function Greeting() {
       <TopBar
         leading={
           <Touch aria-label="Switch child" onPress={() => router.navigate('/profiles')}>
-            <Avatar name={avatar} size={54} />
+            <View style={isStillNight && { opacity: 0.6 }}>
+              <Avatar name={avatar} size={54} />
+            </View>
           </Touch>
         }
         trailing={
@@ -29,7 +31,7 @@ export function Greeting() {
         }
       >
         <Type variant="caption" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          Assalamu ‘alaykum
+          {isStillNight ? 'It’s still night' : 'Assalamu ‘alaykum'}
         </Type>
         <Type role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {name}

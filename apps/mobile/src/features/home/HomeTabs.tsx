@@ -6,8 +6,11 @@ import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
+import { BackToSleep } from '@/features/bedtime/BackToSleep';
 import { WhenLibraryLoaded } from '@/features/catalog/WhenLibraryLoaded';
+import { useIsStillNight } from '@/features/listening/useNight';
 import { NowPlayingBar } from '@/features/player/NowPlayingBar';
+import { dim, night, PaletteContext } from '@/theme/palettes';
 import { layout, target } from '@/theme/scale';
 import { themedStyles } from '@/theme/styles';
 import { Greeting } from './Greeting';
@@ -63,19 +66,27 @@ function TabScene({ name, children }: { name: string; children: ReactNode }) {
 
 export function HomeTabs() {
   const styles = useStyles();
+  const isStillNight = useIsStillNight();
   return (
-    <Screen bleeds={['bottom']}>
-      <Greeting />
-      <Tabs
-        tabBar={(props) => <TabBar {...props} />}
-        screenLayout={({ children, route }) => <TabScene name={route.name}>{children}</TabScene>}
-        screenOptions={{ headerShown: false, sceneStyle: styles.scene }}
-      >
-        {tabs.map(({ name }) => (
-          <Tabs.Screen key={name} name={name} />
-        ))}
-      </Tabs>
-    </Screen>
+    <PaletteContext value={isStillNight ? dim : night}>
+      <Screen bleeds={isStillNight ? [] : ['bottom']}>
+        <Greeting isStillNight={isStillNight} />
+        {isStillNight && <BackToSleep />}
+        <View style={isStillNight ? styles.hidden : layout.fill}>
+          <Tabs
+            tabBar={(props) => <TabBar {...props} />}
+            screenLayout={({ children, route }) => (
+              <TabScene name={route.name}>{children}</TabScene>
+            )}
+            screenOptions={{ headerShown: false, sceneStyle: styles.scene }}
+          >
+            {tabs.map(({ name }) => (
+              <Tabs.Screen key={name} name={name} />
+            ))}
+          </Tabs>
+        </View>
+      </Screen>
+    </PaletteContext>
   );
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Shelf, Shelves, TILE_GAP, useGrid } from '@/components/Shelf';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
+import { DaytimeCard } from '@/features/bedtime/DaytimeCard';
 import { categoryNames } from '@/features/catalog/labels';
 import { ContinueShelf } from '@/features/library/ContinueShelf';
 import { StoryTile } from '@/features/library/StoryTile';
@@ -18,6 +19,7 @@ export function LittleHome() {
   const stories = useStories('full').filter(({ ageLayer }) => ageLayer === 'little');
   return (
     <Shelves>
+      <DaytimeCard />
       <View style={[layout.gutter, styles.categories]}>
         {categories.map((category) => (
           <Touch key={category} onPress={() => browse(category)} style={styles.category}>

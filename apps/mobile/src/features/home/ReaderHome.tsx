@@ -2,6 +2,7 @@ import { categories } from '@fanoos/catalog';
 import { ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
 import { Shelves } from '@/components/Shelf';
+import { DaytimeCard } from '@/features/bedtime/DaytimeCard';
 import { categoryNames } from '@/features/catalog/labels';
 import { ContinueShelf } from '@/features/library/ContinueShelf';
 import { layout } from '@/theme/scale';
@@ -10,6 +11,7 @@ import { browse, LayerShelf } from './LayerShelf';
 export function ReaderHome() {
   return (
     <Shelves>
+      <DaytimeCard />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -1,6 +1,6 @@
 import { useApp, useNow, useStore } from '@/core/app-context';
 import { buildReport } from '@/domain/listening/report';
-import { dailySeconds, withSession } from '@/domain/listening/session';
+import { dailyTotals, weekSeconds, withSession } from '@/domain/listening/session';
 import { type Day, dayOf, daysOfWeek, weekOf } from '@/lib/calendar';
 
 export const usePlaces = (profileId: string) => useStore(useApp().progress.places(profileId));
@@ -9,21 +9,21 @@ export const useLearned = (profileId: string) => useStore(useApp().learning.lear
 
 export const useToday = () => useNow(dayOf);
 
-function useDailySeconds(profileId: string, week: Day): number[] {
+function useWeekSeconds(profileId: string, week: Day) {
   const { history } = useApp();
   const folded = useStore(history.folded(profileId), (weeks) => weeks[week]);
   const booked = useStore(history.week(profileId, week));
   const playing = useStore(history.open(profileId));
-  return folded ?? dailySeconds(week, playing.reduce(withSession, booked));
+  return folded ?? weekSeconds(week, playing.reduce(withSession, booked));
 }
 
 export function useSecondsToday(profileId: string): number {
   const today = useToday();
   const week = weekOf(today);
-  return useDailySeconds(profileId, week)[daysOfWeek(week).indexOf(today)] ?? 0;
+  return dailyTotals(useWeekSeconds(profileId, week))[daysOfWeek(week).indexOf(today)] ?? 0;
 }
 
 export function useWeekReport(profileId: string, week: Day) {
-  const seconds = useDailySeconds(profileId, week);
+  const seconds = useWeekSeconds(profileId, week);
   return buildReport(week, seconds, usePlaces(profileId), useLearned(profileId));
 }

@@ -1,4 +1,4 @@
-import { type Href, Redirect } from 'expo-router';
+import { type Href, Redirect, useLocalSearchParams } from 'expo-router';
 import { useApp, useStore } from '@/core/app-context';
 import type { Stage } from '@/core/open-app';
 
@@ -11,5 +11,7 @@ const startOf: Record<Stage, Href> = {
 };
 
 export function StartRedirect() {
-  return <Redirect href={startOf[useStore(useApp().stage)]} />;
+  const stage = useStore(useApp().stage);
+  const { at } = useLocalSearchParams<{ at?: string }>();
+  return <Redirect href={stage === 'listening' && at === 'player' ? '/player' : startOf[stage]} />;
 }

@@ -56,7 +56,7 @@ export function EditChildScreen() {
       {isConfirming && (
         <ConfirmSheet
           title={`Delete ${isolated(child.name)}?`}
-          message="Their progress, listening reports and learned du’as go too. This can’t be undone."
+          message="Their progress, bedtime, listening reports and learned du’as go too. This can’t be undone."
           confirmLabel="Delete"
           onConfirm={() => {
             goBack();

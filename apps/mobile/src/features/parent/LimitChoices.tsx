@@ -1,16 +1,17 @@
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Type } from '@/components/Type';
-import { useApp } from '@/core/app-context';
+import { useApp, useNow } from '@/core/app-context';
 import type { Profile } from '@/domain/family/profile';
 import { useChildren } from '@/features/profiles/useChild';
 import { useHandOver } from '@/features/profiles/useHandOver';
-import { isolated } from '@/lib/wording';
+import { counted, isolated } from '@/lib/wording';
 import { editChild } from './ChildrenSection';
 
 /** The ways on from Limit Reached. */
 export function LimitChoices({ child }: { child: Profile }) {
-  const { limit } = useApp();
+  const { bedtime, limit } = useApp();
+  const bedtimeMinutes = useNow(() => bedtime.minutesToGrant(child));
   const siblings = useChildren().filter(({ id }) => id !== child.id);
   const handOver = useHandOver();
   return (
@@ -23,6 +24,17 @@ export function LimitChoices({ child }: { child: Profile }) {
           handOver(child.id);
         }}
       />
+      {bedtimeMinutes !== null && (
+        <Button
+          kind="raised"
+          size="small"
+          label={`Play bedtime once · adds ${counted(bedtimeMinutes, 'minute')}`}
+          onPress={() => {
+            bedtime.grant(child);
+            handOver(child.id, 'player');
+          }}
+        />
+      )}
       <Button
         kind="raised"
         size="small"

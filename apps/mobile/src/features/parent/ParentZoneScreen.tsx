@@ -1,4 +1,4 @@
-import { type Href, router } from 'expo-router';
+import { type Href, router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Divider, RowCard, Section } from '@/components/Card';
@@ -9,8 +9,10 @@ import { useApp, useStore } from '@/core/app-context';
 import { useStorageUsed } from '@/features/downloads/useDownloads';
 import { summaryText } from '@/features/premium/plan-words';
 import { useAccount } from '@/features/premium/useAccount';
+import { useChildren } from '@/features/profiles/useChild';
 import { useReportView } from '@/features/report/useReportView';
 import { WeekCard } from '@/features/report/WeekCard';
+import { BedtimeSection } from '@/features/routine/BedtimeSection';
 import { sizeText } from '@/lib/wording';
 import { space } from '@/theme/scale';
 import { ChildrenSection } from './ChildrenSection';
@@ -37,11 +39,19 @@ function ThisWeek() {
   );
 }
 
+/** The child whose limit brought the parent here: the one tapped in the picker, or the listener. */
+function useRestingChild() {
+  const { limit, profiles } = useApp();
+  const listener = useStore(profiles.active);
+  const { resting = listener?.id } = useLocalSearchParams<{ resting?: string }>();
+  const reached = useStore(limit.reached);
+  return useChildren().find(({ id }) => id === resting && reached.includes(id));
+}
+
 export function ParentZoneScreen() {
   const app = useApp();
-  const listener = useStore(app.profiles.active);
-  const { isAtLimit } = useStore(app.circumstances);
   const account = useAccount();
+  const restingChild = useRestingChild();
   const usedBytes = useStorageUsed();
   const leave = useGoBack();
   return (
@@ -53,9 +63,10 @@ export function ParentZoneScreen() {
       }
     >
       <StorageNotices />
-      {isAtLimit && listener && <LimitChoices child={listener} />}
+      {restingChild && <LimitChoices child={restingChild} />}
       <ThisWeek />
       <ChildrenSection />
+      <BedtimeSection />
       <Section title="This device">
         <RowCard>
           <Row

@@ -4,6 +4,7 @@ import { familyRecord } from '@/domain/family/profiles';
 import { foldedWeeksRecord, openSessionsRecord, weekRecord } from '@/domain/listening/history';
 import { learnedRecord } from '@/domain/listening/learning';
 import { progressRecord } from '@/domain/listening/progress';
+import { routineRecord } from '@/domain/routine/routine';
 import { isolated } from '@/lib/wording';
 import type { Loss } from '@/storage/losses';
 
@@ -25,6 +26,7 @@ function whatIsLost(kind: string, child: Profile | undefined): string {
     [foldedWeeksRecord.key]: `${whose} older weekly reports.`,
     [progressRecord.key]: `${whose} places in stories.`,
     [learnedRecord.key]: `${whose} learned du’as.`,
+    [routineRecord.key]: `${whose} bedtime steps. The usual ones play until you set these again.`,
     [downloadRecord.key]: 'a downloaded chapter.',
   };
   return words[kind] ?? (child ? `one of ${whose} settings.` : 'one of the app’s own settings.');

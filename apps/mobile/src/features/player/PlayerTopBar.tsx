@@ -5,10 +5,13 @@ import { Type } from '@/components/Type';
 import { useApp } from '@/core/app-context';
 import type { TextSize } from '@/domain/family/preferences';
 import type { Track } from '@/domain/playlist/track';
+import { partStarts } from '@/domain/routine/plan';
+import { LightsOutButton } from '@/features/lights-out/LightsOut';
 import { usePreferences } from '@/features/profiles/useChild';
 import { layout, target } from '@/theme/scale';
 import { ChaptersButton } from './ChaptersButton';
-import { useOrigin } from './usePlayback';
+import { StepStrip } from './StepStrip';
+import { usePlayback } from './usePlayback';
 
 const nextSize: Record<TextSize, TextSize> = { small: 'medium', medium: 'large', large: 'small' };
 
@@ -21,17 +24,21 @@ function whereabouts(track: Track): string {
 
 interface PlayerTopBarProps {
   track: Track;
-  showsText: boolean;
+  showsText?: boolean;
   /** Where the cover and its title are out of sight. */
-  showsTitle: boolean;
+  showsTitle?: boolean;
+  isEnding?: boolean;
 }
 
-export function PlayerTopBar({ track, showsText, showsTitle }: PlayerTopBarProps) {
+export function PlayerTopBar({ track, showsText, showsTitle, isEnding }: PlayerTopBarProps) {
   const { profiles } = useApp();
   const { textSize } = usePreferences();
-  const isRoutine = useOrigin() === 'routine';
+  const routine = usePlayback(({ playlist }) => (playlist?.origin === 'routine' ? playlist : null));
   const hasChapters =
-    !isRoutine && track.type === 'chapter' && track.story.chapters[track.chapter.kind].length > 1;
+    !routine &&
+    !isEnding &&
+    track.type === 'chapter' &&
+    track.story.chapters[track.chapter.kind].length > 1;
   return (
     <TopBar
       leading={<BackButton label="Close player" icon="chevron-down" />}
@@ -45,10 +52,13 @@ export function PlayerTopBar({ track, showsText, showsTitle }: PlayerTopBarProps
             />
           )}
           {hasChapters && <ChaptersButton story={track.story} kind={track.chapter.kind} />}
+          <LightsOutButton />
         </View>
       }
     >
-      {showsTitle ? (
+      {routine && !isEnding ? (
+        <StepStrip steps={partStarts(routine.steps)} />
+      ) : showsTitle ? (
         <>
           <Type role="heading" variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {track.title}
@@ -59,7 +69,7 @@ export function PlayerTopBar({ track, showsText, showsTitle }: PlayerTopBarProps
         </>
       ) : (
         <Type variant="overline" centred maxFontSizeMultiplier={1.4}>
-          {isRoutine ? 'Winding down' : whereabouts(track)}
+          {isEnding ? 'The end' : whereabouts(track)}
         </Type>
       )}
     </TopBar>

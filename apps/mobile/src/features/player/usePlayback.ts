@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import { useApp, useStore } from '@/core/app-context';
 import type { Refusal } from '@/domain/access/refusal';
 import { currentTrack, isRunning, type Playback } from '@/domain/playback/playback';
-import type { Playlist } from '@/domain/playlist/playlist';
+import type { Playlist, Step } from '@/domain/playlist/playlist';
 import type { Track } from '@/domain/playlist/track';
 import { useAnswerRefusal, type Wanted } from '@/features/access/useAccess';
 
 /** Drawing the player takes long enough to delay the sound, so the sound sets off first. */
 const SOUND_HEAD_START_MS = 70;
+
+const openPlayer = () => void setTimeout(() => router.navigate('/player'), SOUND_HEAD_START_MS);
 
 /** The position changes five times a second, so pick no more than the component shows. */
 export function usePlayback<T>(pick: (playback: Playback) => T): T {
@@ -41,8 +43,11 @@ export function useControls() {
     play,
     resume: () => answer(player.resume()),
     next: () => answer(player.next()),
+    goTo: (step: Step, positionMs?: number) => answer(player.goTo(step, positionMs), step.track),
+    /** For sound that the domain was asked to start. */
+    openUnless: (refusal: Refusal | null) => (refusal ? answerRefusal(refusal) : openPlayer()),
     playAndOpen(playlist: Playlist, index = 0) {
-      if (play(playlist, index)) setTimeout(() => router.navigate('/player'), SOUND_HEAD_START_MS);
+      if (play(playlist, index)) openPlayer();
     },
   };
 }

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
 import { TILE_GAP, useGrid } from '@/components/Shelf';
@@ -12,6 +14,7 @@ import { layout, maxWidth, radius, space } from '@/theme/scale';
 import { themedStyles } from '@/theme/styles';
 import { Avatar } from './Avatar';
 import { ParentZoneButton } from './ParentZoneButton';
+import { RestingSheet } from './RestingSheet';
 import { useChildren } from './useChild';
 import { useHandOver } from './useHandOver';
 
@@ -19,6 +22,9 @@ export function ProfilePickerScreen() {
   const styles = useStyles();
   const children = useChildren();
   const { activeProfileId, pinToSwitch } = useStore(useApp().profiles.family);
+  const resting = useStore(useApp().limit.reached);
+  const [tappedId, setTappedId] = useState<string>();
+  const tapped = children.find(({ id }) => id === tappedId && resting.includes(id));
   const handOver = useHandOver();
   const { tileWidth } = useGrid(children.length > 3 ? 104 : 136, maxWidth.form);
   const size = Math.min(132, tileWidth - space.xl);
@@ -26,6 +32,7 @@ export function ProfilePickerScreen() {
   const tile = [styles.tile, { width: tileWidth }];
 
   const pick = (id: string) => {
+    if (resting.includes(id)) return setTappedId(id);
     const needsPin = pinToSwitch && children.length > 1 && id !== activeProfileId;
     if (needsPin) router.navigate({ pathname: '/parent/switch/[id]', params: { id } });
     else handOver(id);
@@ -47,8 +54,22 @@ export function ProfilePickerScreen() {
         </View>
         <View style={styles.tiles}>
           {children.map(({ id, name, avatar }) => (
-            <Touch key={id} aria-label={name} onPress={() => pick(id)} style={[tile, styles.child]}>
-              <Avatar name={avatar} size={size} />
+            <Touch
+              key={id}
+              aria-label={resting.includes(id) ? `${name}, resting` : name}
+              onPress={() => pick(id)}
+              style={[tile, styles.child]}
+            >
+              <View style={layout.centre}>
+                <View style={resting.includes(id) && styles.faded}>
+                  <Avatar name={avatar} size={size} />
+                </View>
+                {resting.includes(id) && (
+                  <View style={styles.mark}>
+                    <Badge icon="moon" label="Resting" />
+                  </View>
+                )}
+              </View>
               <Type variant={nameVariant} centred numberOfLines={2} style={styles.name}>
                 {name}
               </Type>
@@ -70,6 +91,7 @@ export function ProfilePickerScreen() {
           )}
         </View>
       </ScrollView>
+      {tapped && <RestingSheet child={tapped} onClose={() => setTappedId(undefined)} />}
     </Screen>
   );
 }
@@ -92,5 +114,7 @@ const useStyles = themedStyles((palette) => ({
   },
   child: { backgroundColor: palette.card, borderColor: palette.card },
   add: { borderColor: palette.line, borderStyle: 'dashed' },
+  faded: { opacity: 0.4 },
+  mark: { position: 'absolute', bottom: 0 },
   name: { alignSelf: 'stretch', paddingHorizontal: space.xs },
 }));

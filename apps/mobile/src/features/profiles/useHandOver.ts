@@ -5,8 +5,8 @@ import { useApp } from '@/core/app-context';
 export function useHandOver() {
   const { profiles } = useApp();
   const startAgain = useStartAgain();
-  return (profileId: string) => {
+  return (profileId: string, at?: 'player') => {
     profiles.choose(profileId);
-    startAgain();
+    startAgain(at);
   };
 }

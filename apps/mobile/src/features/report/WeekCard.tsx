@@ -90,7 +90,7 @@ export function WeekCard({ view, children: more }: { view: ReportView; children?
         </Type>
       </View>
       {report.totalMinutes > 0 ? (
-        <WeekBars minutes={report.minutes} />
+        <WeekBars minutes={report.minutes} shares={report.shares} />
       ) : (
         <View style={[layout.centre, styles.quiet]}>
           <Image accessibilityLabel="" source={scenes.empty} style={styles.nest} />

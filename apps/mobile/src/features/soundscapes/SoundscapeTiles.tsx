@@ -2,12 +2,10 @@ import type { Soundscape } from '@fanoos/catalog';
 import { useApp } from '@/core/app-context';
 import { playableFirst } from '@/domain/access/refusal';
 import { soundscapePlaylist } from '@/domain/playlist/playlist';
-import { Tile } from '@/features/access/Tile';
+import { PLAYING, Tile } from '@/features/access/Tile';
 import { useRefusal } from '@/features/access/useAccess';
 import { useLibrary } from '@/features/catalog/useLibrary';
 import { useControls, useIsPlaying } from '@/features/player/usePlayback';
-
-const PLAYING = { icon: 'volume-high', label: 'Playing', tone: 'action' } as const;
 
 function SoundscapeTile({ soundscape, width }: { soundscape: Soundscape; width: number }) {
   const { player, profiles } = useApp();

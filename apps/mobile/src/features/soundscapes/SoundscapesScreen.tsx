@@ -3,7 +3,7 @@ import { Shelf, Shelves, useGrid } from '@/components/Shelf';
 import { currentTrack } from '@/domain/playback/playback';
 import { SleepTimerChip } from '@/features/player/SleepTimerChip';
 import { usePlayback } from '@/features/player/usePlayback';
-import { VolumeSlider } from '@/features/player/VolumeSlider';
+import { LoopVolumeSlider } from '@/features/player/VolumeSlider';
 import { layout, space } from '@/theme/scale';
 import { SoundscapeTiles } from './SoundscapeTiles';
 
@@ -20,7 +20,7 @@ export function SoundscapesScreen() {
       {isLoaded && (
         <View style={[layout.formColumn, layout.row, styles.controls]}>
           <View style={layout.fill}>
-            <VolumeSlider of="soundscapeVolume" />
+            <LoopVolumeSlider />
           </View>
           <View style={styles.timer}>
             <SleepTimerChip />

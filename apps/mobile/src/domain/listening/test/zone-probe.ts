@@ -1,7 +1,7 @@
 import { dayOf } from '@/lib/calendar';
 import { mapValues } from '@/lib/map-values';
 import { buildReport } from '../report';
-import { dailySeconds } from '../session';
+import { weekSeconds } from '../session';
 import { extend, sessionsOf } from '../stretch';
 
 function listen(from: Date, minutes: number) {
@@ -17,7 +17,7 @@ function listen(from: Date, minutes: number) {
 const reportOf = (week, sessions, learned = {}) =>
   buildReport(
     week,
-    dailySeconds(week, sessions),
+    weekSeconds(week, sessions),
     {},
     mapValues(learned, (at) => ({ day: dayOf(at) })),
   );

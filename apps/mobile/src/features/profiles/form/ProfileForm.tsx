@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { useGoBack, useHoldBack } from '@/components/navigation';
+import { useGoBack } from '@/components/navigation';
 import { Page } from '@/components/Page';
-import { ConfirmSheet } from '@/components/Sheet';
 import { BackButton } from '@/components/TopBar';
 import { useBusy } from '@/components/useBusy';
+import { NOT_SAVED, useLeaveGuard } from '@/components/useLeaveGuard';
 import { type ProfileFields, profileFieldsSchema } from '@/domain/family/profile';
 import { ProfileInputs } from './ProfileInputs';
 import { useDraft } from './useDraft';
@@ -32,17 +32,15 @@ export function ProfileForm({ title, initial, onSave, isFirstRun, children }: Pr
   const { control, handleSubmit, setError } = form;
   const { isDirty, errors } = useFormState({ control });
   const scroll = useRef<ScrollView>(null);
-  const [isAskingToLeave, setAskingToLeave] = useState(false);
   const [isBusy, runOnce] = useBusy();
   const goBack = useGoBack();
-  const leave = () => (isDirty ? setAskingToLeave(true) : goBack());
-  useHoldBack(isDirty && !isFirstRun, leave);
+  const { leave, question } = useLeaveGuard(isDirty && !isFirstRun);
 
   const save = () =>
     handleSubmit(
       async (fields) => {
         if (!(await onSave(fields))) {
-          setError('root', { message: 'This couldn’t be saved. Free some space and try again.' });
+          setError('root', { message: NOT_SAVED });
         } else if (!isFirstRun) {
           goBack();
         }
@@ -67,16 +65,7 @@ export function ProfileForm({ title, initial, onSave, isFirstRun, children }: Pr
     >
       <ProfileInputs control={control} />
       {children}
-      {isAskingToLeave && (
-        <ConfirmSheet
-          title="Leave without saving?"
-          message="Your changes will be lost."
-          confirmLabel="Leave"
-          cancelLabel="Keep editing"
-          onConfirm={goBack}
-          onClose={() => setAskingToLeave(false)}
-        />
-      )}
+      {question}
     </Page>
   );
 }

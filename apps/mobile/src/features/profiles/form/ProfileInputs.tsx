@@ -40,7 +40,7 @@ export function ProfileInputs({ control }: { control: Control<ProfileFields> }) 
       <Section title="Stories" note={layerNotes[layerOf({ age: age.value, layer: layer.value })]}>
         <Segmented label="Stories" options={layerOptions} {...layer} />
       </Section>
-      <Section title="Bedtime" note="From then on, Home offers short and sleepy things first.">
+      <Section title="Bedtime" note="From then on, Home leads with their bedtime routine.">
         <Wheel
           label="Bedtime"
           lessLabel="Earlier"

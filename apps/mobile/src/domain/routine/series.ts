@@ -1,0 +1,34 @@
+import type { ChapterKind, Collection } from '@fanoos/catalog';
+import type { Library, LibraryStory } from '@/domain/catalog/library';
+import { chapterToContinue, isFinished, lastHeardAt } from '@/domain/listening/place';
+import type { Situation } from './situation';
+
+export const seriesIn = ({ collections }: Library) =>
+  collections.filter(({ isSeries }) => isSeries);
+
+const nightsOf = ({ storyIds }: Collection, { storyById }: Library) =>
+  storyIds.flatMap((id) => storyById.get(id) ?? []);
+
+/** The first night that isn't finished. A series that has been heard through goes round again. */
+export function nextNight(series: Collection, kind: ChapterKind, { library, places }: Situation) {
+  const nights = nightsOf(series, library).filter(({ chapters }) => chapters[kind].length > 0);
+  const unfinished = nights.find(({ chapters }) => !isFinished(chapters[kind], places));
+  if (unfinished) return unfinished;
+  const heardAt = nights.map(({ chapters }) => lastHeardAt(chapters[kind], places));
+  const latest = heardAt.lastIndexOf(Math.max(...heardAt));
+  const isUnderWay = chapterToContinue(nights[latest]?.chapters[kind] ?? [], places) !== null;
+  return nights[isUnderWay ? latest : (latest + 1) % nights.length];
+}
+
+/** The nights that would come out of turn, in every series. */
+export const laterNights = (kind: ChapterKind, situation: Situation) =>
+  seriesIn(situation.library).flatMap((series) => {
+    const next = nextNight(series, kind, situation);
+    return nightsOf(series, situation.library).filter((night) => night !== next);
+  });
+
+export function nightAfter({ id }: LibraryStory, library: Library): LibraryStory | undefined {
+  const series = seriesIn(library).find(({ storyIds }) => storyIds.includes(id));
+  const later = series?.storyIds.slice(series.storyIds.indexOf(id) + 1) ?? [];
+  return series && nightsOf({ ...series, storyIds: later }, library)[0];
+}
