@@ -1,17 +1,8 @@
 import fc from 'fast-check';
-import sharp from 'sharp';
-import { EVENING, holdTheLantern } from './support/bedtime-tours';
+import { EVENING, holdTheLantern, meanGrey } from './support/bedtime-tours';
 import { expect, test } from './support/fixtures';
 
 const volumeOf = (app) => async () => (await app.sounds())[0]?.volume;
-
-async function meanGrey(page) {
-  const pixels = await sharp(await page.screenshot())
-    .greyscale()
-    .raw()
-    .toBuffer();
-  return pixels.reduce((sum, grey) => sum + grey, 0) / pixels.length;
-}
 
 test('bedtime is one tap and another story two more; its rain follows the slider and the tile', async ({
   app,
@@ -53,8 +44,7 @@ test('lights out is black, ignores 200 taps, and Back to sleep leads straight in
     numRuns: 200,
   });
   for (const [x, y] of spots) await page.mouse.click(x, y);
-  const grey = await meanGrey(page);
-  expect(grey).toBeLessThanOrEqual(3);
+  expect(await meanGrey(app)).toBeLessThanOrEqual(3);
   expect(await app.sounds()).toMatchObject([{ loop: true, volume: 0.4 }]);
 
   await holdTheLantern(app);

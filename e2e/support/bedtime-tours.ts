@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import sharp from 'sharp';
 import { type Fanoos, YUSUF } from './fanoos';
 
 export const EVENING = '2027-01-06T20:00:00Z';
@@ -8,6 +9,14 @@ export async function holdTheLantern(app: Fanoos) {
   await app.page.mouse.down();
   await expect(app.button('Wake the screen')).toBeHidden();
   await app.page.mouse.up();
+}
+
+export async function meanGrey({ page }: Fanoos) {
+  const pixels = await sharp(await page.screenshot())
+    .greyscale()
+    .raw()
+    .toBuffer();
+  return pixels.reduce((sum, grey) => sum + grey, 0) / pixels.length;
 }
 
 export const bedtimeTours = {
@@ -80,13 +89,20 @@ export const bedtimeTours = {
     await app.expectSound();
   },
 
+  async 'the limit in the dark'(app: Fanoos, see) {
+    await app.start({ children: [{ dailyLimitMin: 16 }], hasHistory: true });
+    await app.setClock(EVENING);
+    await app.tap('Play bedtime', /^Step 3/, 'Lights out');
+    await app.set({ speed: 16 });
+    await expect(app.heading('Time to rest, Amina')).toBeVisible({ timeout: 70_000 });
+    await expect.poll(() => meanGrey(app)).toBeLessThan(30);
+    await see('limit-reached-dimmed');
+  },
+
   async 'bedtime without the host'(app: Fanoos, see) {
     await app.start();
     await app.setClock(EVENING);
     await expect(app.button('Another story')).toBeVisible();
-    await app.set({ host: 'offline' });
-    await see('home-bedtime-nothing');
-    await app.set({ host: 'healthy' });
     await app.tap('Rain');
     await expect.poll(async () => (await app.sounds())[0]?.src).toMatch(/^blob:/);
     await app.set({ host: 'offline' });

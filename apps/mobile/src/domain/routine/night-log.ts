@@ -17,7 +17,7 @@ const nightLogRecord = defineRecord({
   owner: 'child',
   schema: z.object({
     night: z.string(),
-    /** When sound last played past bedtime. */
+    /** When sound last played with the child in bed. */
     heardAt: z.nullable(z.number()),
     story: z.nullable(z.object({ id: z.string(), kind: z.enum(chapterKinds) })),
     bookmark: z.nullable(bookmarkSchema),
@@ -46,16 +46,17 @@ export function keepNightLogs(
     notedAt = clock.monotonic();
     const now = clock.now();
     const part = partOfDay(child.bedtime, now);
-    const isEarlyRoutine = now < (playback.playlist?.expiresAt ?? 0);
-    if (part !== 'soon' && part !== 'bedtime' && !isEarlyRoutine) return;
+    const isRoutine = now < (playback.playlist?.expiresAt ?? 0);
+    if (part !== 'soon' && part !== 'bedtime' && !isRoutine) return;
 
     const night = nightOf(now);
     const log = logOf(child.id);
     const { heardAt, story } = log.getState().night === night ? log.getState() : blank;
+    const isInBed = part === 'bedtime' || (part === 'soon' && isRoutine);
     const isStory = hasSounded && track.type === 'chapter' && !playback.problem;
     void log.save({
       night,
-      heardAt: hasSounded && part === 'bedtime' ? now : heardAt,
+      heardAt: hasSounded && isInBed ? now : heardAt,
       story: isStory ? { id: track.story.id, kind: track.chapter.kind } : story,
       bookmark: bookmarkOf(playback, now),
     });

@@ -91,6 +91,16 @@ describe('waking at night', () => {
     expect(isStillNight(phone)).toBe(false);
   });
 
+  test('a routine that was over before bedtime counts too', async () => {
+    const { phone, play, skipTo } = await evening({
+      time: '2027-01-06T19:00',
+      steps: [storyStep('micro')],
+    });
+    await play(25);
+    await skipTo('2027-01-07T02:00');
+    expect(isStillNight(phone)).toBe(true);
+  });
+
   test('the rest of Home is a tap away, until the app is next opened', async () => {
     const { phone, skipTo } = await asleep();
     await skipTo('2027-01-07T02:00');

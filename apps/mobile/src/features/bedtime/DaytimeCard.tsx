@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { Type } from '@/components/Type';
 import { useNow } from '@/core/app-context';
 import { partOfDay } from '@/domain/family/bedtime';
+import { nameOf } from '@/domain/playlist/track';
 import { leadOf } from '@/domain/routine/plan';
-import { describePlan } from '@/domain/routine/plan-words';
 import { Picture } from '@/features/media/Picture';
 import { useChild } from '@/features/profiles/useChild';
 import { layout, space, target } from '@/theme/scale';
@@ -24,7 +24,7 @@ function SoonCard() {
           Nearly bedtime
         </Type>
         <Type variant="caption" tone="quiet">
-          {describePlan(plan)}
+          {nameOf(lead.track)}
         </Type>
       </View>
       <PlayBedtimeButton size={target.large} />

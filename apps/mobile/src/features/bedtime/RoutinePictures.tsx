@@ -4,19 +4,19 @@ import { Badge } from '@/components/Badge';
 import type { Step } from '@/domain/playlist/playlist';
 import { nameOf } from '@/domain/playlist/track';
 import { Picture } from '@/features/media/Picture';
+import { range, sum } from '@/lib/numbers';
 import { layout, space } from '@/theme/scale';
 
 const GAP = space.sm;
 /** Of the story's picture. */
 const LARGEST_SHARE = 0.62;
 
-/** The largest pictures that fit this many beside the story, and the width that they take. */
-function packed(count: number, width: number, height: number) {
-  const fits = [1, 2, 3].map((columns) => {
-    const rows = Math.ceil(count / columns);
-    const cell = Math.min((width + GAP) / columns, (height + GAP) / rows);
-    const size = Math.floor(Math.min(cell - GAP, height * LARGEST_SHARE));
-    return { size, width: columns * (size + GAP) - GAP };
+/** The number of rows that gives these groups of pictures their largest size. */
+function packed(counts: number[], width: number, height: number) {
+  const fits = range(1, 4).map((rows) => {
+    const columns = sum(counts.map((count) => Math.ceil(count / rows)));
+    const cell = Math.min(width / columns, (height + GAP) / rows);
+    return { rows, size: Math.floor(Math.min(cell - GAP, height * LARGEST_SHARE)) };
   });
   return fits.reduce((best, fit) => (fit.size > best.size ? fit : best));
 }
@@ -37,15 +37,14 @@ export function RoutinePictures(props: RoutinePicturesProps) {
   const { steps, lead, isLeadOutOfReach, width, leadSize, children } = props;
   const before = steps.slice(0, steps.indexOf(lead));
   const after = steps.slice(before.length + 1);
-  const sides = before.length > 0 && after.length > 0 ? 2 : 1;
-  const room = (width - leadSize) / sides - space.md;
-  const side = packed(Math.max(before.length, after.length), room, leadSize);
+  const { rows, size } = packed([before.length, after.length], width - leadSize, leadSize);
+  const widthOf = ({ length }: Step[]) => Math.ceil(length / rows) * (size + GAP) - GAP;
 
   const beside = (others: Step[]) =>
     others.length > 0 && (
-      <View style={[layout.wrap, styles.side, { maxWidth: side.width }]}>
+      <View style={[layout.wrap, styles.spaced, { width: widthOf(others) }]}>
         {others.map(({ part, track }) => (
-          <Picture key={part} path={track.picturePath} size={side.size} />
+          <Picture key={part} path={track.picturePath} size={size} />
         ))}
       </View>
     );
@@ -54,7 +53,7 @@ export function RoutinePictures(props: RoutinePicturesProps) {
     <View
       role="group"
       aria-label={`Tonight: ${steps.map(({ track }) => nameOf(track)).join(', ')}`}
-      style={[layout.row, layout.centre, { width }]}
+      style={[layout.row, layout.centre, styles.spaced, { width }]}
     >
       {beside(before)}
       <View>
@@ -76,7 +75,7 @@ export function RoutinePictures(props: RoutinePicturesProps) {
 }
 
 const styles = StyleSheet.create({
-  side: { gap: GAP },
+  spaced: { gap: GAP },
   dimmed: { opacity: 0.45 },
   mark: { position: 'absolute', top: space.sm, right: space.sm },
   // Inside the picture, since Android takes no touch outside a view's parent.

@@ -27,7 +27,7 @@ function useCardSizes() {
   return {
     isWide,
     pictures,
-    lead: Math.floor(Math.min(pictures * (isWide ? 0.44 : 0.48), height / 3)),
+    lead: Math.floor(Math.min(pictures * (isWide ? 0.46 : 0.5), height / 3)),
     play: height < SHORT_HEIGHT ? target.large : isWide ? 96 : 76,
   };
 }

@@ -19,7 +19,8 @@ export function LightsOut({ children }: { children: ReactNode }) {
   const fadeMs = useReducedMotion() ? 0 : areOut ? motion.dusk : motion.fade;
 
   useEffect(() => {
-    const timer = setTimeout(() => setDark(areOut), areOut ? fadeMs : 0);
+    if (!areOut) return setDark(false);
+    const timer = setTimeout(() => setDark(true), fadeMs);
     return () => clearTimeout(timer);
   }, [areOut, fadeMs]);
 

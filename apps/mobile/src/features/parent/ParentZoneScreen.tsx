@@ -21,8 +21,8 @@ import { StorageNotices } from './StorageNotices';
 
 const opens = (href: Href) => () => router.navigate(href);
 
-function ThisWeek() {
-  const view = useReportView();
+function ThisWeek({ childId }: { childId?: string }) {
+  const view = useReportView({ child: childId });
   if (!view) return null;
   const params = { child: view.child.id, week: view.week };
   return (
@@ -49,7 +49,6 @@ function useRestingChild() {
 }
 
 export function ParentZoneScreen() {
-  const app = useApp();
   const account = useAccount();
   const restingChild = useRestingChild();
   const usedBytes = useStorageUsed();
@@ -64,7 +63,7 @@ export function ParentZoneScreen() {
     >
       <StorageNotices />
       {restingChild && <LimitChoices child={restingChild} />}
-      <ThisWeek />
+      <ThisWeek childId={restingChild?.id} />
       <ChildrenSection />
       <BedtimeSection />
       <Section title="This device">

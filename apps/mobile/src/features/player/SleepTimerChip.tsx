@@ -57,7 +57,9 @@ export function SleepTimerChip({ isCompact }: { isCompact?: boolean }) {
   const onTimer = useStore(useApp().player.sleepTimer, timeLeftText);
   const untilItEnds = usePlayback((playback) => {
     const leftMs = isForSleep(playback.playlist) ? timeLeftMs(playback) : 0;
-    return leftMs > 0 ? `${spanText(leftMs)} left` : null;
+    // A story's three chips have no room for another word.
+    const word = currentTrack(playback)?.type === 'chapter' ? '' : ' left';
+    return leftMs > 0 ? spanText(leftMs) + word : null;
   });
   const left = onTimer ?? untilItEnds;
   const [isOpen, setOpen] = useState(false);

@@ -2,9 +2,8 @@ import { Section } from '@/components/Card';
 import { Segmented } from '@/components/Choices';
 import type { DuaStep } from '@/domain/routine/steps/dua';
 import { useDuas } from '@/features/duas/useDuas';
-import { dotted } from '@/lib/wording';
 import { PickList, PickRow } from './PickRow';
-import type { Placed, StepFormProps, StepLook } from './step-form';
+import { choosing, type Placed, type StepFormProps, type StepLook } from './step-form';
 
 const modeNames = { listen: 'Listen', practice: 'Say it with me' };
 const modeOptions = (['listen', 'practice'] as const).map((value) => ({
@@ -19,8 +18,8 @@ const modeNotes = {
 export function duaLook({ step, situation }: Placed<DuaStep>): StepLook {
   const dua = situation.library.duas.find(({ id }) => id === step.id);
   return {
-    title: dua?.title ?? 'A du’a',
-    detail: dotted(step.id === null && 'Being learned', modeNames[step.mode]),
+    title: dua?.title ?? (step.id === null ? 'A du’a to learn' : 'A du’a'),
+    detail: modeNames[step.mode],
     picturePath: dua?.picturePath,
   };
 }

@@ -7,9 +7,16 @@ import { useApp, useStore } from '@/core/app-context';
 import { dotted } from '@/lib/wording';
 import { StepPicture } from './StepPicture';
 
-export function PickList({ title, children }: { title: string; children: ReactNode }) {
+interface PickListProps {
+  title: string;
+  filter?: ReactNode;
+  children: ReactNode;
+}
+
+export function PickList({ title, filter, children }: PickListProps) {
   return (
     <Section title={title}>
+      {filter}
       <View role="radiogroup" aria-label={title}>
         <RowCard>{children}</RowCard>
       </View>

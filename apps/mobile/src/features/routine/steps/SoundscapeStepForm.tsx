@@ -11,7 +11,7 @@ import {
 import { range } from '@/lib/numbers';
 import { isolated } from '@/lib/wording';
 import { PickList, PickRow } from './PickRow';
-import type { Placed, StepFormProps, StepLook } from './step-form';
+import { choosing, type Placed, type StepFormProps, type StepLook } from './step-form';
 
 type Length = Option<SoundscapeStep['minutes']>;
 

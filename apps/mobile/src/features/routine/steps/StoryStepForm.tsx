@@ -1,7 +1,7 @@
 import { type Category, categories } from '@fanoos/catalog';
 import { useState } from 'react';
 import { Section } from '@/components/Card';
-import { Pills, Segmented } from '@/components/Choices';
+import { Segmented } from '@/components/Choices';
 import { orderStories } from '@/domain/access/ordering';
 import { refusalOf } from '@/domain/access/refusal';
 import { layerOf } from '@/domain/family/profile';
@@ -12,7 +12,7 @@ import { categoryNames, kindOptions, layerBadges } from '@/features/catalog/labe
 import { lengthOf } from '@/features/library/useStories';
 import { dotted } from '@/lib/wording';
 import { PickList, PickRow } from './PickRow';
-import type { Placed, StepFormProps, StepLook } from './step-form';
+import { choosing, type Placed, type StepFormProps, type StepLook } from './step-form';
 
 const choiceNames: Record<StoryChoice, string> = {
   new: 'Something new',
@@ -78,10 +78,17 @@ export function StoryStepForm(props: StepFormProps<StoryStep>) {
           />
         ))}
       </PickList>
-      <Section title="Or the same one">
-        <Pills label="Category" options={categoryOptions} value={category} onChange={setCategory} />
-      </Section>
-      <PickList title={categoryNames[category]}>
+      <PickList
+        title="Or always the same one"
+        filter={
+          <Segmented
+            label="Category"
+            options={categoryOptions}
+            value={category}
+            onChange={setCategory}
+          />
+        }
+      >
         {stories.map((story) => (
           <PickRow
             key={story.id}
