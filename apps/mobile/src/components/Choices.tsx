@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { usePalette } from '@/theme/palettes';
 import { layout, radius, space, target } from '@/theme/scale';
@@ -19,9 +20,9 @@ export interface ChoiceProps<T> {
   onChange: (value: T) => void;
 }
 
-/** Presets as pills, which wrap or scroll sideways. */
-export function Pills<T>(props: ChoiceProps<T> & { scrolls?: boolean }) {
-  const { label, options, value, onChange, scrolls } = props;
+/** Presets as pills, which wrap, or scroll sideways after whatever is `leading`. */
+export function Pills<T>(props: ChoiceProps<T> & { scrolls?: boolean; leading?: ReactNode }) {
+  const { label, options, value, onChange, scrolls, leading } = props;
   // A strip stands high on the screen, where a plain pill is lost against the sky.
   const restingKind = scrolls ? 'raised' : 'plain';
   const group = (
@@ -47,8 +48,9 @@ export function Pills<T>(props: ChoiceProps<T> & { scrolls?: boolean }) {
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
-      contentContainerStyle={layout.gutter}
+      contentContainerStyle={[layout.gutter, layout.tightRow]}
     >
+      {leading}
       {group}
     </ScrollView>
   );

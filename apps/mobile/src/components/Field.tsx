@@ -12,6 +12,18 @@ interface FieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+/** Typing in the app is names and numbers, which nothing should correct or remember. */
+export function useInputDefaults(): TextInputProps {
+  const palette = usePalette();
+  return {
+    autoCorrect: false,
+    autoComplete: 'off',
+    keyboardAppearance: palette.isDark ? 'dark' : 'light',
+    placeholderTextColor: palette.quiet,
+    selectionColor: palette.action,
+  };
+}
+
 export function Field({ label, error, ...input }: FieldProps) {
   const palette = usePalette();
   return (
@@ -19,11 +31,7 @@ export function Field({ label, error, ...input }: FieldProps) {
       <TextInput
         aria-label={label}
         aria-invalid={!!error}
-        autoCorrect={false}
-        autoComplete="off"
-        keyboardAppearance={palette.isDark ? 'dark' : 'light'}
-        placeholderTextColor={palette.quiet}
-        selectionColor={palette.action}
+        {...useInputDefaults()}
         {...input}
         style={[
           styles.input,

@@ -1,5 +1,12 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import {
+  FlatList,
+  type FlatListProps,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { clamp } from '@/lib/numbers';
 import { layout, maxWidth, space, TABLET_WIDTH, target } from '@/theme/scale';
@@ -24,12 +31,19 @@ export function useGrid(leastTileWidth = 136, widest = maxWidth.browse) {
 interface ShelfProps {
   title: string;
   link?: { label: string; onPress: () => void };
-  /** A `row` scrolls sideways; a `grid` wraps. */
-  shape?: 'row' | 'grid';
+  /** A `row` scrolls sideways; a `grid` wraps; `own` leaves it to the children. */
+  shape?: 'row' | 'grid' | 'own';
   children: ReactNode;
 }
 
+/** A shelf's row when it may be long: only the tiles near the screen are drawn. */
+export function LongRow<Item>(list: FlatListProps<Item>) {
+  return <FlatList {...sideways} initialNumToRender={6} windowSize={5} {...list} />;
+}
+
+/** An empty shelf isn't shown. */
 export function Shelf({ title, link, shape = 'row', children }: ShelfProps) {
+  if (Children.toArray(children).length === 0) return null;
   return (
     <View role="group" aria-label={title}>
       <View style={[layout.row, layout.gutter, styles.head]}>
@@ -40,17 +54,9 @@ export function Shelf({ title, link, shape = 'row', children }: ShelfProps) {
           <Button kind="link" size="small" aria-label={`${link.label}: ${title}`} {...link} />
         )}
       </View>
-      {shape === 'grid' ? (
-        <View style={[layout.gutter, styles.grid]}>{children}</View>
-      ) : (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={[layout.gutter, styles.row]}
-        >
-          {children}
-        </ScrollView>
-      )}
+      {shape === 'grid' && <View style={[layout.gutter, styles.grid]}>{children}</View>}
+      {shape === 'row' && <ScrollView {...sideways}>{children}</ScrollView>}
+      {shape === 'own' && children}
     </View>
   );
 }
@@ -73,3 +79,9 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: TILE_GAP, rowGap: space.lg },
   shelves: { gap: space.md, paddingBottom: space.xl },
 });
+
+const sideways = {
+  horizontal: true,
+  showsHorizontalScrollIndicator: false,
+  contentContainerStyle: [layout.gutter, styles.row],
+};

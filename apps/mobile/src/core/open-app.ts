@@ -26,6 +26,7 @@ import type { Services } from '@/services/services';
 import { openRecords } from '@/storage/records';
 import { createBedtime } from './bedtime';
 import { finishInterruptedErasure } from './erase';
+import { createFinding } from './finding';
 import { watchListener } from './listener';
 import { createScreens } from './screens';
 
@@ -81,11 +82,20 @@ export async function openApp(services: Services) {
   });
 
   const learning = createLearning(services, records);
+  const finding = createFinding(records, {
+    circumstances,
+    library,
+    now,
+    player,
+    profiles,
+    progress,
+  });
   const bedtime = createBedtime(clock, records, {
     circumstances,
+    favouritesOf: finding.favourites.of,
     gate,
     learning,
-    library,
+    libraryOf: finding.hiding.libraryOf,
     limit,
     now,
     player,
@@ -155,6 +165,7 @@ export async function openApp(services: Services) {
     circumstances,
     contact: services.contact,
     downloads,
+    finding,
     gate,
     hasPremium,
     history,

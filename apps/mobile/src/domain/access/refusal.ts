@@ -1,3 +1,5 @@
+import type { ChapterKind } from '@fanoos/catalog';
+import type { LibraryStory } from '@/domain/catalog/library';
 import { type HeldFiles, isOnDevice, type Source } from '@/domain/media/media';
 
 export type Refusal = 'limit' | 'premium' | 'offline';
@@ -23,6 +25,17 @@ export function refusalOf(
   if (!isFree && !hasPremium) return 'premium';
   return isOnline || sources.some((source) => isOnDevice(held, source)) ? null : 'offline';
 }
+
+export const storyRefusal = (
+  circumstances: Circumstances,
+  story: LibraryStory,
+  kind: ChapterKind,
+) =>
+  refusalOf(
+    circumstances,
+    story,
+    ...story.chapters[kind].map(({ audioPath }) => ({ host: audioPath })),
+  );
 
 export const NEEDS_INTERNET = 'Needs internet';
 

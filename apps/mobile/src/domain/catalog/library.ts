@@ -7,6 +7,7 @@ import type {
   Soundscape,
   Story,
 } from '@fanoos/catalog';
+import { sum } from '@/lib/numbers';
 
 export interface LibraryStory extends Story {
   chapters: Record<ChapterKind, Chapter[]>;
@@ -19,6 +20,31 @@ export interface Library {
   collections: Collection[];
   storyById: ReadonlyMap<string, LibraryStory>;
   chapterById: ReadonlyMap<string, Chapter>;
+}
+
+export const storiesIn = ({ storyById }: Library, ids: string[]) =>
+  ids.flatMap((id) => storyById.get(id) ?? []);
+
+/** The same for every telling of one tale. */
+export const taleOf = ({ id, taleId }: Story) => taleId ?? id;
+
+export const secondsOf = (chapters: Chapter[]) =>
+  sum(chapters.map(({ durationSec }) => durationSec));
+
+/** As if these stories had never been published. A collection that is left empty goes too. */
+export function withoutStories(library: Library, isLeftOut: (story: Story) => boolean): Library {
+  const stories = library.stories.filter((story) => !isLeftOut(story));
+  const storyById = new Map(stories.map((story) => [story.id, story]));
+  const isKept = (storyId: string) => storyById.has(storyId);
+  return {
+    ...library,
+    stories,
+    storyById,
+    chapterById: new Map([...library.chapterById].filter(([, { storyId }]) => isKept(storyId))),
+    collections: library.collections
+      .map((collection) => ({ ...collection, storyIds: collection.storyIds.filter(isKept) }))
+      .filter(({ storyIds }) => storyIds.length > 0),
+  };
 }
 
 /** A downloaded chapter keeps its own records, so it outlives any change to the catalog. */

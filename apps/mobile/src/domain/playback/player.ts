@@ -4,6 +4,7 @@ import type { Playlist, Step, TimerChoice } from '@/domain/playlist/playlist';
 import { clamp, SECOND } from '@/lib/numbers';
 import type { Services } from '@/services/services';
 import type { Records } from '@/storage/records';
+import { withoutSteps } from './dropping';
 import { createEngine } from './engine';
 import { watchHostWait } from './host-wait';
 import { atSameLevel, joined } from './joining';
@@ -152,6 +153,14 @@ export function createPlayer(services: Services, records: Records, ports: Ports)
     /** Ends this step, and not the ones after it. */
     leaveStep() {
       if (!hasNextStep(playback()) || next()) engine.stop();
+    },
+
+    /** Takes steps out of the playlist. The sound stops only if its own is among them. */
+    dropSteps(isGone: (step: Step) => boolean) {
+      if (!playback().playlist?.steps.some(isGone)) return;
+      const rest = withoutSteps(playback(), isGone);
+      if (rest) engine.select(rest.playlist, rest.index);
+      else engine.stop();
     },
 
     setTimer(choice: TimerChoice) {

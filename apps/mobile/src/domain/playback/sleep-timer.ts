@@ -3,7 +3,7 @@ import { type TimerChoice, timerChoices } from '@/domain/playlist/playlist';
 import { clamp, MINUTE, SECOND } from '@/lib/numbers';
 
 const SLEEP_FADE_MS = 10 * SECOND;
-const BEDTIME_MINUTES = 30;
+export const BEDTIME_MINUTES = 30;
 
 export const sleepTimerSchema = z.object({
   /** Null when nobody has chosen, which unlike "off" lets bedtime set one. */

@@ -21,7 +21,7 @@ export interface Step {
 
 export interface Playlist {
   /** For screens. Playback never looks at it. */
-  origin: 'story' | 'dua' | 'soundscape' | 'routine' | 'back-to-sleep';
+  origin: 'story' | 'play-all' | 'dua' | 'soundscape' | 'routine' | 'back-to-sleep';
   /** Lets its maker know it again. */
   id?: string;
   steps: Step[];
@@ -33,6 +33,11 @@ export interface Playlist {
   replayFrom?: number;
   /** Left silent past this time, it is put away. */
   expiresAt?: number;
+}
+
+export interface StoryOfKind {
+  story: LibraryStory;
+  kind: ChapterKind;
 }
 
 export const stepOf = (track: Track, policy: Partial<Omit<Step, 'track'>> = {}): Step => ({

@@ -1,17 +1,20 @@
 import type { ChapterKind, Collection } from '@fanoos/catalog';
-import type { Library, LibraryStory } from '@/domain/catalog/library';
+import { type Library, type LibraryStory, storiesIn } from '@/domain/catalog/library';
 import { chapterToContinue, isFinished, lastHeardAt } from '@/domain/listening/place';
 import type { Situation } from './situation';
 
 export const seriesIn = ({ collections }: Library) =>
   collections.filter(({ isSeries }) => isSeries);
 
-const nightsOf = ({ storyIds }: Collection, { storyById }: Library) =>
-  storyIds.flatMap((id) => storyById.get(id) ?? []);
-
 /** The first night that isn't finished. A series that has been heard through goes round again. */
-export function nextNight(series: Collection, kind: ChapterKind, { library, places }: Situation) {
-  const nights = nightsOf(series, library).filter(({ chapters }) => chapters[kind].length > 0);
+export function nextNight(
+  series: Collection,
+  kind: ChapterKind,
+  { library, places }: Pick<Situation, 'library' | 'places'>,
+) {
+  const nights = storiesIn(library, series.storyIds).filter(
+    ({ chapters }) => chapters[kind].length > 0,
+  );
   const unfinished = nights.find(({ chapters }) => !isFinished(chapters[kind], places));
   if (unfinished) return unfinished;
   const heardAt = nights.map(({ chapters }) => lastHeardAt(chapters[kind], places));
@@ -24,11 +27,11 @@ export function nextNight(series: Collection, kind: ChapterKind, { library, plac
 export const laterNights = (kind: ChapterKind, situation: Situation) =>
   seriesIn(situation.library).flatMap((series) => {
     const next = nextNight(series, kind, situation);
-    return nightsOf(series, situation.library).filter((night) => night !== next);
+    return storiesIn(situation.library, series.storyIds).filter((night) => night !== next);
   });
 
 export function nightAfter({ id }: LibraryStory, library: Library): LibraryStory | undefined {
   const series = seriesIn(library).find(({ storyIds }) => storyIds.includes(id));
   const later = series?.storyIds.slice(series.storyIds.indexOf(id) + 1) ?? [];
-  return series && nightsOf({ ...series, storyIds: later }, library)[0];
+  return storiesIn(library, later)[0];
 }

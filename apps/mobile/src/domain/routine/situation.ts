@@ -6,11 +6,14 @@ import type { Learned, Learning } from '@/domain/listening/learning';
 import type { Places } from '@/domain/listening/place';
 import type { Progress } from '@/domain/listening/progress';
 import { duaTrack, soundscapeTrack, type Track } from '@/domain/playlist/track';
+import { remembered } from '@/lib/remembered';
 import { derive, type Watchable } from '@/lib/watchable';
 
 /** All that one child's night is chosen from. */
 export interface Situation {
+  /** Without what is hidden from them. */
   library: Library;
+  favourites: string[];
   circumstances: Circumstances;
   places: Places;
   learned: Learned;
@@ -18,7 +21,8 @@ export interface Situation {
 }
 
 export interface SituationSources {
-  library: Watchable<Library>;
+  libraryOf: (childId: string) => Watchable<Library>;
+  favouritesOf: (childId: string) => Watchable<string[]>;
   circumstances: Watchable<Circumstances>;
   profiles: Profiles;
   progress: Progress;
@@ -29,15 +33,17 @@ export type Situations = (childId: string) => Watchable<Situation>;
 
 /** The one place where bedtime learns what a child may hear. */
 export function watchSituations(sources: SituationSources): Situations {
-  const { library, circumstances, profiles, progress, learning } = sources;
-  const watched = new Map<string, Watchable<Situation>>();
+  const { libraryOf, favouritesOf, circumstances, profiles, progress, learning } = sources;
 
   function watch(childId: string) {
+    const library = libraryOf(childId);
+    const favourites = favouritesOf(childId);
     const places = progress.places(childId);
     const learned = learning.learned(childId);
     const preferences = profiles.preferences(childId);
-    return derive([library, circumstances, places, learned, preferences], () => ({
+    return derive([library, favourites, circumstances, places, learned, preferences], () => ({
       library: library.getState(),
+      favourites: favourites.getState(),
       // The limit decides whether bedtime plays, not what is in it.
       circumstances: { ...circumstances.getState(), isAtLimit: false },
       places: places.getState(),
@@ -46,11 +52,7 @@ export function watchSituations(sources: SituationSources): Situations {
     }));
   }
 
-  return (childId) => {
-    const situation = watched.get(childId) ?? watch(childId);
-    watched.set(childId, situation);
-    return situation;
-  };
+  return remembered(watch);
 }
 
 /** A parent may be offline while looking at what an ordinary night holds. */

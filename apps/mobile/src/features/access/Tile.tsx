@@ -17,6 +17,8 @@ interface TileProps {
   width: number;
   refusal: Refusal | null;
   badge?: BadgeProps;
+  /** Stands at the picture's foot. */
+  flag?: BadgeProps;
   /** Its label is spoken, not shown. */
   mark?: Required<BadgeProps> | false;
   isLit?: boolean;
@@ -30,7 +32,14 @@ export function Tile(props: TileProps) {
   const { title, detail, picturePath, width, refusal, badge, mark, isLit, onPress } = props;
   const obstacle = refusal && refusalMarks[refusal];
   const caption = refusal === 'offline' ? NEEDS_INTERNET : detail;
-  const spoken = [title, badge?.label, detail, mark ? mark.label : null, obstacle?.label];
+  const spoken = [
+    title,
+    props.flag?.label,
+    badge?.label,
+    detail,
+    mark ? mark.label : null,
+    obstacle?.label,
+  ];
   return (
     <Touch aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={{ width }}>
       <View style={styles.frame}>
@@ -44,6 +53,7 @@ export function Tile(props: TileProps) {
             mark && <Badge icon={mark.icon} tone={mark.tone} />
           )}
         </View>
+        <View style={styles.foot}>{props.flag && <Badge {...props.flag} />}</View>
       </View>
       <Type
         variant="strong"
@@ -66,6 +76,7 @@ const useStyles = themedStyles((palette) => ({
   frame: { marginBottom: space.sm },
   dimmed: { opacity: 0.45 },
   ring: { borderWidth: 3, borderColor: palette.action, borderRadius: radius.card },
+  foot: { position: 'absolute', bottom: space.sm, left: space.sm },
   corners: {
     position: 'absolute',
     top: space.sm,

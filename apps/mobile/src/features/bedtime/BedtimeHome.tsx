@@ -1,17 +1,26 @@
 import { router } from 'expo-router';
 import { Shelf, Shelves, useGrid } from '@/components/Shelf';
+import { storyPlaylist } from '@/domain/playlist/playlist';
+import { useRefusal } from '@/features/access/useAccess';
 import { DuaTile } from '@/features/duas/DuaCard';
 import { useDuas } from '@/features/duas/useDuas';
+import { AgainShelf } from '@/features/library/AgainShelf';
 import { ContinueShelf } from '@/features/library/ContinueShelf';
 import { StoryTile } from '@/features/library/StoryTile';
-import { SHELF_LENGTH, useStories } from '@/features/library/useStories';
+import { useShelves } from '@/features/library/useStories';
+import { useControls } from '@/features/player/usePlayback';
 import { SoundscapeTiles } from '@/features/soundscapes/SoundscapeTiles';
 import { TonightCard } from './TonightCard';
 
+/** Nothing here leads a sleepy child to the PIN pad. */
 export function BedtimeHome() {
   const { shelfTileWidth: width } = useGrid();
-  const stories = useStories('micro').slice(0, SHELF_LENGTH);
-  const duas = useDuas().filter(({ occasion }) => occasion === 'sleep' || occasion === 'evening');
+  const { playAndOpen } = useControls();
+  const refusalOf = useRefusal();
+  const stories = useShelves().sleepy;
+  const duas = useDuas()
+    .filter(({ occasion }) => occasion === 'sleep' || occasion === 'evening')
+    .filter((dua) => refusalOf(dua) !== 'premium');
   return (
     <Shelves>
       <TonightCard />
@@ -20,17 +29,24 @@ export function BedtimeHome() {
         link={{ label: 'All stories', onPress: () => router.navigate('/stories') }}
       >
         {stories.map((story) => (
-          <StoryTile key={story.id} story={story} kind="micro" width={width} playsAtOnce />
+          <StoryTile
+            key={story.id}
+            story={story}
+            kind="micro"
+            width={width}
+            onPress={() => playAndOpen(storyPlaylist(story, 'micro'))}
+          />
         ))}
       </Shelf>
       <Shelf title="Soft sounds">
-        <SoundscapeTiles width={width} />
+        <SoundscapeTiles width={width} hidesLocked />
       </Shelf>
       <Shelf title="Du’as for tonight">
         {duas.map((dua) => (
           <DuaTile key={dua.id} dua={dua} width={width} />
         ))}
       </Shelf>
+      <AgainShelf />
       <ContinueShelf hidesWhenEmpty />
     </Shelves>
   );

@@ -2,6 +2,7 @@ import type { Dua } from '@fanoos/catalog';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
 import { NEEDS_INTERNET } from '@/domain/access/refusal';
@@ -11,6 +12,7 @@ import { refusalMarks, useAnswerRefusal, useRefusal } from '@/features/access/us
 import { useLearned } from '@/features/listening/useListening';
 import { Picture } from '@/features/media/Picture';
 import { useChild } from '@/features/profiles/useChild';
+import { dotted } from '@/lib/wording';
 import { layout, radius, space } from '@/theme/scale';
 import { themedStyles } from '@/theme/styles';
 
@@ -49,6 +51,20 @@ export function DuaCard({ dua, width }: { dua: Dua; width?: number }) {
       </View>
       {mark && <Icon name={mark.icon} tone={mark.tone} />}
     </Touch>
+  );
+}
+
+export function DuaRow({ dua }: { dua: Dua }) {
+  const { refusal, onPress } = useDuaLink(dua);
+  const obstacle = refusal && refusalMarks[refusal];
+  return (
+    <Row
+      title={dua.title}
+      detail={dotted('Du’a', obstacle?.label ?? dua.when)}
+      leading={<Picture path={dua.picturePath} size={60} />}
+      mark={obstacle && <Icon name={obstacle.icon} size={24} tone="quiet" />}
+      onPress={onPress}
+    />
   );
 }
 

@@ -4,9 +4,12 @@ import { Button } from '@/components/Button';
 import { Shelves } from '@/components/Shelf';
 import { DaytimeCard } from '@/features/bedtime/DaytimeCard';
 import { categoryNames } from '@/features/catalog/labels';
+import { CollectionsShelf } from '@/features/collections/CollectionsShelf';
+import { AgainShelf } from '@/features/library/AgainShelf';
 import { ContinueShelf } from '@/features/library/ContinueShelf';
+import { SearchButton } from '@/features/library/SearchButton';
 import { layout } from '@/theme/scale';
-import { browse, LayerShelf } from './LayerShelf';
+import { browse, StoryShelf } from './StoryShelf';
 
 export function ReaderHome() {
   return (
@@ -17,6 +20,7 @@ export function ReaderHome() {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={[layout.gutter, layout.tightRow]}
       >
+        <SearchButton />
         {categories.map((category) => (
           <Button
             key={category}
@@ -28,8 +32,11 @@ export function ReaderHome() {
         ))}
       </ScrollView>
       <ContinueShelf />
-      <LayerShelf layer="reader" />
-      <LayerShelf layer="little" />
+      <AgainShelf />
+      <StoryShelf name="reader" />
+      <CollectionsShelf />
+      <StoryShelf name="little" />
+      <StoryShelf name="locked" />
     </Shelves>
   );
 }

@@ -5,18 +5,17 @@ import { ProgressLine } from '@/components/ProgressLine';
 import { Shelf, useGrid } from '@/components/Shelf';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
-import { storiesUnderWay, type UnderWay } from '@/domain/listening/under-way';
+import type { UnderWay } from '@/domain/listening/under-way';
 import { storyPlaylist } from '@/domain/playlist/playlist';
 import { refusalMarks, useRefusal } from '@/features/access/useAccess';
-import { useLibrary } from '@/features/catalog/useLibrary';
-import { usePlaces } from '@/features/listening/useListening';
 import { Picture } from '@/features/media/Picture';
 import { useControls } from '@/features/player/usePlayback';
-import { useChild, useLayer } from '@/features/profiles/useChild';
+import { useLayer } from '@/features/profiles/useChild';
 import { dotted, percentText } from '@/lib/wording';
 import { scenes } from '@/theme/art';
 import { layout, radius, space } from '@/theme/scale';
 import { themedStyles } from '@/theme/styles';
+import { useShelves } from './useStories';
 
 function ContinueCard({ story, chapter, fraction, width }: UnderWay & { width: number }) {
   const styles = useStyles();
@@ -55,10 +54,8 @@ function ContinueCard({ story, chapter, fraction, width }: UnderWay & { width: n
 
 export function ContinueShelf({ hidesWhenEmpty }: { hidesWhenEmpty?: boolean }) {
   const styles = useStyles();
-  const refusalOf = useRefusal();
   const { width } = useGrid();
-  const unlocked = useLibrary().stories.filter((story) => refusalOf(story) !== 'premium');
-  const underWay = storiesUnderWay(unlocked, usePlaces(useChild().id));
+  const { underWay } = useShelves();
   if (hidesWhenEmpty && underWay.length === 0) return null;
 
   return (

@@ -6,7 +6,6 @@ import { Section } from '@/components/Card';
 import { Segmented } from '@/components/Choices';
 import { Type } from '@/components/Type';
 import type { LibraryStory } from '@/domain/catalog/library';
-import { chapterToContinue } from '@/domain/listening/place';
 import { storyPlaylist } from '@/domain/playlist/playlist';
 import { useRefusal } from '@/features/access/useAccess';
 import { categoryNames, kindOptions, layerBadges } from '@/features/catalog/labels';
@@ -17,14 +16,14 @@ import {
   StoryDownload,
 } from '@/features/downloads/DownloadControls';
 import { DuaCard } from '@/features/duas/DuaCard';
-import { usePlaces } from '@/features/listening/useListening';
 import { ChapterList } from '@/features/player/ChapterList';
 import { useControls } from '@/features/player/usePlayback';
-import { useChild, useLayer } from '@/features/profiles/useChild';
+import { useLayer } from '@/features/profiles/useChild';
 import { dotted } from '@/lib/wording';
 import { arabicType } from '@/theme/fonts';
 import { layout, space, target } from '@/theme/scale';
-import { lengthOf } from './useStories';
+import { OtherTellings } from './OtherTellings';
+import { lengthOf, usePlayOn } from './useStories';
 
 interface StoryDetailsProps {
   story: LibraryStory;
@@ -35,7 +34,7 @@ export function StoryDetails({ story, firstKind }: StoryDetailsProps) {
   const [kind, setKind] = useState(firstKind);
   const { playAndOpen } = useControls();
   const refusalOf = useRefusal();
-  const places = usePlaces(useChild().id);
+  const playOn = usePlayOn();
   const isLittle = useLayer() === 'little';
   // A story doesn't lead a child on to a padlock.
   const dua = useLibrary().duas.find(
@@ -44,7 +43,6 @@ export function StoryDetails({ story, firstKind }: StoryDetailsProps) {
 
   const chapters = story.chapters[kind];
   const everything = { story, chapters: [...story.chapters.full, ...story.chapters.micro] };
-  const underWay = chapterToContinue(chapters, places);
   const playFrom = (index: number) => playAndOpen(storyPlaylist(story, kind), index);
 
   return (
@@ -73,7 +71,7 @@ export function StoryDetails({ story, firstKind }: StoryDetailsProps) {
         <Button
           label="Play"
           icon={refusalOf(story) === 'premium' ? 'lock-closed' : 'play'}
-          onPress={() => playFrom(underWay ? chapters.indexOf(underWay) : 0)}
+          onPress={() => playOn({ story, kind })}
           style={[styles.play, isLittle && { minHeight: target.large }]}
         />
         <StoryDownload {...everything} />
@@ -96,6 +94,7 @@ export function StoryDetails({ story, firstKind }: StoryDetailsProps) {
       <Section title="About this story">
         <Type tone="quiet">{story.summary}</Type>
       </Section>
+      <OtherTellings story={story} />
       {dua && (
         <Section title="A du’a to go with it">
           <DuaCard dua={dua} />

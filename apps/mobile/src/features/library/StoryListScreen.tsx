@@ -11,9 +11,11 @@ import { TopBar } from '@/components/TopBar';
 import { categoryNames, kindOptions, layerBadges } from '@/features/catalog/labels';
 import { WhenLibraryLoaded } from '@/features/catalog/WhenLibraryLoaded';
 import { NowPlayingBar } from '@/features/player/NowPlayingBar';
+import { useLayer } from '@/features/profiles/useChild';
 import { layout, space } from '@/theme/scale';
+import { SearchButton } from './SearchButton';
 import { StoryTile } from './StoryTile';
-import { useStories } from './useStories';
+import { useShelves } from './useStories';
 
 const filters = [
   { value: 'all', label: 'All' },
@@ -30,7 +32,8 @@ export function StoryListScreen() {
   );
   const [kind, setKind] = useState<ChapterKind>('full');
   const { columns, tileWidth } = useGrid();
-  const stories = useStories(kind).filter(({ category, ageLayer }) =>
+  const isReader = useLayer() === 'reader';
+  const stories = useShelves().lists[kind].filter(({ category, ageLayer }) =>
     ['all', category, ageLayer].includes(filter),
   );
 
@@ -46,7 +49,14 @@ export function StoryListScreen() {
           }
         />
         <WhenLibraryLoaded>
-          <Pills scrolls label="Category" options={options} value={filter} onChange={setFilter} />
+          <Pills
+            scrolls
+            leading={isReader && <SearchButton />}
+            label="Category"
+            options={options}
+            value={filter}
+            onChange={setFilter}
+          />
           <FlashList
             key={`${filter} ${columns}`}
             data={stories}

@@ -1,42 +1,27 @@
-import type { ChapterKind } from '@fanoos/catalog';
-import { router } from 'expo-router';
-import type { LibraryStory } from '@/domain/catalog/library';
-import { isFinished } from '@/domain/listening/place';
-import { storyPlaylist } from '@/domain/playlist/playlist';
+import type { StoryOfKind } from '@/domain/playlist/playlist';
 import { Tile } from '@/features/access/Tile';
-import { useAnswerRefusal } from '@/features/access/useAccess';
 import { layerBadges } from '@/features/catalog/labels';
-import { usePlaces } from '@/features/listening/useListening';
-import { useControls } from '@/features/player/usePlayback';
-import { useChild, useLayer } from '@/features/profiles/useChild';
+import { useIsFavourite } from '@/features/favourites/FavouriteButton';
+import { useLayer } from '@/features/profiles/useChild';
 import { counted, dotted } from '@/lib/wording';
-import { lengthOf, useStoryRefusal } from './useStories';
+import { lengthOf, useStoryLink } from './useStories';
 
 const FINISHED = { icon: 'checkmark', label: 'Finished', tone: 'done' } as const;
+const FAVOURITE = { icon: 'heart', label: 'Favourite', tone: 'danger' } as const;
+const NEW = { icon: 'sparkles', label: 'New', tone: 'done' } as const;
 
-interface StoryTileProps {
-  story: LibraryStory;
-  kind: ChapterKind;
+interface StoryTileProps extends StoryOfKind {
   width: number;
   hasBadge?: boolean;
-  /** A sleepy child skips the story's page. */
-  playsAtOnce?: boolean;
+  /** In place of opening the story's page. */
+  onPress?: () => void;
 }
 
-export function StoryTile({ story, kind, width, hasBadge, playsAtOnce }: StoryTileProps) {
-  const refusal = useStoryRefusal(kind)(story);
-  const answerRefusal = useAnswerRefusal();
-  const { playAndOpen } = useControls();
-  const places = usePlaces(useChild().id);
+export function StoryTile({ story, kind, width, hasBadge, onPress }: StoryTileProps) {
+  const { refusal, isNew, isFinished, open } = useStoryLink({ story, kind });
+  const isFavourite = useIsFavourite(story.id);
   const countsChapters = useLayer() === 'reader' && kind === 'full';
   const chapters = story.chapters[kind];
-
-  const open = () => {
-    if (playsAtOnce) playAndOpen(storyPlaylist(story, kind));
-    else if (refusal === 'premium') answerRefusal(refusal, { story: story.id });
-    else router.navigate({ pathname: '/story/[id]', params: { id: story.id, kind } });
-  };
-
   return (
     <Tile
       title={story.title}
@@ -45,8 +30,9 @@ export function StoryTile({ story, kind, width, hasBadge, playsAtOnce }: StoryTi
       width={width}
       refusal={refusal}
       badge={hasBadge ? layerBadges[story.ageLayer] : undefined}
-      mark={isFinished(chapters, places) && FINISHED}
-      onPress={open}
+      flag={isNew ? NEW : undefined}
+      mark={isFavourite ? FAVOURITE : isFinished && FINISHED}
+      onPress={onPress ?? open}
     />
   );
 }

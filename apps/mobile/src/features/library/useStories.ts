@@ -1,26 +1,61 @@
 import type { ChapterKind } from '@fanoos/catalog';
-import { orderStories } from '@/domain/access/ordering';
-import type { LibraryStory } from '@/domain/catalog/library';
-import { useRefusal } from '@/features/access/useAccess';
-import { useLibrary } from '@/features/catalog/useLibrary';
-import { useLayer } from '@/features/profiles/useChild';
-import { sum } from '@/lib/numbers';
+import { router } from 'expo-router';
+import { useApp, useStore } from '@/core/app-context';
+import { storyRefusal } from '@/domain/access/refusal';
+import { type LibraryStory, secondsOf } from '@/domain/catalog/library';
+import { isPastBedtime } from '@/domain/family/bedtime';
+import { playAll } from '@/domain/finding/play-all';
+import { chapterToContinue, isFinished } from '@/domain/listening/place';
+import { type StoryOfKind, storyPlaylist } from '@/domain/playlist/playlist';
+import { useAnswerRefusal, useCircumstances } from '@/features/access/useAccess';
+import { useControls } from '@/features/player/usePlayback';
+import { useChild } from '@/features/profiles/useChild';
 import { lengthText } from '@/lib/wording';
 
-/** The most stories on one of Home's shelves. The Story List has them all. */
-export const SHELF_LENGTH = 12;
+/** A child's screens take stories from here or from their shelves, never from the whole library. */
+export const useChildLibrary = () => useStore(useApp().finding.hiding.libraryOf(useChild().id));
+
+export const useShelves = () => useStore(useApp().finding.shelves(useChild().id));
 
 export const lengthOf = (story: LibraryStory, kind: ChapterKind) =>
-  lengthText(sum(story.chapters[kind].map(({ durationSec }) => durationSec)));
+  lengthText(secondsOf(story.chapters[kind]));
 
-export function useStoryRefusal(kind: ChapterKind) {
-  const refusalOf = useRefusal();
-  return (story: LibraryStory) =>
-    refusalOf(story, ...story.chapters[kind].map(({ audioPath }) => audioPath));
+/** What a story's tile or row shows, and the way to its page. */
+export function useStoryLink({ story, kind }: StoryOfKind) {
+  const { circumstances, finding, progress } = useApp();
+  const { id } = useChild();
+  const answerRefusal = useAnswerRefusal();
+  const refusal = useStore(circumstances, (now) => storyRefusal(now, story, kind));
+  const hasArrived = useStore(finding.arrivals.ids, (ids) => ids.includes(story.id));
+  const wasOpened = useStore(finding.arrivals.opened(id), (ids) => ids.includes(story.id));
+  return {
+    refusal,
+    isNew: hasArrived && !wasOpened,
+    isFinished: useStore(progress.places(id), (places) => isFinished(story.chapters[kind], places)),
+    open() {
+      finding.arrivals.open(id, story.id);
+      if (refusal === 'premium') answerRefusal(refusal, { story: story.id });
+      else router.navigate({ pathname: '/story/[id]', params: { id: story.id, kind } });
+    },
+  };
 }
 
-/** The stories that come in this kind, in the active child's order. */
-export function useStories(kind: ChapterKind): LibraryStory[] {
-  const stories = useLibrary().stories.filter(({ chapters }) => chapters[kind].length > 0);
-  return orderStories(stories, useLayer(), useStoryRefusal(kind));
+/** Plays a story from wherever the child had got to. */
+export function usePlayOn() {
+  const { playAndOpen } = useControls();
+  const places = useApp().progress.places(useChild().id);
+  return ({ story, kind }: StoryOfKind) => {
+    const chapters = story.chapters[kind];
+    const underWay = chapterToContinue(chapters, places.getState());
+    playAndOpen(storyPlaylist(story, kind), underWay ? chapters.indexOf(underWay) : 0);
+  };
+}
+
+export function usePlayAll() {
+  const { now } = useApp();
+  const { bedtime } = useChild();
+  const { playAndOpen } = useControls();
+  const circumstances = useCircumstances();
+  return (stories: StoryOfKind[]) =>
+    playAndOpen(playAll(stories, circumstances, isPastBedtime(bedtime, now.getState())));
 }

@@ -23,6 +23,8 @@ export function Navigator() {
           <Stack.Protected guard={stage === 'listening'}>
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="stories" />
+            <Stack.Screen name="search" />
+            <Stack.Screen name="collection/[id]" />
             <Stack.Screen name="story/[id]" />
             <Stack.Screen name="dua/[id]" />
             <Stack.Screen

@@ -1,6 +1,8 @@
 import { downloadRecord } from '@/domain/downloads/download';
 import { type Profile, profileRecord } from '@/domain/family/profile';
 import { familyRecord } from '@/domain/family/profiles';
+import { favouritesRecord } from '@/domain/finding/favourites';
+import { hiddenRecord } from '@/domain/finding/hiding';
 import { foldedWeeksRecord, openSessionsRecord, weekRecord } from '@/domain/listening/history';
 import { learnedRecord } from '@/domain/listening/learning';
 import { progressRecord } from '@/domain/listening/progress';
@@ -25,6 +27,8 @@ function whatIsLost(kind: string, child: Profile | undefined): string {
     [openSessionsRecord.key]: `${whose} latest listening time.${limit}`,
     [foldedWeeksRecord.key]: `${whose} older weekly reports.`,
     [progressRecord.key]: `${whose} places in stories.`,
+    [favouritesRecord.key]: `${whose} favourites.`,
+    [hiddenRecord.key]: `the list of ${whose} hidden stories. Only their own age’s stories show now; hide any of those again in Library.`,
     [learnedRecord.key]: `${whose} learned du’as.`,
     [routineRecord.key]: `${whose} bedtime steps. The usual ones play until you set these again.`,
     [downloadRecord.key]: 'a downloaded chapter.',

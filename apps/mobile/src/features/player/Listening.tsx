@@ -4,6 +4,7 @@ import { Screen } from '@/components/Screen';
 import { useApp } from '@/core/app-context';
 import { missedStory } from '@/domain/playback/passing-over';
 import type { Track } from '@/domain/playlist/track';
+import { FavouriteButton } from '@/features/favourites/FavouriteButton';
 import { useIdleLights } from '@/features/lights-out/LightsOut';
 import { useLayer, usePreferences } from '@/features/profiles/useChild';
 import { ReadAlong } from '@/features/read-along/ReadAlong';
@@ -71,12 +72,15 @@ export function Listening({ track }: { track: Track }) {
       </View>
       <View style={[layout.formColumn, layout.gutter, isCompact ? styles.tight : styles.roomy]}>
         {hasMissedStory ? <MissedStoryBanner /> : <ProblemBanner />}
-        <View style={styles.slider}>
-          {track.durationMs === null ? (
-            <LoopVolumeSlider />
-          ) : (
-            track.type !== 'dua' && <Scrubber durationMs={track.durationMs} />
-          )}
+        <View style={styles.sliderRow}>
+          <View style={styles.slider}>
+            {track.durationMs === null ? (
+              <LoopVolumeSlider />
+            ) : (
+              track.type !== 'dua' && <Scrubber durationMs={track.durationMs} />
+            )}
+          </View>
+          {isChapter && <FavouriteButton storyId={track.story.id} ground="card" />}
         </View>
         <Transport isLoop={track.durationMs === null} playSize={isCompact ? 72 : 92} />
         <View style={layout.tightRow}>
@@ -102,7 +106,8 @@ export function Listening({ track }: { track: Track }) {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   text: { flex: 1.4 },
-  slider: { paddingHorizontal: space.sm },
+  sliderRow: { flexDirection: 'row', gap: space.xs },
+  slider: { flex: 1, paddingHorizontal: space.sm },
   roomy: { gap: space.lg, paddingTop: space.sm, paddingBottom: space.xl },
   tight: { gap: space.sm, paddingBottom: space.md },
 });

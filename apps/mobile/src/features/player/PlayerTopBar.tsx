@@ -6,6 +6,7 @@ import { useApp } from '@/core/app-context';
 import type { TextSize } from '@/domain/family/preferences';
 import type { Track } from '@/domain/playlist/track';
 import { partStarts } from '@/domain/routine/plan';
+import { FavouriteButton } from '@/features/favourites/FavouriteButton';
 import { LightsOutButton } from '@/features/lights-out/LightsOut';
 import { usePreferences } from '@/features/profiles/useChild';
 import { layout, target } from '@/theme/scale';
@@ -33,9 +34,11 @@ interface PlayerTopBarProps {
 export function PlayerTopBar({ track, showsText, showsTitle, isEnding }: PlayerTopBarProps) {
   const { profiles } = useApp();
   const { textSize } = usePreferences();
-  const routine = usePlayback(({ playlist }) => (playlist?.origin === 'routine' ? playlist : null));
+  const inParts = usePlayback(({ playlist }) =>
+    playlist?.origin === 'routine' || playlist?.origin === 'play-all' ? playlist : null,
+  );
   const hasChapters =
-    !routine &&
+    !inParts &&
     !isEnding &&
     track.type === 'chapter' &&
     track.story.chapters[track.chapter.kind].length > 1;
@@ -52,12 +55,13 @@ export function PlayerTopBar({ track, showsText, showsTitle, isEnding }: PlayerT
             />
           )}
           {hasChapters && <ChaptersButton story={track.story} kind={track.chapter.kind} />}
+          {isEnding && track.type === 'chapter' && <FavouriteButton storyId={track.story.id} />}
           <LightsOutButton />
         </View>
       }
     >
-      {routine && !isEnding ? (
-        <StepStrip steps={partStarts(routine.steps)} />
+      {inParts && !isEnding ? (
+        <StepStrip steps={partStarts(inParts.steps)} />
       ) : showsTitle ? (
         <>
           <Type role="heading" variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.4}>

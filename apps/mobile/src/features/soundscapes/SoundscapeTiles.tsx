@@ -30,9 +30,11 @@ function SoundscapeTile({ soundscape, width }: { soundscape: Soundscape; width: 
   );
 }
 
-export function SoundscapeTiles({ width }: { width: number }) {
+export function SoundscapeTiles({ width, hidesLocked }: { width: number; hidesLocked?: boolean }) {
   const refusalOf = useRefusal();
-  const { soundscapes } = useLibrary();
+  const soundscapes = useLibrary().soundscapes.filter(
+    (item) => !hidesLocked || refusalOf(item) !== 'premium',
+  );
   return playableFirst(soundscapes, (item) => refusalOf(item, item.loopPath)).map((soundscape) => (
     <SoundscapeTile key={soundscape.id} soundscape={soundscape} width={width} />
   ));

@@ -16,6 +16,7 @@ import { choosing, type Placed, type StepFormProps, type StepLook } from './step
 
 const choiceNames: Record<StoryChoice, string> = {
   new: 'Something new',
+  favourite: 'A favourite',
   series: 'The next night',
   fixed: 'Every night',
 };
@@ -66,6 +67,12 @@ export function StoryStepForm(props: StepFormProps<StoryStep>) {
           icon="sparkles-outline"
           title={choiceNames.new}
           detail="Not heard yet, or not for a while"
+        />
+        <PickRow
+          {...choosing(props, { choice: 'favourite', id: null })}
+          icon="heart-outline"
+          title={choiceNames.favourite}
+          detail="Each in turn, or something new until there is one"
         />
         {seriesIn(library).map((series) => (
           <PickRow

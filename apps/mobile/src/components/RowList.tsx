@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { layout, space } from '@/theme/scale';
+import { Divider } from './Card';
+
+interface RowListProps<Item> {
+  items: Item[];
+  rowOf: (item: Item, index: number) => ReactNode;
+  /** For items of several sorts, whose ids may be the same. */
+  keyOf?: (item: Item) => string;
+  head?: ReactElement;
+  empty?: ReactElement;
+}
+
+/** Rows in one centred column, of which only those near the screen are drawn. */
+export function RowList<Item extends { id: string }>(props: RowListProps<Item>) {
+  const { items, rowOf, keyOf, head, empty } = props;
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={keyOf}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={head}
+      ListEmptyComponent={empty}
+      renderItem={({ item, index }) => (
+        <View style={[layout.formColumn, layout.gutter]}>
+          {index > 0 && <Divider />}
+          {rowOf(item, index)}
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: space.lg } });

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { RowList } from '@/components/RowList';
+import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { TopBar } from '@/components/TopBar';
+import { inChildsOrder, isStory, keyOf, MAX_QUERY_LENGTH, search } from '@/domain/finding/search';
+import { useCircumstances } from '@/features/access/useAccess';
+import { DuaRow } from '@/features/duas/DuaCard';
+import { StoryRow } from '@/features/library/StoryRow';
+import { useChildLibrary } from '@/features/library/useStories';
+import { NowPlayingBar } from '@/features/player/NowPlayingBar';
+import { useLayer } from '@/features/profiles/useChild';
+import { layout } from '@/theme/scale';
+import { NothingFound } from './NothingFound';
+import { Suggestions } from './Suggestions';
+
+export function SearchScreen() {
+  const [query, setQuery] = useState('');
+  const found = inChildsOrder(search(useChildLibrary(), query), useLayer(), useCircumstances());
+  return (
+    <Screen bleeds={['bottom']}>
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        <View style={layout.formColumn}>
+          <TopBar>
+            <SearchField
+              autoFocus
+              placeholder="Search"
+              maxLength={MAX_QUERY_LENGTH}
+              value={query}
+              onChangeText={setQuery}
+            />
+          </TopBar>
+        </View>
+        <RowList
+          key={query}
+          items={found}
+          keyOf={keyOf}
+          rowOf={(item) => (isStory(item) ? <StoryRow story={item} /> : <DuaRow dua={item} />)}
+          empty={
+            query.trim() === '' ? (
+              <Suggestions onPick={setQuery} />
+            ) : (
+              <NothingFound onClear={() => setQuery('')} />
+            )
+          }
+        />
+      </KeyboardAvoidingView>
+      <NowPlayingBar />
+    </Screen>
+  );
+}
