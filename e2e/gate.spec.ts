@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { repoPath } from '../tools/release/expo';
-import { PIN, YUSUF } from './support/fanoos';
+import { PIN, PREMIUM_STORY, YUSUF } from './support/fanoos';
 import { expect, test } from './support/fixtures';
 import { answerGrownUpQuestion } from './support/grown-up';
 
@@ -92,7 +92,8 @@ test('"Forgot PIN?" deletes everything, downloads and cached sounds too', async 
       ),
     );
   await app.start({ subscription: 'yearly' });
-  await app.tap(/^Adam/, 'Download', 'Downloaded', 'Back');
+  await app.openStory(PREMIUM_STORY);
+  await app.tap('Download', 'Downloaded', 'Back');
   await app.role('tab', 'Soundscapes').click();
   await app.tap('Rain');
   await expect.poll(fileCount).toEqual([7, 1]);

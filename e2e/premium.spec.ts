@@ -1,3 +1,4 @@
+import { PREMIUM_STORY } from './support/fanoos';
 import { expect, test } from './support/fixtures';
 
 const storedPlan = async (app) => JSON.parse((await app.stored())['fanoos/entitlement']).data.plan;
@@ -6,6 +7,8 @@ test('check 2: a locked story asks for the PIN, then lists four plans, and buyin
   app,
 }) => {
   await app.start();
+  await app.tap(/^All stories/);
+  await app.choose('Prophets');
   await app.tap(/^Adam.*Locked$/);
   await expect(app.heading('For grown-ups')).toBeVisible();
   await expect(app.text('$')).toHaveCount(0);
@@ -16,7 +19,8 @@ test('check 2: a locked story asks for the PIN, then lists four plans, and buyin
     /Yearly.*\$/,
     /Lifetime.*\$/,
   ]);
-  await expect(app.text('18 more stories')).toBeVisible();
+  const locked = (await app.manifest()).stories.filter(({ isFree }) => !isFree);
+  await expect(app.text(`${locked.length} more stories`)).toBeVisible();
 
   await app.choose(/^Yearly/);
   await app.tap('Buy for $34.99', 'Confirm');
@@ -28,14 +32,15 @@ test('check 2: a locked story asks for the PIN, then lists four plans, and buyin
 });
 
 test('check 10: a cancelled purchase leaves the entitlement at none', async ({ app }) => {
+  const padlock = app.button(/Locked$/).first();
   await app.start();
-  await app.tap(/^Adam/);
+  await padlock.click();
   await app.enterPin();
   await app.tap(/^Buy/, 'Cancel');
   await expect(app.text('Purchase not completed')).toBeVisible();
   expect(await storedPlan(app)).toBe('none');
   await app.tap('Close');
-  await expect(app.button(/^Adam.*Locked$/)).toBeVisible();
+  await expect(padlock).toBeVisible();
 });
 
 test('check 3: a downloaded chapter plays with the browser offline, and another needs internet', async ({
@@ -43,7 +48,7 @@ test('check 3: a downloaded chapter plays with the browser offline, and another 
   page,
 }) => {
   await app.start({ subscription: 'monthly' });
-  await app.tap(/^Adam/);
+  await app.openStory(PREMIUM_STORY);
   await app
     .button(/^Download ./)
     .first()

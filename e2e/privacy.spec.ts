@@ -18,8 +18,8 @@ test('check 11: a whole evening sends only anonymous reads to the content host',
   await app.playStory('Nuh and the Great Ship');
   await app.tap(/^Sounds/);
   await app.choose('Rain');
-  await app.tap('Close', 'Close player', 'Back', /^Yusuf/);
-  await app.enterPin();
+  await app.tap('Close', 'Close player', 'Back');
+  await app.askForLockedStory();
   await app.tap(/^Buy/, 'Confirm', 'Download', 'Downloaded', 'Back');
   await app.role('tab', 'Du’as').click();
   await app.tap('When I wake up', 'Play');

@@ -3,7 +3,10 @@ import { API_URL } from '../hosts';
 
 export const PIN = '1234';
 export const WEDNESDAY_NOON = '2027-01-06T12:00:00Z';
+export const PREMIUM_STORY = 'Adam and the First Salam';
 export const YUSUF = { name: 'Yusuf', avatar: 'whale', age: 9, bedtime: '20:30' };
+
+const headers = { 'Access-Control-Allow-Origin': '*' };
 
 /** The app as a person uses it, plus the dev entry's switches. */
 export class Fanoos {
@@ -64,9 +67,19 @@ export class Fanoos {
     await this.page.context().setOffline(isOffline);
   }
 
+  async manifest() {
+    return (await this.page.request.get(`${API_URL}/catalog/manifest`)).json();
+  }
+
+  /** For this page alone. */
+  publish(json) {
+    return this.page.route(`${API_URL}/catalog/manifest`, (route) =>
+      route.fulfill({ json, headers }),
+    );
+  }
+
   async breakHost(pattern = '**', status = 500) {
     this.hasBrokenNetwork = true;
-    const headers = { 'Access-Control-Allow-Origin': '*' };
     await this.page.route(`${API_URL}/${pattern}`, (route) => route.fulfill({ status, headers }));
   }
 
@@ -117,11 +130,24 @@ export class Fanoos {
     return this.heading('It’s bedtime').isVisible();
   }
 
-  /** Past bedtime, Home's own covers play micro chapters, so this goes by the Story List. */
+  /** By its link, since what Home shows depends on the library, the child and the hour. */
+  async openStory(title: string) {
+    const { stories } = await this.manifest();
+    await this.followLink(`/story/${stories.find((story) => story.title === title).id}`);
+    await expect(this.heading(title)).toBeVisible();
+  }
+
   async playStory(title: string) {
-    if (await this.isBedtime()) await this.tap(/^All stories/);
-    await this.tap(new RegExp(`^${title},`), 'Play');
+    await this.openStory(title);
+    await this.tap('Play');
     await this.expectSound();
+  }
+
+  /** Ends on the paywall, with the story's page behind it. */
+  async askForLockedStory() {
+    await this.openStory(PREMIUM_STORY);
+    await this.tap('Play');
+    await this.enterPin();
   }
 
   /** The real audio elements that are playing. */

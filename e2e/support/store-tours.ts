@@ -11,8 +11,7 @@ async function inPanel(app: Fanoos, steps: () => Promise<unknown>) {
 export const storeTours = {
   async 'store trouble'(app: Fanoos, see) {
     await app.start();
-    await app.tap(/^Adam/);
-    await app.enterPin();
+    await app.askForLockedStory();
     await app.role('link', 'help@example.org').scrollIntoViewIfNeeded();
     await see('paywall-small-print');
 

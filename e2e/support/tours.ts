@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { bedtimeTours } from './bedtime-tours';
 import { type Fanoos, YUSUF } from './fanoos';
+import { findingTours } from './finding-tours';
 import { answerGrownUpQuestion } from './grown-up';
 import { storeTours } from './store-tours';
 
@@ -49,6 +50,7 @@ export const tours: Record<
     await see('home-little');
     await app.tap('Prophets');
     await see('story-list');
+    await app.tap('Back');
     await app.playStory('Sulayman and the Little Ant');
     await app.scrubTo(0.42);
     await app.tap(/^Sleep timer/);
@@ -61,7 +63,7 @@ export const tours: Record<
     await see('player');
     await app.tap('Chapters');
     await see('chapters');
-    await app.tap('Close', 'Close player', 'Back', 'Back');
+    await app.tap('Close', 'Close player', 'Back');
     await app.role('tab', 'Soundscapes').click();
     await app.tap('Fireplace');
     await app.expectSound();
@@ -71,6 +73,7 @@ export const tours: Record<
   },
 
   ...bedtimeTours,
+  ...findingTours,
 
   async duas(app, see) {
     await app.start({ subscription: 'yearly' });
@@ -88,7 +91,7 @@ export const tours: Record<
   async reader(app, see) {
     await app.start({ children: [YUSUF], hasHistory: true });
     await see('home-reader');
-    await app.tap(/^Bilal.*chapters/);
+    await app.openStory('Bilal and the First Adhan');
     await see('story');
     await app.tap('Play');
     await app.expectSound();
@@ -133,8 +136,7 @@ export const tours: Record<
 
   async premium(app, see) {
     await app.start({ store: 'unreachable' });
-    await app.tap(/^Adam/);
-    await app.enterPin();
+    await app.askForLockedStory();
     await see('paywall-unavailable');
     await app.set({ store: 'healthy', isDiskFull: true });
     await app.tap('Try again');
@@ -199,7 +201,8 @@ export const tours: Record<
     await app.set({ host: 'healthy' });
     await app.page.reload();
     await app.breakHost('media/**/*.{m4a,json}');
-    await app.tap(/^Nuh/, 'Play');
+    await app.openStory('Nuh and the Great Ship');
+    await app.tap('Play');
     await expect(app.button('Retry')).toBeVisible();
     await see('player-error');
   },

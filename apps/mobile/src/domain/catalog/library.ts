@@ -33,12 +33,12 @@ export const secondsOf = (chapters: Chapter[]) =>
 
 /** As if these stories had never been published. A collection that is left empty goes too. */
 export function withoutStories(library: Library, isLeftOut: (story: Story) => boolean): Library {
-  const stories = library.stories.filter((story) => !isLeftOut(story));
-  const storyById = new Map(stories.map((story) => [story.id, story]));
+  const storyById = new Map(library.storyById);
+  for (const { id } of library.stories.filter(isLeftOut)) storyById.delete(id);
   const isKept = (storyId: string) => storyById.has(storyId);
   return {
     ...library,
-    stories,
+    stories: library.stories.filter(({ id }) => isKept(id)),
     storyById,
     chapterById: new Map([...library.chapterById].filter(([, { storyId }]) => isKept(storyId))),
     collections: library.collections
