@@ -40,7 +40,10 @@ const store = createTestStore(switches, {
 });
 
 export const services: Services = {
-  audio: createAudioOutput(adjustableAudio({ createAudioPlayer, setAudioModeAsync }, switches)),
+  audio: createAudioOutput(
+    adjustableAudio({ createAudioPlayer, setAudioModeAsync }, switches),
+    Platform.OS,
+  ),
   clock,
   contact: {
     email: 'help@example.org',

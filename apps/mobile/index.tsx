@@ -1,24 +1,27 @@
 import { registerRootComponent } from 'expo';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { Root } from '@/Root';
 import { createAudioOutput } from '@/services/audio';
 import { deviceClock } from '@/services/clock';
 import { createContentHost } from '@/services/content';
 import { deviceCryptography } from '@/services/cryptography';
-import { deviceFiles } from '@/services/files';
+import { deviceFiles, keepOutOfBackups } from '@/services/files';
 import { deviceLifecycle } from '@/services/lifecycle';
 import { createDeviceNetwork } from '@/services/network';
 import { deviceSecrets } from '@/services/secrets';
 import type { Services } from '@/services/services';
 import { deviceStorage } from '@/services/storage';
 import { createStorePurchases } from '@/services/store-purchases';
+import { backupExclusion } from './modules/backup-exclusion';
 import { storeBilling } from './modules/store-billing';
+
+if (backupExclusion) keepOutOfBackups(backupExclusion);
 
 const network = createDeviceNetwork();
 
 const services: Services = {
-  audio: createAudioOutput({ createAudioPlayer, setAudioModeAsync }),
+  audio: createAudioOutput({ createAudioPlayer, setAudioModeAsync }, Platform.OS),
   clock: deviceClock,
   contact: {
     email: process.env.EXPO_PUBLIC_CONTACT_EMAIL,

@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
-import { repoPath } from './expo';
-import { copyApp, runScript } from './test/app-copy';
+import { autolinking, copyApp } from './test/app-copy';
+import { syntaxFaults } from './test/native-syntax';
 
 const NIGHT = '#0F1630';
 const { readAndroidManifestAsync } = AndroidConfig.Manifest;
@@ -33,6 +33,31 @@ describe('iOS', () => {
   test('has no iCloud entitlement, and leaves stored data out of backups', () => {
     expect(readPlist('Fanoos.entitlements')).toEqual({});
     expect(readPlist('Info.plist').RCTAsyncStorageExcludeFromBackup).toBe(true);
+  });
+
+  test('links the module that keeps files out of backups, under the name that the app calls', () => {
+    const linked = autolinking('resolve', 'apple').modules;
+    expect(linked.find(({ packageName }) => packageName === 'backup-exclusion')).toMatchObject({
+      pods: [{ podName: 'BackupExclusion' }],
+      modules: [{ class: 'BackupExclusionModule' }],
+    });
+    const swift = app.read('modules/backup-exclusion/ios/BackupExclusionModule.swift');
+    expect(syntaxFaults('swift', swift)).toEqual([]);
+    expect(swift).toMatch(/class BackupExclusionModule: Module.*isExcludedFromBackup = true/s);
+    const [, name, call] = swift.match(/Name\("(\w+)"\).*AsyncFunction\("(\w+)"\)/s);
+    expect(app.read('modules/backup-exclusion/index.ts')).toMatch(
+      new RegExp(`${call}\\(uri.*\\('${name}'\\)`, 's'),
+    );
+  });
+
+  test('adopts scenes, without which an app built with Xcode 27 stops at launch', () => {
+    const { UISceneConfigurations } = readPlist('Info.plist').UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+    const delegate = app.read('ios/Fanoos/AppDelegate.swift');
+    expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(delegate).not.toContain('UIWindow(frame:');
   });
 
   test('refuses plain http', () => {
@@ -82,10 +107,7 @@ describe('Android', () => {
 
   /** Gradle merges these projects' manifests into the app's. */
   function linkedProjects() {
-    const ask = (command) => {
-      const args = [command, '--platform', 'android', '--json'];
-      return JSON.parse(runScript(repoPath('apps/mobile'), 'expo/bin/autolinking', args).stdout);
-    };
+    const ask = (command) => autolinking(command, 'android');
     return [
       ...ask('resolve').modules.flatMap(({ projects }) => projects),
       ...Object.values(ask('react-native-config').dependencies).map((it) => it.platforms.android),

@@ -18,6 +18,12 @@ export function runScript(cwd, script, args, address) {
   });
 }
 
+/** What Gradle and CocoaPods are told to link. */
+export function autolinking(command, platform, project = 'apps/mobile') {
+  const args = [command, '--platform', platform, '--json'];
+  return JSON.parse(runScript(repoPath(project), 'expo/bin/autolinking', args).stdout);
+}
+
 /** All that prebuild reads of the app, in a temp folder where it is free to write. */
 export function copyApp() {
   const root = mkdtempSync(join(tmpdir(), 'fanoos-prebuild-'));

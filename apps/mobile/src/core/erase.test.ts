@@ -25,7 +25,7 @@ test('Delete all data leaves nothing, and Premium comes back from the store', as
     ...leftovers(phone),
   ]).toEqual([]);
   expect(phone.files.hasCachedImages).toBe(false);
-  expect(phone.main.lockScreenCard).toEqual({ title: 'Fanoos', artist: '' });
+  expect(phone.main.lockScreenCard).toBeNull();
 
   const app = await phone.launch();
   expect(app.stage.getState()).toBe('welcome');

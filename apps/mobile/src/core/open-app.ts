@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { createAdmission } from '@/domain/access/admission';
 import type { Circumstances } from '@/domain/access/refusal';
 import { openCatalog } from '@/domain/catalog/catalog';
-import { buildLibrary } from '@/domain/catalog/library';
+import { buildLibrary, picturesOf } from '@/domain/catalog/library';
 import { createDownloads } from '@/domain/downloads/downloads';
 import { createProfiles } from '@/domain/family/profiles';
 import { createBookkeeper } from '@/domain/listening/bookkeeper';
@@ -147,9 +147,10 @@ export async function openApp(services: Services) {
     now.subscribe(player.dropExpired),
     network.onChange(catchUp),
     purchases.onChange(() => void premium.recheck()),
-    // Sounds that a new release has replaced would otherwise stay cached for good.
+    // Files that a new release has replaced would otherwise stay cached for good.
     catalog.cached.subscribe(() =>
       media.prune('cache', () => [
+        ...picturesOf(library.getState()),
         ...library.getState().soundscapes.map(({ loopPath }) => loopPath),
         ...library.getState().duas.flatMap((dua) => [dua.audioPath, dua.practice.audioPath]),
       ]),

@@ -1,4 +1,5 @@
 import type * as ExpoAudio from 'expo-audio';
+import type { PlatformOSType } from 'react-native';
 
 /** Status events are the only heartbeat that a locked Android phone leaves to JavaScript. */
 export const STATUS_INTERVAL_MS = 200;
@@ -15,7 +16,7 @@ export interface ChannelStatus {
 export interface Channel {
   /** Leaves the channel paused. */
   load(uri: string, loop: boolean): void;
-  /** False when the system refuses, as iOS does during a call. */
+  /** False when the system refuses, as it does during a call. */
   play(): boolean;
   pause(): void;
   seek(positionMs: number): void;
@@ -28,7 +29,7 @@ export interface AudioOutput {
   main: Channel;
   /** The soundscape under a story. */
   ambience: Channel;
-  /** The first call must come in the foreground. Null takes the last title off. */
+  /** The first call must come in the foreground. Null takes the card, or its title, off. */
   showOnLockScreen(card: ExpoAudio.AudioMetadata | null): void;
 }
 
@@ -89,8 +90,9 @@ function channelOf(player: ExpoAudio.AudioPlayer): Channel {
         if (!describesSource(status)) return;
         const activity = activityOf(status, player);
         // Android drops audio focus on a pause and while it buffers. Only play() takes it back,
-        // and without it a call wouldn't pause the sound.
-        if (activity === 'sounding' && previous !== 'sounding' && player.playing) play();
+        // and without it a call wouldn't pause the sound. The lock screen's Play never asks for it.
+        const hasStarted = activity === 'sounding' && previous !== 'sounding' && player.playing;
+        if (hasStarted && !play()) return player.pause();
         previous = activity;
         listener({
           activity,
@@ -103,7 +105,39 @@ function channelOf(player: ExpoAudio.AudioPlayer): Channel {
   };
 }
 
-export function createAudioOutput(library: AudioLibrary): AudioOutput {
+/** On Android each player has a media session, so a headset's button may reach the wrong one. */
+function secondChannelOf(player: ExpoAudio.AudioPlayer, main: Channel): Channel {
+  const channel = channelOf(player);
+  let expected: 'paused' | 'starting' | 'sounding' = 'paused';
+
+  channel.onStatus(({ activity }) => {
+    if (activity === 'paused' && expected === 'sounding') {
+      expected = 'paused';
+      main.pause();
+    } else if (activity === 'sounding' && expected !== 'sounding' && player.playing) {
+      if (expected === 'paused') main.play();
+      expected = 'sounding';
+    }
+  });
+
+  return {
+    ...channel,
+    load(uri, loop) {
+      expected = 'paused';
+      channel.load(uri, loop);
+    },
+    play() {
+      expected = 'starting';
+      return channel.play();
+    },
+    pause() {
+      expected = 'paused';
+      channel.pause();
+    },
+  };
+}
+
+export function createAudioOutput(library: AudioLibrary, platform: PlatformOSType): AudioOutput {
   // One call, since omitted fields reset.
   void library.setAudioModeAsync({
     playsInSilentMode: true,
@@ -112,13 +146,19 @@ export function createAudioOutput(library: AudioLibrary): AudioOutput {
   });
   const options = { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true };
   const main = library.createAudioPlayer(null, options);
+  const second = library.createAudioPlayer(null, options);
+  const mainChannel = channelOf(main);
   let ownsLockScreen = false;
   return {
-    main: channelOf(main),
-    ambience: channelOf(library.createAudioPlayer(null, options)),
+    main: mainChannel,
+    ambience: platform === 'android' ? secondChannelOf(second, mainChannel) : channelOf(second),
     showOnLockScreen(card) {
-      // Activating twice can crash Android and stacks handlers on iOS.
-      if (ownsLockScreen) {
+      if (ownsLockScreen && !card && platform === 'android') {
+        // Nothing else ends the notification. On iOS, the next activation would stack handlers.
+        main.clearLockScreenControls();
+        ownsLockScreen = false;
+      } else if (ownsLockScreen) {
+        // Activating twice can crash Android.
         main.updateLockScreenMetadata(card ?? { title: 'Fanoos', artist: '' });
       } else if (card) {
         // iOS would take a source that hasn't loaded yet for a live stream.

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import type { BackupExclusion } from '../../modules/backup-exclusion';
 import type { Files, Folder } from './folders';
 
 function deviceFolder(directory: () => Directory): Folder {
@@ -25,11 +26,25 @@ function deviceFolder(directory: () => Directory): Folder {
   };
 }
 
+const directories = {
+  catalog: () => new Directory(Paths.document, 'catalog'),
+  downloads: () => new Directory(Paths.document, 'downloads'),
+  cache: () => new Directory(Paths.cache, 'sounds'),
+  recordings: () => new Directory(Paths.document, 'recordings'),
+};
+
+/** For every launch: that covers the folders of earlier releases, and a try that failed. */
+export function keepOutOfBackups(backups: BackupExclusion) {
+  void Promise.allSettled(
+    Object.values(directories).map((directory) => backups.excludeFolder(directory().uri)),
+  );
+}
+
 export const deviceFiles: Files = {
-  catalog: deviceFolder(() => new Directory(Paths.document, 'catalog')),
-  downloads: deviceFolder(() => new Directory(Paths.document, 'downloads')),
-  cache: deviceFolder(() => new Directory(Paths.cache, 'sounds')),
-  recordings: deviceFolder(() => new Directory(Paths.document, 'recordings')),
+  catalog: deviceFolder(directories.catalog),
+  downloads: deviceFolder(directories.downloads),
+  cache: deviceFolder(directories.cache),
+  recordings: deviceFolder(directories.recordings),
   freeBytes: async () => Paths.availableDiskSpace ?? null,
   async clearImageCaches() {
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);

@@ -14,7 +14,7 @@ import { defaultSwitches } from '../../../../dev/switches';
 import { createManualClock } from './manual-clock';
 import { createMemoryFiles, createMemoryStorage, createSignal } from './memory-devices';
 import { nodeCryptography } from './node-cryptography';
-import { SimulatedPlayer } from './simulated-player';
+import { SimulatedAudio } from './simulated-audio';
 
 const { setImmediate: nextTurn } = require('node:timers/promises');
 
@@ -32,7 +32,6 @@ export class Phone {
   /** What came out of the speaker, a step at a time. */
   sounded = [];
   isStalled = false;
-  isInCall = false;
   isInForeground = true;
   /** Says which streams the host fails, while it answers for everything else. */
   failsToStream = (_uri) => false;
@@ -75,22 +74,20 @@ export class Phone {
     const { getState, setState } = this.switches;
     const subscribe = (hear) => this.switches.subscribe((...s) => this.life === life && hear(...s));
     const switches = { getState, setState, subscribe };
-    this.players = [new SimulatedPlayer(this), new SimulatedPlayer(this)];
+    this.audio = new SimulatedAudio(this.platform, (uri) => this.supplyOf(uri));
+    const audio = createAudioOutput(this.audio, this.platform);
+    this.players = this.audio.players;
     [this.main, this.ambience] = this.players;
     this.foreground = createSignal();
     this.background = createSignal();
     this.foreground.on(() => Object.assign(this, { isInForeground: true }));
     this.background.on(() => Object.assign(this, { isInForeground: false }));
-    const unclaimed = [...this.players];
     const send = (url, init) => {
       this.requests.push({ url, ...init.headers });
       return this.host(url, init);
     };
     this.services = {
-      audio: createAudioOutput({
-        createAudioPlayer: () => unclaimed.shift(),
-        setAudioModeAsync() {},
-      }),
+      audio,
       clock: {
         ...this.clock,
         after: (ms, run) => this.clock.after(ms, () => this.life === life && run()),
@@ -152,15 +149,12 @@ export class Phone {
   }
 
   async startCall() {
-    this.isInCall = true;
-    this.interrupted = this.players.filter((player) => player.isSounding);
-    for (const player of this.interrupted) player.setPlaying(false);
+    this.audio.startCall();
     await this.settle();
   }
 
   async endCall() {
-    this.isInCall = false;
-    for (const player of this.interrupted) player.setPlaying(true);
+    this.audio.endCall();
     await this.settle();
   }
 

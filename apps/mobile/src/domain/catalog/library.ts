@@ -77,3 +77,9 @@ export function buildLibrary(
     chapterById,
   };
 }
+
+/** The pictures that the lock screen may show. */
+export const picturesOf = ({ stories, soundscapes, duas }: Library) => [
+  ...stories.map(({ coverPath }) => coverPath),
+  ...[...soundscapes, ...duas].map(({ picturePath }) => picturePath),
+];

@@ -10,6 +10,8 @@ const NEAR_END = 0.95;
 const MAX_SEEKS = 5;
 /** How far the last reading may lag behind a true ending. */
 const ENDING_SLACK_MS = 5 * SECOND;
+/** A stop this close to the end may be the ending, which iOS reports a moment later. */
+const AT_END_MS = 250;
 
 export interface DeckListener {
   /** `heardMs` is 0 when the position moved in silence. */
@@ -70,6 +72,12 @@ export function createDeck(channel: Channel, clock: Clock, listener: DeckListene
     });
   }
 
+  function awaitEnding() {
+    stopWatching();
+    stopWatching = clock.after(STALLED_AFTER_MS, () => become('paused'));
+    become('waiting');
+  }
+
   function pause() {
     unwatch();
     channel.pause();
@@ -121,7 +129,9 @@ export function createDeck(channel: Channel, clock: Clock, listener: DeckListene
     if (isNewSound || (expectsSound && heardMs > 0)) watch();
     last = reading;
     listener.moved(reading.positionMs, heardMs);
-    become(status.activity);
+    const isAtEnd = durationMs !== null && status.durationMs - status.positionMs < AT_END_MS;
+    if (status.activity === 'paused' && expectsSound && isAtEnd) awaitEnding();
+    else become(status.activity);
   }
 
   const unsubscribe = channel.onStatus(onStatus);

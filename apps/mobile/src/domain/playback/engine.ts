@@ -232,6 +232,7 @@ export function createEngine(services: Services, records: Records, ports: Ports)
     const { positionMs, problem } = playback();
     const track = currentTrack(playback());
     if (!track) return;
+    lockScreen.refresh();
     const isStreamedLoop = track.durationMs === null && deck.uri() !== supply.locate(track.source);
     if (isRunning(playback()) && refusal() === 'premium') {
       giveUp('premium', true);
@@ -250,7 +251,7 @@ export function createEngine(services: Services, records: Records, ports: Ports)
   function stop() {
     pause(silence);
     deck.unload();
-    audio.showOnLockScreen(null);
+    lockScreen.show(null);
   }
 
   return {

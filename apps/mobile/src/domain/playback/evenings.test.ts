@@ -24,6 +24,7 @@ const actions = {
   resume: (phone) => phone.app.player.resume(),
   seek: (phone, n) => phone.app.player.seek(n * 1200),
   lockScreen: (phone, n) => phone.main.setPlaying(n % 2 === 0),
+  headset: (phone, n) => phone.platform === 'android' && phone.ambience.setPlaying(n % 2 === 0),
   switchChild: (phone, n) => phone.app.profiles.choose(phone.childId(n % 2)),
   timer(phone, n) {
     phone.app.player.setTimer(['off', 5, 'chapter'][n % 3]);

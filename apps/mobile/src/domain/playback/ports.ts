@@ -29,10 +29,11 @@ interface Admission {
 /** Where is its file? */
 interface Supply {
   locate(source: Source): string;
-  locatePicture(path: string): string;
   isOnDevice(source: Source): boolean;
   /** Fetches a copy to keep. `Admission.onChange` fires when it has arrived. */
   keep(source: Source): void;
+  /** The same, but not worth a request while the host is lost. */
+  keepPicture(path: string): void;
   rescan(): Promise<void>;
   /** Resolves to whether the host answers now. */
   reachHost(): Promise<boolean>;
