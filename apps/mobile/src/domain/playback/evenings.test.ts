@@ -111,16 +111,22 @@ function watchFades(phone) {
 /** The least that must be booked: each unbroken run of 5 s or more, less what a kill may cost. */
 function secondsOwed(sounded) {
   const runs = [];
+  let firstUnsaved = 0;
   sounded
     .filter(({ main }) => main)
     .forEach((now, index, all) => {
       const before = all[index - 1];
-      const isUnbroken =
-        before?.main.uri === now.main.uri && now.at - before.at === 200 && !before.mayEndSession;
+      const isSameSound = before?.main.uri === now.main.uri;
+      const isUnbroken = isSameSound && now.at - before.at === 200 && !before.mayEndSession;
+      if (!isSameSound || before.wasPaused) firstUnsaved = runs.length;
       // A run's first status has no reading before it to be measured from.
       if (isUnbroken) runs[runs.length - 1] += 200;
       else runs.push(0);
-      if (now.wasKilled) runs[runs.length - 1] -= 10_000;
+      // A stall, or a command that left the sound alone, saved nothing: a kill reaches back past it.
+      let lostMs = now.wasKilled ? 10_000 : 0;
+      for (let run = runs.length - 1; run >= firstUnsaved && lostMs > 0; run--) {
+        [runs[run], lostMs] = [runs[run] - lostMs, lostMs - runs[run]];
+      }
     });
   return runs.reduce((sum, ms) => sum + (ms >= 5000 ? Math.floor(ms / 1000) : 0), 0);
 }
@@ -134,6 +140,7 @@ test('2,000 random evenings: no fade gets louder, and no time is made up, lost o
     for (const { action, n, playlist, thenSeconds } of steps) {
       const before = phone.sounded.findLast(({ main }) => main);
       if (before && !['seek', 'timer'].includes(action)) before.mayEndSession = true;
+      if (before && phone.playback.phase === 'paused') before.wasPaused = true;
       await actions[action](phone, n, playlist);
       await phone.pass(thenSeconds);
     }
