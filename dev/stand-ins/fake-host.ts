@@ -15,11 +15,21 @@ const transcript = (seconds: number): Segment[] =>
     arabic: null,
   }));
 
+const withTimedWords = (sentence: Segment): Segment => ({
+  ...sentence,
+  words: sentence.text.split(' ').map((text, index) => {
+    const startMs = sentence.startMs + index * 500;
+    return { text, startMs, endMs: startMs + 400 };
+  }),
+});
+
 function fakeFile(path: string) {
   const encode = (text: string) => new TextEncoder().encode(text);
   if (path.endsWith('.svg')) return { type: 'image/svg+xml', bytes: encode(PICTURE) };
   if (path.endsWith('.wav')) return { type: 'audio/wav', bytes: toneFile(secondsIn(path)) };
-  return { type: 'application/json', bytes: encode(JSON.stringify(transcript(secondsIn(path)))) };
+  const sentences = transcript(secondsIn(path));
+  const text = JSON.stringify(path.includes('by-word') ? sentences.map(withTimedWords) : sentences);
+  return { type: 'application/json', bytes: encode(text) };
 }
 
 const dataUris = new Map<string, string>();

@@ -3,17 +3,17 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { spawnExpo, succeed } from './expo';
 
-export type Platform = 'ios' | 'android';
+export const platforms = ['ios', 'android'] as const;
+
+export type Platform = (typeof platforms)[number];
 
 export interface Bundle {
   platform: Platform;
+  file: string;
   code: Buffer;
   /** Paths start at the repository's root: `/apps/mobile/index.tsx`. */
   sourceMap: { sources: string[]; sourcesContent: (string | null)[] };
 }
-
-/** Hermes ships no compiler for Arm Linux. */
-export const makesBytecode = process.platform !== 'linux' || process.arch === 'x64';
 
 export const megabytes = (bytes: number) => `${(bytes / 1e6).toFixed(2)} MB`;
 
@@ -24,26 +24,32 @@ export function scratchFolder(): string {
   return folder;
 }
 
-/** Builds the production bundles into a folder, which Expo empties first. */
+/** One platform's JavaScript, in a folder that `exportBundles` wrote. */
+export function bundleFile(folder: string, platform: Platform): string {
+  const { fileMetadata } = JSON.parse(readFileSync(path.join(folder, 'metadata.json'), 'utf8'));
+  return path.join(folder, fileMetadata[platform].bundle);
+}
+
+/**
+ * Builds the production bundles into a folder, which Expo empties first. They are the JavaScript
+ * that Xcode and Gradle hand to Hermes. Metro's cache holds the address, so it starts empty.
+ */
 export async function exportBundles(
-  platforms: Platform[],
+  wanted: readonly Platform[],
   address: string,
   folder: string,
+  cacheFolder = scratchFolder(),
 ): Promise<Bundle[]> {
   const args = [
-    ...['export', '--clear', '--source-maps', '--output-dir', folder],
-    ...platforms.flatMap((platform) => ['--platform', platform]),
-    ...(makesBytecode ? [] : ['--no-bytecode']),
+    ...['export', '--no-bytecode', '--no-minify', '--source-maps', '--output-dir', folder],
+    ...wanted.flatMap((platform) => ['--platform', platform]),
   ];
-  // Metro's cache is in the temp folder, and --clear must spare that of a running dev server.
-  const temp = scratchFolder();
-  const env = { EXPO_PUBLIC_API_URL: address, TMPDIR: temp, TEMP: temp };
+  const env = { EXPO_PUBLIC_API_URL: address, TMPDIR: cacheFolder, TEMP: cacheFolder };
   await succeed(spawnExpo('apps/mobile', args, env));
 
-  const read = (file: string) => readFileSync(path.join(folder, file));
-  const { fileMetadata } = JSON.parse(read('metadata.json').toString());
-  return platforms.map((platform) => {
-    const file: string = fileMetadata[platform].bundle;
-    return { platform, code: read(file), sourceMap: JSON.parse(read(`${file}.map`).toString()) };
+  return wanted.map((platform) => {
+    const file = bundleFile(folder, platform);
+    const sourceMap = JSON.parse(readFileSync(`${file}.map`, 'utf8'));
+    return { platform, file, code: readFileSync(file), sourceMap };
   });
 }

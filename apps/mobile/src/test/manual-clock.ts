@@ -8,15 +8,15 @@ export function createManualClock(start: string) {
     timersFrozen: false,
     now: () => offset + monotonic,
     monotonic: () => monotonic,
-    after(ms, run) {
+    after(ms: number, run: () => void) {
       const timer = { at: monotonic + ms, run };
       timers.add(timer);
       return () => void timers.delete(timer);
     },
-    setTime(time) {
+    setTime(time: string | number) {
       offset = new Date(time).getTime() - monotonic;
     },
-    advance(ms) {
+    advance(ms: number) {
       monotonic += ms;
       if (this.timersFrozen) return;
       for (const timer of [...timers])

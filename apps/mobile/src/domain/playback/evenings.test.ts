@@ -32,9 +32,8 @@ const actions = {
     if (phone.sounded.length > 0) phone.sounded.at(-1).isFading = false;
   },
   kill(phone) {
-    if (phone.sounded.length > 0 && phone.playback.phase !== 'paused') {
-      phone.sounded.findLast(({ main }) => main).wasKilled = true;
-    }
+    const last = phone.sounded.findLast(({ main }) => main);
+    if (last && phone.playback.phase !== 'paused') last.wasKilled = true;
     return phone.launch();
   },
   async relaunch(phone) {

@@ -5,7 +5,7 @@ import { ContactSection } from '@/features/contact/ContactSection';
 const about = {
   'What stays on this device': [
     'Names, ages, bedtimes, progress and reports are kept here and sent nowhere. The PIN is kept only as a salted hash.',
-    'Fanoos has no accounts, no ads, no analytics and no tracking. On an iPhone or iPad, your own device backup may include its downloads.',
+    'Fanoos has no accounts, no ads, no analytics and no tracking. Its data and downloads stay out of your device’s backups.',
   ],
   'What our server can see': [
     'The app asks our server for the list of stories and for their sound, text and pictures. Like any website, the server sees the internet address that asks and the file it asks for. It keeps no record of either, and sets no cookie.',
