@@ -31,6 +31,7 @@ export const animationGlobals = (device: Device) => ({
   __reanimatedModuleProxy: strict(device, 'Reanimated', {
     ...ignoring('configureLayoutAnimationBatch', 'setDynamicFeatureFlag'),
     ...ignoring('markNodeAsRemovable', 'unmarkNodeAsRemovable'),
+    ...ignoring('setViewStyle', 'runCSSTransition', 'unregisterCSSTransition'),
     getSettledUpdates: () => [],
     getStaticFeatureFlag: () => false,
   }),

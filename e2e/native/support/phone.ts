@@ -52,12 +52,13 @@ export class Phone {
     return this.app.audio.players[0]?.lockScreenCard;
   }
 
-  touch(role: string, name: Name) {
+  async touch(role: string, name: Name, { heldSeconds = 0 } = {}) {
     const view = find(this.views, role, name);
     const timestamp = this.device.clock.monotonic();
     const finger = { identifier: 0, target: view.tag, pageX: 5, pageY: 5, timestamp };
     const event = { ...finger, changedTouches: [finger] };
     this.app.surface.send(view, 'topTouchStart', { ...event, touches: [finger] });
+    await this.pass(heldSeconds);
     this.app.surface.send(view, 'topTouchEnd', { ...event, touches: [] });
     return this.pass(BEAT_SECONDS);
   }

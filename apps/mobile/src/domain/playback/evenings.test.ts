@@ -118,8 +118,8 @@ function secondsOwed(sounded) {
       const isSameSound = before?.main.uri === now.main.uri;
       const isUnbroken = isSameSound && now.at - before.at === 200 && !before.mayEndSession;
       if (!isSameSound || before.wasPaused) firstUnsaved = runs.length;
-      // A run's first status has no reading before it to be measured from.
-      if (isUnbroken) runs[runs.length - 1] += 200;
+      // A run's first status has no reading before it to be measured from, nor has a seek's.
+      if (isUnbroken) runs[runs.length - 1] += before.wasSought ? 0 : 200;
       else runs.push(0);
       // A stall, or a command that left the sound alone, saved nothing: a kill reaches back past it.
       let lostMs = now.wasKilled ? 10_000 : 0;
@@ -140,6 +140,7 @@ test('2,000 random evenings: no fade gets louder, and no time is made up, lost o
       const before = phone.sounded.findLast(({ main }) => main);
       if (before && !['seek', 'timer'].includes(action)) before.mayEndSession = true;
       if (before && phone.playback.phase === 'paused') before.wasPaused = true;
+      if (before && action === 'seek') before.wasSought = true;
       await actions[action](phone, n, playlist);
       await phone.pass(thenSeconds);
     }
