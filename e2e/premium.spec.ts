@@ -20,7 +20,7 @@ test('check 2: a locked story asks for the PIN, then lists four plans, and buyin
     /Lifetime.*\$/,
   ]);
   const locked = (await app.manifest()).stories.filter(({ isFree }) => !isFree);
-  await expect(app.text(`${locked.length} more stories`)).toBeVisible();
+  await expect(app.text(`and ${locked.length - 1} more stories`)).toBeVisible();
 
   await app.choose(/^Yearly/);
   await app.tap('Buy for $34.99', 'Confirm');

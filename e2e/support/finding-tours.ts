@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { type Fanoos, YUSUF } from './fanoos';
+import { type Fanoos, PREMIUM_STORY, YUSUF } from './fanoos';
 
 /** The published stories, gathered and dated by the tour, so that it needs no others. */
 async function gatherStories(app: Fanoos) {
@@ -48,5 +48,35 @@ export const findingTours = {
     await app.tap(/^Nuh and the Great Ship/);
     await app.button(/^Sulayman/).scrollIntoViewIfNeeded();
     await see('other-tellings');
+  },
+
+  async 'the parent’s library'(app: Fanoos, see) {
+    await app.start({ children: [{}, YUSUF] });
+    await app.openParentZone();
+    await app.tap(/^Library/);
+    await see('library');
+    await app.tap(/^Nuh and the Great Ship/);
+    await app.role('switch', /^Hide from Amina/).click();
+    await see('library-story');
+    await app.tap(/Micro/);
+    await expect(app.role('region', 'Story text')).toContainText('Nuh');
+    await see('library-text');
+    await app.tap('Close', 'Back');
+    await app.choose('Hidden');
+    await expect(app.button(/Hidden from Amina$/)).toHaveCount(1);
+    await see('library-hidden');
+    await app.choose('Du’as');
+    await app.tap(/^When I lie down/);
+    await see('library-dua');
+    await app.tap('Close');
+
+    await app.role('searchbox').fill(PREMIUM_STORY);
+    await app.tap(/Premium$/, 'Hear 30 seconds');
+    await app.expectSound();
+    await see('library-preview');
+    await app.setVisibility('hidden');
+    await app.expectSilence();
+    await app.page.goto('/story/nuh-ship');
+    await expect(app.heading('Nothing is here')).toBeVisible();
   },
 };

@@ -7,20 +7,26 @@ import { layout, SHORT_HEIGHT, space } from '@/theme/scale';
 import { Screen } from './Screen';
 
 const GROUND = sceneGrounds.welcome;
+const ACTION_HEIGHT = 58 + 2 * space.xl;
 
 interface ScenePageProps {
   scene: keyof typeof scenes;
   action: ReactNode;
+  /** On a short screen, the picture shrinks to leave the words this much. */
+  wordsHeight?: number;
   children: ReactNode;
 }
 
 /** A large picture that melts into a few words and one button: above them, or beside them. */
-export function ScenePage({ scene, action, children }: ScenePageProps) {
+export function ScenePage({ scene, action, wordsHeight = 0, children }: ScenePageProps) {
   const { width, height } = useWindowDimensions();
   const isWide = width > height;
   const picture = isWide
     ? { width: width / 2 }
-    : { height: height * (height < SHORT_HEIGHT ? 0.48 : 0.56) };
+    : {
+        height: height * (height < SHORT_HEIGHT ? 0.48 : 0.56),
+        maxHeight: height - wordsHeight - ACTION_HEIGHT,
+      };
   return (
     <Screen sky={GROUND} ground={GROUND} bleeds={['top']}>
       <View style={[layout.fill, isWide && styles.sideBySide]}>

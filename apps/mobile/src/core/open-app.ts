@@ -20,6 +20,7 @@ import { isRunning } from '@/domain/playback/playback';
 import { createPlayer } from '@/domain/playback/player';
 import { createPremium } from '@/domain/premium/premium';
 import { createStoreVisits } from '@/domain/premium/store-visits';
+import { createPreview } from '@/domain/preview/preview';
 import { SECOND } from '@/lib/numbers';
 import { derive } from '@/lib/watchable';
 import type { Services } from '@/services/services';
@@ -81,6 +82,7 @@ export async function openApp(services: Services) {
     books: createBookkeeper(meter, progress),
   });
 
+  const preview = createPreview(services, { circumstances, gate, media, player });
   const learning = createLearning(services, records);
   const finding = createFinding(records, {
     circumstances,
@@ -178,6 +180,7 @@ export async function openApp(services: Services) {
     now,
     player,
     premium,
+    preview,
     profiles,
     progress,
     screens,
@@ -191,6 +194,7 @@ export async function openApp(services: Services) {
     async close() {
       for (const stop of [...subscriptions, stopTicking, gate.stop, screens.stop]) stop();
       player.close();
+      preview.close();
       await Promise.all([catalog.close(), downloads.stop(), media.stop()]);
       await records.close();
     },

@@ -29,6 +29,8 @@ export interface AudioOutput {
   main: Channel;
   /** The soundscape under a story. */
   ambience: Channel;
+  /** One more, for sound that is no child's. It lasts as long as the app. */
+  addChannel(): Channel;
   /** The first call must come in the foreground. Null takes the card, or its title, off. */
   showOnLockScreen(card: ExpoAudio.AudioMetadata | null): void;
 }
@@ -152,6 +154,7 @@ export function createAudioOutput(library: AudioLibrary, platform: PlatformOSTyp
   return {
     main: mainChannel,
     ambience: platform === 'android' ? secondChannelOf(second, mainChannel) : channelOf(second),
+    addChannel: () => channelOf(library.createAudioPlayer(null, options)),
     showOnLockScreen(card) {
       if (ownsLockScreen && !card && platform === 'android') {
         // Nothing else ends the notification. On iOS, the next activation would stack handlers.

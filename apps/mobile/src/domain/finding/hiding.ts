@@ -1,5 +1,6 @@
 import type { Story } from '@fanoos/catalog';
 import * as z from 'zod/mini';
+import { createStore } from 'zustand/vanilla';
 import { type Library, withoutStories } from '@/domain/catalog/library';
 import { layerOf, type Profile } from '@/domain/family/profile';
 import type { Profiles } from '@/domain/family/profiles';
@@ -24,16 +25,30 @@ export function whyHidden(story: Story, child: Profile, { storyIds, hidesOtherLa
   return storyIds.includes(story.id) ? 'story' : null;
 }
 
-export type Hiding = ReturnType<typeof createHiding>;
-
 /** What a parent keeps from each child. Changes resolve to whether they were saved. */
 export function createHiding(records: Records, library: Watchable<Library>, profiles: Profiles) {
   const hidden = (childId: string) => records.childCell(childId, hiddenRecord, nothingHidden);
-  const change = (childId: string, changes: Partial<Hidden>) =>
-    hidden(childId).save({ ...hidden(childId).getState(), ...changes });
+  const timesChanged = createStore(() => 0);
+
+  function change(childId: string, changes: Partial<Hidden>) {
+    const saved = hidden(childId).save({ ...hidden(childId).getState(), ...changes });
+    timesChanged.setState((times) => times + 1, true);
+    return saved;
+  }
+
+  function childrenByStory(): ReadonlyMap<string, Profile[]> {
+    const keptFrom = (story: Story) =>
+      profiles.all
+        .getState()
+        .filter((child) => whyHidden(story, child, hidden(child.id).getState()));
+    const entries = library.getState().stories.map((story) => [story.id, keptFrom(story)] as const);
+    return new Map(entries.filter(([, children]) => children.length > 0));
+  }
 
   return {
     hidden,
+    /** The children that each hidden story is kept from, by its id. */
+    hiddenFrom: derive([library, profiles.all, timesChanged], childrenByStory),
 
     /** All that a child is shown or played comes from here, so a hidden story is nowhere. */
     libraryOf: remembered((childId: string) =>

@@ -1,4 +1,5 @@
-import type { Library } from '@/domain/catalog/library';
+import { type Library, secondsOf } from '@/domain/catalog/library';
+import { HOUR, SECOND } from '@/lib/numbers';
 import { counted } from '@/lib/wording';
 import type { Plan, PlanOffer } from '@/services/purchases';
 import type { PurchaseRequest } from './approvals';
@@ -46,21 +47,20 @@ export function yearlySaving(offers: PlanOffer[]): number | null {
   return saving >= LEAST_SAVING ? saving : null;
 }
 
-/** What Premium adds, counted from the catalog. */
-export function benefitsOf({ stories, soundscapes, duas }: Library) {
-  const locked = (items: { isFree: boolean }[]) => items.filter(({ isFree }) => !isFree).length;
-  const more = [
-    { icon: 'book-outline', count: locked(stories), one: 'story', many: 'stories' },
-    { icon: 'rainy-outline', count: locked(soundscapes), one: 'soundscape', many: 'soundscapes' },
-    { icon: 'sparkles-outline', count: locked(duas), one: 'du’a', many: 'du’as' },
-  ] as const;
-  return [
-    ...more
-      .filter(({ count }) => count > 0)
-      .map(({ icon, count, one, many }) => ({
-        icon,
-        text: counted(count, `more ${one}`, `more ${many}`),
-      })),
-    { icon: 'arrow-down-circle-outline', text: 'Offline downloads' } as const,
-  ];
+/** What Premium adds beside the story that was tapped, counted from the catalog. */
+export function benefitsOf(library: Library, tapped?: { id: string }) {
+  const locked = <Item extends { isFree: boolean }>(items: Item[]) =>
+    items.filter(({ isFree }) => !isFree);
+  const stories = locked(library.stories);
+  const ms = secondsOf(stories.flatMap(({ chapters }) => chapters.full)) * SECOND;
+  const some = (count: number, one: string) => (count > 0 ? [counted(count, one)] : []);
+  return {
+    stories: stories.filter(({ id }) => id !== tapped?.id),
+    extras: [
+      ...some(Math.floor(ms / HOUR), 'more hour'),
+      ...some(locked(library.soundscapes).length, 'soundscape'),
+      ...some(locked(library.duas).length, 'du’a'),
+      'Offline downloads',
+    ],
+  };
 }

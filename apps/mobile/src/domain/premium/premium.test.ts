@@ -68,13 +68,12 @@ test('a lapse stops a premium soundscape, which has no end of its own', async ()
 });
 
 test('what Premium adds is counted from the catalog', async () => {
-  const phone = await Phone.withFamily();
-  expect(benefitsOf(phone.app.library.getState()).map(({ text }) => text)).toEqual([
-    '1 more story',
-    '1 more soundscape',
-    '1 more du’a',
-    'Offline downloads',
-  ]);
+  const library = (await Phone.withFamily([{}], { chapterSec: 3500 })).app.library.getState();
+  expect(benefitsOf(library)).toMatchObject({
+    stories: [{ id: 'well' }],
+    extras: ['2 more hours', '1 soundscape', '1 du’a', 'Offline downloads'],
+  });
+  expect(benefitsOf(library, { id: 'well' }).stories).toEqual([]);
 });
 
 test('Restore stands over a recheck that the store’s sign-in set off', async () => {

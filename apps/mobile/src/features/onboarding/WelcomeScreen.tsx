@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { ScenePage } from '@/components/ScenePage';
 import { Type } from '@/components/Type';
+import { HowItIsMade } from '@/features/catalog/HowItIsMade';
 import { layout, space } from '@/theme/scale';
 
 const promises = [
@@ -16,6 +17,7 @@ export function WelcomeScreen() {
   return (
     <ScenePage
       scene="welcome"
+      wordsHeight={250}
       action={
         <Button label="Set up for your family" onPress={() => router.navigate('/choose-pin')} />
       }
@@ -36,12 +38,14 @@ export function WelcomeScreen() {
           </View>
         ))}
       </View>
+      <HowItIsMade centred style={styles.making} />
     </ScenePage>
   );
 }
 
 const styles = StyleSheet.create({
   tagline: { maxWidth: 288 },
-  promises: { justifyContent: 'center', columnGap: space.md, marginTop: space.lg },
+  promises: { justifyContent: 'center', columnGap: space.md, marginTop: space.sm },
+  making: { marginTop: space.sm },
   promise: { gap: space.xs },
 });

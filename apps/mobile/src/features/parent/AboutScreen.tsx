@@ -1,8 +1,12 @@
 import { Passages } from '@/components/Card';
 import { Page } from '@/components/Page';
+import { useApp, useStore } from '@/core/app-context';
+import { type Credited, hasSyntheticVoice, howAllIsMade } from '@/domain/catalog/credits';
 import { ContactSection } from '@/features/contact/ContactSection';
 
-const about = {
+const VOICE_CREDIT = 'Synthetic voice: Kokoro-82M by hexgrad, under the Apache 2.0 licence.';
+
+const about = (published: Credited) => ({
   'What stays on this device': [
     'Names, ages, bedtimes, progress and reports are kept here and sent nowhere. The PIN is kept only as a salted hash.',
     'Fanoos has no accounts, no ads, no analytics and no tracking. Its data and downloads stay out of your device’s backups.',
@@ -12,22 +16,23 @@ const about = {
     'Purchases go through the App Store or Google Play. We never see your name or card.',
   ],
   'How the stories are made': [
-    'The scripts are written by an AI model from the Qur’an and hadith passages that each story cites, and checked against them by a model. No scholar has reviewed them yet.',
-    'The voices are synthetic. Their Arabic has an accent, so du’as are best learned together with you. The Qur’an is retold in English, and never recited by a synthetic voice.',
+    ...howAllIsMade(published),
+    'The Qur’an is retold in English, and never recited by a synthetic voice. Library names the narrator and reviewer of each story and du’a.',
     'The pictures show no people. The soundscapes are made by computer and hold no music.',
   ],
   Credits: [
-    'Voice: Kokoro-82M by hexgrad, under the Apache 2.0 licence.',
+    ...(hasSyntheticVoice(published) ? [VOICE_CREDIT] : []),
     'Type: Fraunces, Nunito and Noto Naskh Arabic, under the SIL Open Font Licence. Icons: Ionicons, under the MIT licence.',
     'Sources were checked against the Tanzil Qur’an data, Hisn al-Muslim, and the hadith-api, hadith-json and Open-Hadith-Data collections.',
   ],
-};
+});
 
 export function AboutScreen() {
+  const manifest = useStore(useApp().catalog.cached)?.manifest;
   return (
     <Page title="About and privacy">
       <ContactSection />
-      <Passages passages={about} />
+      <Passages passages={about(manifest ?? { stories: [], duas: [] })} />
     </Page>
   );
 }

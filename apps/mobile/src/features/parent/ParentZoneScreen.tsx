@@ -66,6 +66,16 @@ export function ParentZoneScreen() {
       <ThisWeek childId={restingChild?.id} />
       <ChildrenSection />
       <BedtimeSection />
+      <Section title="Stories">
+        <RowCard>
+          <Row
+            icon="library-outline"
+            title="Library"
+            detail="Hear, read or hide any story"
+            onPress={opens('/parent/library')}
+          />
+        </RowCard>
+      </Section>
       <Section title="This device">
         <RowCard>
           <Row

@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { Page } from '@/components/Page';
 import { BackButton } from '@/components/TopBar';
 import { canBuy, suggestedOffer } from '@/domain/premium/offer-rules';
+import { HowItIsMade } from '@/features/catalog/HowItIsMade';
 import type { Plan } from '@/services/purchases';
 import { usePalette } from '@/theme/palettes';
 import { Benefits } from './Benefits';
@@ -39,6 +40,7 @@ export function PaywallScreen() {
       )}
       {offers === 'unavailable' && <UnavailableBanner onRetry={reload} />}
       {listed.length > 0 && <PlanList offers={listed} chosen={chosen} onPick={setPicked} />}
+      <HowItIsMade />
       <SmallPrint />
     </Page>
   );

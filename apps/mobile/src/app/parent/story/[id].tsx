@@ -1,1 +1,1 @@
-export { StoryNotesScreen as default } from '@/features/report/StoryNotesScreen';
+export { StoryNotesScreen as default } from '@/features/parent-library/StoryNotesScreen';

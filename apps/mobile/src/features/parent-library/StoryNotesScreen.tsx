@@ -6,7 +6,12 @@ import { Type } from '@/components/Type';
 import { NotFoundScreen } from '@/features/catalog/NotFoundScreen';
 import { useLibrary } from '@/features/catalog/useLibrary';
 import { Picture } from '@/features/media/Picture';
+import { PreviewButton } from '@/features/preview/PreviewButton';
 import { layout } from '@/theme/scale';
+import { CreditsSection } from './CreditsSection';
+import { HideStory } from './HidingControls';
+import { layerAndLength } from './LibraryRow';
+import { StoryText } from './StoryText';
 
 export function StoryNotesScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -17,6 +22,9 @@ export function StoryNotesScreen() {
       <View style={layout.row}>
         <Picture path={story.coverPath} size={104} />
         <View style={layout.fill}>
+          <Type variant="overline" tone="quiet">
+            {layerAndLength(story)}
+          </Type>
           <Type variant="strong" tone="done">
             {story.value}
           </Type>
@@ -25,15 +33,20 @@ export function StoryNotesScreen() {
           </Type>
         </View>
       </View>
+      <PreviewButton story={story} />
+      {story.note && <Passages passages={{ 'Good to know': [story.note] }} />}
+      <HideStory story={story} />
       <Section title="To talk over">
         <Card>
           <Type variant="heading">{story.question}</Type>
         </Card>
       </Section>
+      <StoryText story={story} />
       <Passages passages={{ Sources: story.sources }} />
-      <Type variant="caption" tone="quiet">
-        The script is model-written from these sources. No scholar has reviewed it yet.
-      </Type>
+      <CreditsSection
+        credits={story}
+        note="The script is written by an AI model from these sources."
+      />
     </Page>
   );
 }

@@ -1,0 +1,1 @@
+export { ParentLibraryScreen as default } from '@/features/parent-library/ParentLibraryScreen';
