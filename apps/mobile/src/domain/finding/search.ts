@@ -13,6 +13,7 @@ import { fullestKind } from './viewpoint';
 
 export const MAX_QUERY_LENGTH = 80;
 const MOST_SUGGESTED = 8;
+const LONGEST_SUGGESTION = 18;
 
 export type Item = LibraryStory | Dua;
 
@@ -84,7 +85,8 @@ export function inChildsOrder(found: Findings, layer: AgeLayer, circumstances: C
 }
 
 export function suggestionsFrom(stories: LibraryStory[]) {
-  const some = (words: string[]) => [...new Set(words.filter(Boolean))].slice(0, MOST_SUGGESTED);
+  const isShort = ({ length }: string) => length > 0 && length <= LONGEST_SUGGESTION;
+  const some = (words: string[]) => [...new Set(words.filter(isShort))].slice(0, MOST_SUGGESTED);
   return {
     figures: some(stories.map(({ figure }) => figure)),
     values: some(stories.map(({ value }) => value)),

@@ -57,7 +57,7 @@ function HideLayerRow({ child }: { child: Profile }) {
   return (
     <SwitchRow
       title={`Hide ${others} from ${name}`}
-      detail="Those still to come too"
+      detail="Also any that are added later"
       isOn={hidden.hidesOtherLayer}
       onPress={() => hiding.hideOtherLayer(child.id, !hidden.hidesOtherLayer).then(warnUnlessSaved)}
     />
