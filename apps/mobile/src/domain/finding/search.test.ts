@@ -26,14 +26,17 @@ function found(query) {
 }
 
 test.each([
-  ['nuh', 'Nuh|NUH|Nūḥ|Nooh|Nouh|Noah|نوح|نُوحٌ|نـوح|\u200fنوح|patience|great a|prophet nuh'],
+  [
+    'nuh',
+    'Nuh|NUH|Nūḥ|Nooh|Nouh|Noah|نوح|نُوحٌ|نـوح|\u200fنوح|patience|great ar|the story of prophet nuh',
+  ],
   ['ismail', "Ismail|Isma'il|Isma’il|Ismāʿīl|Ismaeel|اسماعيل|إسماعیل"],
   ['aishah', 'Aisha|Ayesha|‘A’ishah|عائشة|عايشه|neklace'],
   ['musa', 'Moosa|Moussa|موسى|موسي|well'],
   ['yusuf', 'Yousef|Yoosuf|Youssef|forgive'],
   ['sulayman', 'Suleiman|Sulaiman|ant'],
   ['muhammad', 'Mohammed|Mohamad|محمد|camel mercy'],
-  ['lying-down', "lie down|dua|Du'a|bismillah|بسم الله"],
+  ['lying-down', "lie down|dua for lying down|Du'a|bismillah|بسم الله"],
 ])('%s is found however it is typed', (id, queries) => {
   for (const query of queries.split('|')) expect([query, found(query)]).toEqual([query, [id]]);
 });

@@ -12,6 +12,7 @@ import { plainWords, soundOf } from './spelling';
 import { fullestKind } from './viewpoint';
 
 export const MAX_QUERY_LENGTH = 80;
+const FILLERS = new Set(['a', 'about', 'and', 'for', 'of', 'stories', 'story', 'the']);
 const MOST_SUGGESTED = 8;
 const LONGEST_SUGGESTION = 18;
 
@@ -64,7 +65,8 @@ export function search(library: Library, typed: string): Findings {
   const index = indexes.get(library) ?? indexOf(library);
   indexes.set(library, index);
 
-  const query = typed.slice(0, MAX_QUERY_LENGTH);
+  const words = plainWords(typed.slice(0, MAX_QUERY_LENGTH));
+  const query = words.filter((word) => !FILLERS.has(word)).join(' ') || words.join(' ');
   let hits = index.spelt.search(query);
   if (hits.length === 0) hits = index.sounded.search(query);
   if (hits.length === 0) hits = index.sounded.search(query, { fuzzy: slipsAllowedIn });
