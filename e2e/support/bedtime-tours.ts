@@ -84,7 +84,7 @@ export const bedtimeTours = {
     await app.tap('Ask a grown-up');
     await app.enterPin();
     await see('limit-choices');
-    await app.tap(/^Play bedtime once · adds \d+ minutes$/);
+    await app.tap(/^Play bedtime once · adds \d+ min$/);
     await expect(app.button(/^Step 1 of 3/)).toBeVisible();
     await app.expectSound();
   },

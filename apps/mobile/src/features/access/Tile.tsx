@@ -60,6 +60,7 @@ export function Tile(props: TileProps) {
         tone={isLit ? 'action' : 'text'}
         centred={props.isCentred}
         numberOfLines={3}
+        maxFontSizeMultiplier={width < 100 ? 1.2 : 2}
       >
         {title}
       </Type>

@@ -5,7 +5,7 @@ import { useApp, useNow } from '@/core/app-context';
 import type { Profile } from '@/domain/family/profile';
 import { useChildren } from '@/features/profiles/useChild';
 import { useHandOver } from '@/features/profiles/useHandOver';
-import { counted, isolated } from '@/lib/wording';
+import { isolated } from '@/lib/wording';
 import { editChild } from './ChildrenSection';
 
 /** The ways on from Limit Reached. */
@@ -28,7 +28,7 @@ export function LimitChoices({ child }: { child: Profile }) {
         <Button
           kind="raised"
           size="small"
-          label={`Play bedtime once · adds ${counted(bedtimeMinutes, 'minute')}`}
+          label={`Play bedtime once · adds ${bedtimeMinutes} min`}
           onPress={() => {
             bedtime.grant(child);
             handOver(child.id, 'player');
