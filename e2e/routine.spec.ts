@@ -24,6 +24,10 @@ test('bedtime is one tap and another story two more; its rain follows the slider
   await expect.poll(volumeOf(app)).toBe(0.3);
   await app.tap('Rain, Playing', 'Rain');
   await expect.poll(volumeOf(app)).toBe(0.3);
+
+  await app.tap('Open Rain', 'Pause');
+  await app.setClock('2027-01-07T20:00:00Z');
+  await expect(app.button(/^Play/)).toHaveAccessibleName('Play bedtime');
 });
 
 test('lights out is black, ignores 200 taps, and Back to sleep leads straight into it', async ({
@@ -66,7 +70,7 @@ test('a parent’s changes outlast the gate shutting, and become that child’s 
   await app.start({ catalog: 'fixed' });
   await app.setClock(EVENING);
   await app.openParentZone();
-  await app.tap(/^Amina’s bedtime/, 'Move down: A du’a', /^Rain/);
+  await app.tap(/^Amina’s bedtime/, 'Move down: A du’a to learn', /^Rain/);
   await app.choose('All night');
   await app.choose('Wind');
   await app.tap('Done', /^A story/);

@@ -52,7 +52,7 @@ test('a story that was only shown holds through a new release', async () => {
 });
 
 test('a story that is locked, gone or out of reach gives way, and other steps are left out', async () => {
-  const { phone, plan, planned, publish } = await evening({
+  const { phone, who, plan, planned, publish } = await evening({
     steps: [
       duaStep('listen', 'last-words'),
       storyStep('micro', 'fixed', 'well'),
@@ -62,6 +62,7 @@ test('a story that is locked, gone or out of reach gives way, and other steps ar
   const obstacles = () => plan().map(({ obstacle }) => obstacle);
   expect(planned()).toEqual(['milk-micro']);
   expect(obstacles()).toEqual(['premium', 'premium', 'premium']);
+  phone.app.bedtime.tonight.hold(who(), plan());
 
   await phone.set({ subscription: 'yearly' });
   expect(planned()).toEqual(['last-words', 'well-micro', 'ocean']);

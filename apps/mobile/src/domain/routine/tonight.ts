@@ -64,10 +64,11 @@ export function createTonight(clock: Clock, records: Records, situations: Situat
       return routine(child.id).save(checked);
     },
 
-    /** Keeps what the child has been shown. A pick that is out of reach for now comes back. */
+    /** Keeps what the child has been shown, but no stand-in: what it stands in for may come back. */
     hold(child: Profile, shown: Plan) {
       const held = choices(child).picks;
-      const picks = { ...picksOf(shown), ...held };
+      const asked = shown.map((part) => (part.obstacle ? { ...part, pick: undefined } : part));
+      const picks = { ...picksOf(asked), ...held };
       if (!shallow(picks, held)) note(child, { picks });
     },
 
