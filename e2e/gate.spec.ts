@@ -96,7 +96,8 @@ test('"Forgot PIN?" deletes everything, downloads and cached sounds too', async 
   await app.tap('Download', 'Downloaded', 'Back');
   await app.role('tab', 'Soundscapes').click();
   await app.tap('Rain');
-  await expect.poll(fileCount).toEqual([7, 1]);
+  // The rain is cached with its cover, for the lock screen.
+  await expect.poll(fileCount).toEqual([7, 2]);
 
   await app.tap('Parent Zone', 'Forgot PIN?');
   await answerGrownUpQuestion(app);
