@@ -27,7 +27,7 @@ test('check 2: a locked story asks for the PIN, then lists four plans, and buyin
   await expect(app.heading('Adam and the First Salam')).toBeVisible();
   await app.tap('Play');
   await app.expectSound();
-  await app.tap('Close player', 'Back', 'Parent Zone');
+  await app.tap('Close player', 'Back', 'Back', 'Parent Zone');
   await expect(app.heading('For grown-ups')).toBeVisible();
 });
 

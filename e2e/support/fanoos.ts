@@ -133,20 +133,22 @@ export class Fanoos {
   /** By its link, since what Home shows depends on the library, the child and the hour. */
   async openStory(title: string) {
     const { stories } = await this.manifest();
+    // A link is lost on an app that is still starting.
+    await expect(this.role('heading').first()).toBeVisible();
     await this.followLink(`/story/${stories.find((story) => story.title === title).id}`);
     await expect(this.heading(title)).toBeVisible();
   }
 
   async playStory(title: string) {
     await this.openStory(title);
-    await this.tap('Play');
+    await this.button('Play').first().click();
     await this.expectSound();
   }
 
   /** Ends on the paywall, with the story's page behind it. */
   async askForLockedStory() {
     await this.openStory(PREMIUM_STORY);
-    await this.tap('Play');
+    await this.button('Play').first().click();
     await this.enterPin();
   }
 
