@@ -7,6 +7,7 @@ import { createAudioOutput } from '@/services/audio';
 import { deviceCryptography } from '@/services/cryptography';
 import { deviceFiles } from '@/services/files';
 import { deviceLifecycle } from '@/services/lifecycle';
+import { deviceLocale } from '@/services/locale';
 import { createDeviceNetwork } from '@/services/network';
 import { deviceSecrets } from '@/services/secrets';
 import type { Services } from '@/services/services';
@@ -57,6 +58,7 @@ export const services: Services = {
     freeBytes: async () => (switches.getState().isDiskFull ? 0 : files.freeBytes()),
   },
   lifecycle: deviceLifecycle,
+  locale: deviceLocale,
   network: switchedNetwork(network, switches),
   // The store has a switch of its own, so the content host's doesn't reach it.
   purchases: createStorePurchases(store, { isOnline: network.isConnected, clock }),

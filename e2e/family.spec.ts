@@ -140,11 +140,34 @@ test('check 9: deleting a profile takes its learned du’as, and no one else’s
   await expect(learned).not.toBeChecked();
 });
 
-test('deleting the last child returns to the first-profile step', async ({ app }) => {
+test('deleting the last child returns to the first-profile step, which leads to the Parent Zone', async ({
+  app,
+}) => {
   await app.start();
   await app.openParentZone();
   await app.tap(/^Amina, 5/, 'Delete profile', 'Delete');
   await expect(app.heading('Add your child')).toBeVisible();
+  await app.tap('Parent Zone');
+  await expect(app.button(/^Delete all data/)).toBeVisible();
+  await app.tap(/^Subscription/, 'Back', 'Done');
+  await app.role('textbox', 'Name').fill('Zayd');
+  await app.tap('Save', 'Zayd', 'Parent Zone');
+  await expect(app.heading('For grown-ups')).toBeVisible();
+});
+
+test('every tap beside a wheel counts, and the wheel itself turns', async ({ app, page }) => {
+  const wheel = app.role('slider', 'Daily limit');
+  await app.start({ children: [{ dailyLimitMin: 30 }] });
+  await app.openParentZone();
+  await app.tap(/^Amina, 5/);
+  for (let taps = 0; taps < 4; taps++) {
+    await app.tap('Less time');
+    await page.waitForTimeout(300);
+  }
+  await expect(wheel).toHaveAttribute('aria-valuetext', '10 min');
+  await wheel.hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(wheel).toHaveAttribute('aria-valuetext', '240 min');
 });
 
 test('the form shows errors at the field, and asks before losing what was typed', async ({

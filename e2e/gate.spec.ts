@@ -127,7 +127,7 @@ test('a parent can ask for the PIN to switch child', async ({ app }) => {
   await app.openParentZone();
   await app.tap(/^Amina, 5/);
   await app.role('checkbox').click();
-  await app.tap('Back', 'Done', 'Switch child', 'Yusuf');
+  await app.tap('Save', 'Done', 'Switch child', 'Yusuf');
   await app.enterPin();
   await expect(app.heading('Yusuf')).toBeVisible();
   await app.tap('Parent Zone');

@@ -8,6 +8,7 @@ import { createContentHost } from '@/services/content';
 import { deviceCryptography } from '@/services/cryptography';
 import { deviceFiles, keepOutOfBackups } from '@/services/files';
 import { deviceLifecycle } from '@/services/lifecycle';
+import { deviceLocale } from '@/services/locale';
 import { createDeviceNetwork } from '@/services/network';
 import { deviceSecrets } from '@/services/secrets';
 import type { Services } from '@/services/services';
@@ -33,6 +34,7 @@ const services: Services = {
   cryptography: deviceCryptography,
   files: deviceFiles,
   lifecycle: deviceLifecycle,
+  locale: deviceLocale,
   network,
   purchases: createStorePurchases(storeBilling, {
     isOnline: network.isConnected,

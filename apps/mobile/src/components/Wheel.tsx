@@ -1,5 +1,5 @@
 import WheelPicker from '@quidone/react-native-wheel-picker';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { typeStyles } from '@/theme/fonts';
 import { usePalette } from '@/theme/palettes';
@@ -26,12 +26,21 @@ export function Wheel<T>({ label, options, value, onChange, lessLabel, moreLabel
     const option = options[row];
     if (option) onChange(option.value);
   };
+  // The wheel also reports the end of its own glide to a value, which a later step may have left.
+  const isTurnedByHand = useRef(false);
+  const takeHold = () => {
+    isTurnedByHand.current = true;
+  };
+  const step = (direction: number) => {
+    isTurnedByHand.current = false;
+    choose(index + direction);
+  };
   const slider = adjustableProps({
     label,
     value: index,
     max: options.length - 1,
     valueText: options[index]?.label ?? '',
-    onStep: (direction) => choose(index + direction),
+    onStep: step,
   });
 
   return (
@@ -41,14 +50,14 @@ export function Wheel<T>({ label, options, value, onChange, lessLabel, moreLabel
         label={lessLabel}
         icon="remove"
         disabled={index <= 0}
-        onPress={() => choose(index - 1)}
+        onPress={() => step(-1)}
       />
       <View {...slider} style={layout.fill}>
-        <View aria-hidden>
+        <View aria-hidden onTouchStart={takeHold} onPointerEnter={takeHold}>
           <WheelPicker
             data={rows}
             value={isPlaced ? index : 0}
-            onValueChanged={({ index: row }) => choose(row)}
+            onValueChanged={({ index: row }) => isTurnedByHand.current && choose(row)}
             itemHeight={44}
             visibleItemCount={3}
             itemTextStyle={{ fontFamily: typeStyles.strong.fontFamily, color: palette.text }}
@@ -65,7 +74,7 @@ export function Wheel<T>({ label, options, value, onChange, lessLabel, moreLabel
         label={moreLabel}
         icon="add"
         disabled={index >= options.length - 1}
-        onPress={() => choose(index + 1)}
+        onPress={() => step(1)}
       />
     </Card>
   );

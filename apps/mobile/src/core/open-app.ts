@@ -13,6 +13,7 @@ import { createDailyLimit } from '@/domain/listening/limit';
 import { createMeter } from '@/domain/listening/meter';
 import { createProgress } from '@/domain/listening/progress';
 import { openMedia } from '@/domain/media/media';
+import { createPictureRetries } from '@/domain/media/picture-retries';
 import { createSupply } from '@/domain/media/supply';
 import { createTranscriptLoader } from '@/domain/media/transcripts';
 import { createGate } from '@/domain/pin/gate';
@@ -83,6 +84,7 @@ export async function openApp(services: Services) {
   });
 
   const preview = createPreview(services, { circumstances, gate, media, player });
+  const pictureRetries = createPictureRetries(clock, catalog);
   const learning = createLearning(services, records);
   const finding = createFinding(records, {
     circumstances,
@@ -176,8 +178,10 @@ export async function openApp(services: Services) {
     library,
     limit,
     loadTranscript: createTranscriptLoader(clock, media),
+    locale: services.locale,
     media,
     now,
+    pictureRetries,
     player,
     premium,
     preview,
@@ -193,6 +197,7 @@ export async function openApp(services: Services) {
     /** After this, nothing of this app writes to the device. */
     async close() {
       for (const stop of [...subscriptions, stopTicking, gate.stop, screens.stop]) stop();
+      pictureRetries.stop();
       player.close();
       preview.close();
       await Promise.all([catalog.close(), downloads.stop(), media.stop()]);

@@ -5,6 +5,7 @@ import type { ContentHost } from './content';
 import type { Cryptography } from './cryptography';
 import type { Files } from './folders';
 import type { Lifecycle } from './lifecycle';
+import type { Locale } from './locale';
 import type { Network } from './network';
 import type { PurchaseService } from './purchases';
 import type { Secrets } from './secrets';
@@ -19,6 +20,7 @@ export interface Services {
   cryptography: Cryptography;
   files: Files;
   lifecycle: Lifecycle;
+  locale: Locale;
   network: Network;
   purchases: PurchaseService;
   secrets: Secrets;

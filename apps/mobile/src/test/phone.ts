@@ -38,6 +38,7 @@ export class Phone {
   /** A promise keeps the store's sheet open. */
   confirmsPurchase = true;
   contact = {};
+  uses24Hours = false;
 
   constructor({ platform = 'android', time = '2027-01-06T12:00:00', chapterSec = 300 } = {}) {
     this.platform = platform;
@@ -104,6 +105,7 @@ export class Phone {
         onForeground: this.foreground.on,
         onBackground: this.background.on,
       },
+      locale: { uses24Hours: () => this.uses24Hours },
       network: switchedNetwork({ isConnected: () => true, onChange: () => () => {} }, switches),
       purchases: createStorePurchases(
         createTestStore(switches, {

@@ -41,8 +41,9 @@ export const nightOf = (now: number): Day =>
 export const endOfNight = (now: number) =>
   parseISO(`${shiftDay(nightOf(now), 1)}T${timeAt(MORNING_MINUTE)}`).getTime();
 
-/** "7:30 pm" */
-export function bedtimeText(bedtime: string): string {
+/** "19:30" or "7:30 pm" */
+export function bedtimeText(bedtime: string, uses24Hours: boolean): string {
+  if (uses24Hours) return bedtime;
   const hour = Math.floor(minuteOf(bedtime) / 60);
   return `${hour % 12 || 12}${bedtime.slice(2)} ${hour < 12 ? 'am' : 'pm'}`;
 }

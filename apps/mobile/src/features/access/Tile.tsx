@@ -6,7 +6,7 @@ import { NEEDS_INTERNET, type Refusal } from '@/domain/access/refusal';
 import { Picture } from '@/features/media/Picture';
 import { radius, space } from '@/theme/scale';
 import { themedStyles } from '@/theme/styles';
-import { refusalMarks } from './useAccess';
+import { refusalMarks, useDimming } from './useAccess';
 
 export const PLAYING = { icon: 'volume-high', label: 'Playing', tone: 'action' } as const;
 
@@ -30,6 +30,7 @@ interface TileProps {
 export function Tile(props: TileProps) {
   const styles = useStyles();
   const { title, detail, picturePath, width, refusal, badge, mark, isLit, onPress } = props;
+  const dimming = useDimming(refusal);
   const obstacle = refusal && refusalMarks[refusal];
   const caption = refusal === 'offline' ? NEEDS_INTERNET : detail;
   const spoken = [
@@ -43,15 +44,14 @@ export function Tile(props: TileProps) {
   return (
     <Touch aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={{ width }}>
       <View style={styles.frame}>
-        <Picture path={picturePath} size={width} style={refusal === 'offline' && styles.dimmed} />
+        <Picture path={picturePath} size={width} style={dimming} />
         {isLit && <View style={[StyleSheet.absoluteFill, styles.ring]} />}
         <View style={styles.corners}>
           <View>{badge && <Badge {...badge} />}</View>
-          {obstacle ? (
-            <Badge icon={obstacle.icon} />
-          ) : (
-            mark && <Badge icon={mark.icon} tone={mark.tone} />
-          )}
+          <View style={styles.marks}>
+            {obstacle && <Badge icon={obstacle.icon} />}
+            {mark && <Badge icon={mark.icon} tone={mark.tone} />}
+          </View>
         </View>
         <View style={styles.foot}>{props.flag && <Badge {...props.flag} />}</View>
       </View>
@@ -75,7 +75,7 @@ export function Tile(props: TileProps) {
 
 const useStyles = themedStyles((palette) => ({
   frame: { marginBottom: space.sm },
-  dimmed: { opacity: 0.45 },
+  marks: { gap: space.xs },
   ring: { borderWidth: 3, borderColor: palette.action, borderRadius: radius.card },
   foot: { position: 'absolute', bottom: space.sm, left: space.sm },
   corners: {

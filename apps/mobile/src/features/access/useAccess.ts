@@ -32,3 +32,9 @@ export const refusalMarks = {
   offline: { icon: 'cloud-offline', label: NEEDS_INTERNET },
   limit: { icon: 'moon', label: 'Tomorrow' },
 } as const;
+
+/** Offline, whatever can't play steps back, so that what can stands out. */
+export function useDimming(refusal: Refusal | null) {
+  const isOnline = useStore(useApp().catalog.online);
+  return refusal && !isOnline ? { opacity: 0.45 } : undefined;
+}

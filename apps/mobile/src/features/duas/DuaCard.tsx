@@ -8,7 +8,12 @@ import { Type } from '@/components/Type';
 import { NEEDS_INTERNET } from '@/domain/access/refusal';
 import { isLearned } from '@/domain/listening/learning';
 import { Tile } from '@/features/access/Tile';
-import { refusalMarks, useAnswerRefusal, useRefusal } from '@/features/access/useAccess';
+import {
+  refusalMarks,
+  useAnswerRefusal,
+  useDimming,
+  useRefusal,
+} from '@/features/access/useAccess';
 import { useLearned } from '@/features/listening/useListening';
 import { Picture } from '@/features/media/Picture';
 import { useChild } from '@/features/profiles/useChild';
@@ -35,21 +40,25 @@ function useDuaLink(dua: Dua) {
 export function DuaCard({ dua, width }: { dua: Dua; width?: number }) {
   const styles = useStyles();
   const { refusal, mark: learned, onPress } = useDuaLink(dua);
-  const mark = refusal ? ({ ...refusalMarks[refusal], tone: 'quiet' } as const) : learned;
+  const obstacle = refusal && refusalMarks[refusal];
+  const dimming = useDimming(refusal);
   return (
     <Touch
-      aria-label={mark ? `${dua.title}, ${mark.label}` : dua.title}
+      aria-label={[dua.title, learned ? learned.label : null, obstacle?.label].filter(Boolean).join(', ')}
       onPress={onPress}
       style={[layout.row, styles.card, { width }]}
     >
-      <Picture path={dua.picturePath} size={84} />
+      <Picture path={dua.picturePath} size={84} style={dimming} />
       <View style={layout.fill}>
         <Type variant="strong">{dua.title}</Type>
         <Type variant="caption" tone="quiet">
           {refusal === 'offline' ? NEEDS_INTERNET : dua.when}
         </Type>
       </View>
-      {mark && <Icon name={mark.icon} tone={mark.tone} />}
+      <View style={layout.tightStack}>
+        {obstacle && <Icon name={obstacle.icon} tone="quiet" />}
+        {learned && <Icon name={learned.icon} tone={learned.tone} />}
+      </View>
     </Touch>
   );
 }

@@ -2,7 +2,6 @@ import { Image, type ImageStyle } from 'expo-image';
 import { useState } from 'react';
 import type { StyleProp } from 'react-native';
 import { useApp, useStore } from '@/core/app-context';
-import { useIsOnline } from '@/features/catalog/useLibrary';
 import { scenes } from '@/theme/art';
 import { usePalette } from '@/theme/palettes';
 import { radius } from '@/theme/scale';
@@ -17,16 +16,19 @@ interface PictureProps {
 /** Published art. The lantern stands in for a picture that can't load, until the host is back. */
 export function Picture({ path, size, style }: PictureProps) {
   const palette = usePalette();
-  const { media } = useApp();
+  const { media, pictureRetries } = useApp();
   const uri = useStore(media.held, (held) => media.uri(path, held));
-  const attempt = `${uri} ${useIsOnline()}`;
+  const attempt = `${uri} ${useStore(pictureRetries.round)}`;
   const [failedAttempt, setFailedAttempt] = useState<string>();
   return (
     <Image
       accessibilityLabel=""
       source={failedAttempt === attempt ? scenes.welcome : { uri }}
       recyclingKey={path}
-      onError={() => setFailedAttempt(attempt)}
+      onError={() => {
+        setFailedAttempt(attempt);
+        void pictureRetries.noteFailure();
+      }}
       style={[
         { backgroundColor: palette.card },
         size !== undefined && {

@@ -14,7 +14,6 @@ const navigationTheme = {
 export function Navigator() {
   const stage = useStore(useApp().stage);
   const options = useStackOptions();
-  const hasChildren = stage !== 'welcome' && stage !== 'first-child';
   return (
     <ThemeProvider value={navigationTheme}>
       <NoticeProvider>
@@ -42,7 +41,7 @@ export function Navigator() {
           <Stack.Protected guard={stage === 'goodnight'}>
             <Stack.Screen name="goodnight" />
           </Stack.Protected>
-          <Stack.Protected guard={hasChildren}>
+          <Stack.Protected guard={stage !== 'welcome'}>
             <Stack.Screen name="parent" />
           </Stack.Protected>
           <Stack.Protected guard={stage === 'welcome'}>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { RowCard, Section } from '@/components/Card';
 import { Row } from '@/components/Row';
+import { useApp } from '@/core/app-context';
 import { bedtimeText } from '@/domain/family/bedtime';
 import { MAX_PROFILES, type Profile } from '@/domain/family/profile';
 import { wholeMinutes } from '@/domain/listening/report';
@@ -13,13 +14,14 @@ export const editChild = (id: string) =>
   router.navigate({ pathname: '/parent/child/[id]', params: { id } });
 
 function ChildRow({ child }: { child: Profile }) {
+  const bedtime = bedtimeText(child.bedtime, useApp().locale.uses24Hours());
   const minutes = wholeMinutes(useSecondsToday(child.id));
   const used = child.dailyLimitMin === null ? minutes : `${minutes} of ${child.dailyLimitMin}`;
   return (
     <Row
       leading={<Avatar name={child.avatar} size={44} />}
       title={`${isolated(child.name)}, ${child.age}`}
-      detail={dotted(`Bed ${bedtimeText(child.bedtime)}`, `${used} min today`)}
+      detail={dotted(`Bed ${bedtime}`, `${used} min today`)}
       onPress={() => editChild(child.id)}
     />
   );

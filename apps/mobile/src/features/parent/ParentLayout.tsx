@@ -1,8 +1,8 @@
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useColorScheme } from 'react-native';
-import { useStackOptions } from '@/components/navigation';
-import { useNow } from '@/core/app-context';
+import { useStackOptions, useStartAgain } from '@/components/navigation';
+import { useApp, useNow } from '@/core/app-context';
 import { isPastBedtime } from '@/domain/family/bedtime';
 import { PinGate } from '@/features/pin/PinGate';
 import { useShutGateOnLeaving } from '@/features/pin/useShutGateOnLeaving';
@@ -17,9 +17,19 @@ function ParentPalette({ children }: { children: ReactNode }) {
   return <PaletteContext value={isPaper ? paper : night}>{children}</PaletteContext>;
 }
 
+function useLeaveWithLastChild() {
+  const { screens, stage } = useApp();
+  const startAgain = useEffectEvent(useStartAgain());
+  useEffect(
+    () => screens.watch(stage, () => stage.getState() === 'first-child' && startAgain()),
+    [screens, stage],
+  );
+}
+
 /** Every route under /parent stands behind the gate, without having to ask for it. */
 export function ParentLayout() {
   useShutGateOnLeaving();
+  useLeaveWithLastChild();
   return (
     <Stack
       screenOptions={useStackOptions()}

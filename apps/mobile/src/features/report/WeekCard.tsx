@@ -21,7 +21,7 @@ function weekName(week: Day, thisWeek: Day): string {
   if (week === thisWeek) return 'This week';
   if (shiftDay(week, 7) === thisWeek) return 'Last week';
   const year = week.slice(0, 4) === thisWeek.slice(0, 4) ? undefined : 'numeric';
-  const monday = parseISO(week).toLocaleDateString('en-GB', {
+  const monday = parseISO(week).toLocaleDateString(undefined, {
     day: 'numeric',
     month: 'short',
     year,

@@ -9,16 +9,17 @@ import { Page } from '@/components/Page';
 import { BackButton } from '@/components/TopBar';
 import { useBusy } from '@/components/useBusy';
 import { NOT_SAVED, useLeaveGuard } from '@/components/useLeaveGuard';
-import { type ProfileFields, profileFieldsSchema } from '@/domain/family/profile';
+import { ParentZoneButton } from '../ParentZoneButton';
 import { ProfileInputs } from './ProfileInputs';
 import { useDraft } from './useDraft';
+import { type FormValues, formSchema } from './values';
 
 interface ProfileFormProps {
   title: string;
-  initial: ProfileFields;
+  initial: FormValues;
   /** Resolves to whether it was saved. */
-  onSave: (fields: ProfileFields) => Promise<boolean>;
-  /** On the first run there is nowhere to go back to. */
+  onSave: (fields: FormValues) => Promise<boolean>;
+  /** With no child there is nowhere to go back to, and no Home to lead to the Parent Zone. */
   isFirstRun?: boolean;
   children?: ReactNode;
 }
@@ -26,7 +27,7 @@ interface ProfileFormProps {
 export function ProfileForm({ title, initial, onSave, isFirstRun, children }: ProfileFormProps) {
   const form = useForm({
     defaultValues: initial,
-    resolver: zodResolver(profileFieldsSchema),
+    resolver: zodResolver(formSchema),
   });
   useDraft(form);
   const { control, handleSubmit, setError } = form;
@@ -53,6 +54,7 @@ export function ProfileForm({ title, initial, onSave, isFirstRun, children }: Pr
       title={title}
       overline={isFirstRun ? 'Step 2 of 2' : undefined}
       leading={isFirstRun ? null : <BackButton onPress={leave} />}
+      trailing={isFirstRun && <ParentZoneButton />}
       scrollRef={scroll}
       footer={
         <>

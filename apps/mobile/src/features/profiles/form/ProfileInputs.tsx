@@ -1,24 +1,30 @@
 import { type Control, useController } from 'react-hook-form';
-import { Section } from '@/components/Card';
+import { RowCard, Section } from '@/components/Card';
 import { Pills, Segmented } from '@/components/Choices';
 import { Field } from '@/components/Field';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
 import { Wheel } from '@/components/Wheel';
-import { layerOf, type ProfileFields } from '@/domain/family/profile';
+import { useApp } from '@/core/app-context';
+import { layerOf } from '@/domain/family/profile';
 import { AvatarChoice } from './AvatarChoice';
 import { ageOptions, bedtimeOptions, layerNotes, layerOptions, limitOptions } from './options';
+import type { FormValues } from './values';
 
-function useChoice<Name extends keyof ProfileFields>(control: Control<ProfileFields>, name: Name) {
+function useChoice<Name extends keyof FormValues>(control: Control<FormValues>, name: Name) {
   const { value, onChange } = useController({ control, name }).field;
   return { value, onChange };
 }
 
-export function ProfileInputs({ control }: { control: Control<ProfileFields> }) {
+export function ProfileInputs({ control }: { control: Control<FormValues> }) {
   const { field: name, fieldState } = useController({ control, name: 'name' });
   const avatar = useChoice(control, 'avatar');
   const age = useChoice(control, 'age');
   const layer = useChoice(control, 'layer');
   const bedtime = useChoice(control, 'bedtime');
   const limit = useChoice(control, 'dailyLimitMin');
+  const pinToSwitch = useChoice(control, 'pinToSwitch');
+  const { locale } = useApp();
   return (
     <>
       <Field
@@ -45,7 +51,7 @@ export function ProfileInputs({ control }: { control: Control<ProfileFields> }) 
           label="Bedtime"
           lessLabel="Earlier"
           moreLabel="Later"
-          options={bedtimeOptions}
+          options={bedtimeOptions(locale.uses24Hours())}
           {...bedtime}
         />
       </Section>
@@ -58,6 +64,24 @@ export function ProfileInputs({ control }: { control: Control<ProfileFields> }) 
           {...limit}
         />
       </Section>
+      {pinToSwitch.value !== undefined && (
+        <RowCard>
+          <Row
+            role="checkbox"
+            aria-checked={pinToSwitch.value}
+            title="Ask for the PIN to switch child"
+            detail="For all children, so that nobody borrows another’s time"
+            mark={
+              <Icon
+                name={pinToSwitch.value ? 'checkbox' : 'square-outline'}
+                size={28}
+                tone="action"
+              />
+            }
+            onPress={() => pinToSwitch.onChange(!pinToSwitch.value)}
+          />
+        </RowCard>
+      )}
     </>
   );
 }

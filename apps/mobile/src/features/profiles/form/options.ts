@@ -27,9 +27,10 @@ export const layerNotes = {
   reader: 'Reader: longer stories in chapters, with the words to read along.',
 };
 
-export const bedtimeOptions = range(NOON, 2 * NOON + MORNING_MINUTE - 1, BEDTIME_STEP)
-  .map(timeAt)
-  .map((value) => ({ value, label: bedtimeText(value) }));
+export const bedtimeOptions = (uses24Hours: boolean) =>
+  range(NOON, 2 * NOON + MORNING_MINUTE - 1, BEDTIME_STEP)
+    .map(timeAt)
+    .map((value) => ({ value, label: bedtimeText(value, uses24Hours) }));
 
 export const limitOptions = [
   { value: null, label: 'No limit' },

@@ -1,12 +1,12 @@
 import { useRoute } from 'expo-router';
 import { useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import type { ProfileFields } from '@/domain/family/profile';
+import type { FormValues } from './values';
 
-const drafts = new WeakMap<object, ProfileFields>();
+const drafts = new WeakMap<object, FormValues>();
 
 /** The gate unmounts the form when it shuts. What was typed waits for as long as the route does. */
-export function useDraft({ getValues, reset }: UseFormReturn<ProfileFields>) {
+export function useDraft({ getValues, reset }: UseFormReturn<FormValues>) {
   const route = useRoute();
   useEffect(() => {
     const draft = drafts.get(route);
