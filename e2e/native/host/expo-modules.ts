@@ -72,6 +72,7 @@ export function expoModules(host: Host): Modules {
       deactivate: async (tag: string) => void wakeLocks.delete(tag),
     },
     ExpoLinking: { getLinkingURL: () => null },
+    ExpoLocalization: { getCalendars: () => [{ uses24hourClock: true }] },
     ExpoSecureStore: secureStore(host),
     ExpoSplashScreen: ignoring('hide', 'internalMaybeHideAsync', 'preventAutoHideAsync'),
     ExponentConstants: { manifest: appConfig, executionEnvironment: 'bare' },

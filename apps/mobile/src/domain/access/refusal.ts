@@ -1,5 +1,4 @@
-import type { ChapterKind } from '@fanoos/catalog';
-import type { LibraryStory } from '@/domain/catalog/library';
+import { chaptersOf, type LibraryStory } from '@/domain/catalog/library';
 import { type HeldFiles, isOnDevice, type Source } from '@/domain/media/media';
 
 export type Refusal = 'limit' | 'premium' | 'offline';
@@ -26,16 +25,9 @@ export function refusalOf(
   return isOnline || sources.some((source) => isOnDevice(held, source)) ? null : 'offline';
 }
 
-export const storyRefusal = (
-  circumstances: Circumstances,
-  story: LibraryStory,
-  kind: ChapterKind,
-) =>
-  refusalOf(
-    circumstances,
-    story,
-    ...story.chapters[kind].map(({ audioPath }) => ({ host: audioPath })),
-  );
+/** Null when any chapter of either kind plays. */
+export const storyRefusal = (circumstances: Circumstances, story: LibraryStory) =>
+  refusalOf(circumstances, story, ...chaptersOf(story).map(({ audioPath }) => ({ host: audioPath })));
 
 export const NEEDS_INTERNET = 'Needs internet';
 

@@ -1,31 +1,17 @@
-import { type ChapterKind, chapterKinds } from '@fanoos/catalog';
-import type { LibraryStory } from '@/domain/catalog/library';
-import { type Circumstances, type Refusal, refusalOf } from './refusal';
-
-interface WayIn {
-  kind: ChapterKind;
-  index: number;
-  /** Null when any of the story plays. */
-  refusal: Refusal | null;
-}
+import { chaptersOf } from '@/domain/catalog/library';
+import type { StoryOfKind } from '@/domain/playlist/playlist';
+import { chapterTrack } from '@/domain/playlist/track';
+import { type Circumstances, refusalOf } from './refusal';
 
 /**
- * Where a story starts: at the chapter that is wanted, or else at one that is on the device. A
+ * Where a story starts: at the chapter that is wanted, or offline at one that is on the device. A
  * later one is better than an earlier, and either is better than the other kind.
  */
-export function wayInto(
-  circumstances: Circumstances,
-  story: LibraryStory,
-  kind: ChapterKind,
-  index = 0,
-): WayIn {
-  const refusal = refusalOf(circumstances, story);
-  if (refusal !== 'offline') return { kind, index, refusal };
-  const chapter = [
-    ...story.chapters[kind].slice(index),
-    ...[kind, ...chapterKinds].flatMap((any) => story.chapters[any]),
-  ].find(({ audioPath }) => !refusalOf(circumstances, story, { host: audioPath }));
-  return chapter
-    ? { kind: chapter.kind, index: story.chapters[chapter.kind].indexOf(chapter), refusal: null }
-    : { kind, index, refusal };
+export function wayInto(circumstances: Circumstances, { story, kind }: StoryOfKind, index = 0) {
+  const own = story.chapters[kind];
+  const chapter = [...own.slice(index), ...own, ...chaptersOf(story)].find(
+    (each) => !refusalOf(circumstances, story, chapterTrack(story, each).source),
+  );
+  if (!chapter) return { kind, index };
+  return { kind: chapter.kind, index: story.chapters[chapter.kind].indexOf(chapter) };
 }

@@ -25,6 +25,8 @@ export interface Library {
 export const storiesIn = ({ storyById }: Library, ids: string[]) =>
   ids.flatMap((id) => storyById.get(id) ?? []);
 
+export const chaptersOf = ({ chapters }: LibraryStory) => [...chapters.full, ...chapters.micro];
+
 /** The same for every telling of one tale. */
 export const taleOf = ({ id, taleId }: Story) => taleId ?? id;
 

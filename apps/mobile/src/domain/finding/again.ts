@@ -35,6 +35,6 @@ export function storiesToHearAgain(viewpoint: Viewpoint): StoryOfKind[] {
   const finished = latelyFinished(viewpoint).filter(({ story }) => !favourites.includes(story.id));
   return playableFirst(
     [...loved.filter(isOpen), ...finished.filter(isOpen).slice(0, MOST_FINISHED)],
-    ({ story, kind }) => storyRefusal(circumstances, story, kind),
+    ({ story }) => storyRefusal(circumstances, story),
   );
 }

@@ -22,7 +22,7 @@ export const collectionPages = (viewpoint: Viewpoint): CollectionPage[] =>
       return { collection, stories, nextNight: nextNight(collection, 'full', viewpoint) };
     }
     const refusalOf = (story: LibraryStory) =>
-      storyRefusal(circumstances, story, fullestKind(story));
+      storyRefusal(circumstances, story);
     return { collection, stories: ownLayerFirst(stories, layer, refusalOf), nextNight: undefined };
   });
 

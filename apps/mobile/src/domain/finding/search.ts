@@ -80,7 +80,7 @@ export function search(library: Library, typed: string): Findings {
 export function inChildsOrder(found: Findings, layer: AgeLayer, circumstances: Circumstances) {
   const refusalFor = (item: Item) =>
     isStory(item)
-      ? storyRefusal(circumstances, item, fullestKind(item))
+      ? storyRefusal(circumstances, item)
       : refusalOf(circumstances, item, { host: item.audioPath });
   const stories = ownLayerFirst(found.stories, layer, refusalFor);
   return playableFirst([...stories, ...found.duas], refusalFor);

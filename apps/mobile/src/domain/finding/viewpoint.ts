@@ -20,4 +20,4 @@ export const fullestKind = ({ chapters }: LibraryStory): ChapterKind =>
   chapters.full.length > 0 ? 'full' : 'micro';
 
 export const isLocked = (circumstances: Circumstances, story: LibraryStory) =>
-  storyRefusal({ ...circumstances, isAtLimit: false }, story, 'full') === 'premium';
+  storyRefusal({ ...circumstances, isAtLimit: false }, story) === 'premium';

@@ -1,21 +1,19 @@
 import { router } from 'expo-router';
 import { Shelf, Shelves, useGrid } from '@/components/Shelf';
-import { storyPlaylist } from '@/domain/playlist/playlist';
 import { useRefusal } from '@/features/access/useAccess';
 import { DuaTile } from '@/features/duas/DuaCard';
 import { useDuas } from '@/features/duas/useDuas';
 import { AgainShelf } from '@/features/library/AgainShelf';
 import { ContinueShelf } from '@/features/library/ContinueShelf';
 import { StoryTile } from '@/features/library/StoryTile';
-import { useShelves } from '@/features/library/useStories';
-import { useControls } from '@/features/player/usePlayback';
+import { usePlayStory, useShelves } from '@/features/library/useStories';
 import { SoundscapeTiles } from '@/features/soundscapes/SoundscapeTiles';
 import { TonightCard } from './TonightCard';
 
 /** Nothing here leads a sleepy child to the PIN pad. */
 export function BedtimeHome() {
   const { shelfTileWidth: width } = useGrid();
-  const { playAndOpen } = useControls();
+  const playStory = usePlayStory();
   const refusalOf = useRefusal();
   const stories = useShelves().sleepy;
   const duas = useDuas()
@@ -34,7 +32,7 @@ export function BedtimeHome() {
             story={story}
             kind="micro"
             width={width}
-            onPress={() => playAndOpen(storyPlaylist(story, 'micro'))}
+            onPress={() => playStory({ story, kind: 'micro' })}
           />
         ))}
       </Shelf>

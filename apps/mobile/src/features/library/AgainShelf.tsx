@@ -1,13 +1,12 @@
 import { LongRow, Shelf, useGrid } from '@/components/Shelf';
-import { fromTheStart, storyPlaylist } from '@/domain/playlist/playlist';
-import { useControls } from '@/features/player/usePlayback';
+import { fromTheStart } from '@/domain/playlist/playlist';
 import { StoryTile } from './StoryTile';
-import { usePlayAll, useShelves } from './useStories';
+import { usePlayAll, usePlayStory, useShelves } from './useStories';
 
 export function AgainShelf() {
   const { again } = useShelves();
   const { shelfTileWidth } = useGrid();
-  const { playAndOpen } = useControls();
+  const playStory = usePlayStory();
   const playAll = usePlayAll();
   if (again.length === 0) return null;
   return (
@@ -24,7 +23,7 @@ export function AgainShelf() {
             story={story}
             kind={kind}
             width={shelfTileWidth}
-            onPress={() => playAndOpen(fromTheStart(storyPlaylist(story, kind)))}
+            onPress={() => playStory({ story, kind }, 0, fromTheStart)}
           />
         )}
       />

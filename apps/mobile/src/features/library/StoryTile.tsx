@@ -17,8 +17,8 @@ interface StoryTileProps extends StoryOfKind {
   onPress?: () => void;
 }
 
-export function StoryTile({ story, kind, width, hasBadge, onPress }: StoryTileProps) {
-  const { refusal, isNew, isFinished, open } = useStoryLink({ story, kind });
+export function StoryTile({ story, kind: wanted, width, hasBadge, onPress }: StoryTileProps) {
+  const { kind, refusal, isNew, isFinished, open } = useStoryLink({ story, kind: wanted });
   const isFavourite = useIsFavourite(story.id);
   const countsChapters = useLayer() === 'reader' && kind === 'full';
   const chapters = story.chapters[kind];

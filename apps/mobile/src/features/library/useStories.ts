@@ -2,11 +2,12 @@ import type { ChapterKind } from '@fanoos/catalog';
 import { router } from 'expo-router';
 import { useApp, useStore } from '@/core/app-context';
 import { storyRefusal } from '@/domain/access/refusal';
+import { wayInto } from '@/domain/access/way-in';
 import { type LibraryStory, secondsOf } from '@/domain/catalog/library';
 import { isPastBedtime } from '@/domain/family/bedtime';
 import { playAll } from '@/domain/finding/play-all';
 import { chapterToContinue, isFinished } from '@/domain/listening/place';
-import { type StoryOfKind, storyPlaylist } from '@/domain/playlist/playlist';
+import { type Playlist, type StoryOfKind, storyPlaylist } from '@/domain/playlist/playlist';
 import { useAnswerRefusal, useCircumstances } from '@/features/access/useAccess';
 import { useControls } from '@/features/player/usePlayback';
 import { useChild } from '@/features/profiles/useChild';
@@ -21,14 +22,17 @@ export const lengthOf = (story: LibraryStory, kind: ChapterKind) =>
   lengthText(secondsOf(story.chapters[kind]));
 
 /** What a story's tile or row shows, and the way to its page. */
-export function useStoryLink({ story, kind }: StoryOfKind) {
+export function useStoryLink(wanted: StoryOfKind) {
+  const { story } = wanted;
   const { circumstances, finding, progress } = useApp();
   const { id } = useChild();
   const answerRefusal = useAnswerRefusal();
-  const refusal = useStore(circumstances, (now) => storyRefusal(now, story, kind));
+  const refusal = useStore(circumstances, (now) => storyRefusal(now, story));
+  const kind = useStore(circumstances, (now) => wayInto(now, wanted).kind);
   const hasArrived = useStore(finding.arrivals.ids, (ids) => ids.includes(story.id));
   const wasOpened = useStore(finding.arrivals.opened(id), (ids) => ids.includes(story.id));
   return {
+    kind,
     refusal,
     isNew: hasArrived && !wasOpened,
     isFinished: useStore(progress.places(id), (places) => isFinished(story.chapters[kind], places)),
@@ -40,14 +44,24 @@ export function useStoryLink({ story, kind }: StoryOfKind) {
   };
 }
 
+/** Plays a story from a chapter, or from the nearest that can play. */
+export function usePlayStory() {
+  const { circumstances } = useApp();
+  const { playAndOpen } = useControls();
+  return (wanted: StoryOfKind, from = 0, shape = (playlist: Playlist) => playlist) => {
+    const { kind, index } = wayInto(circumstances.getState(), wanted, from);
+    playAndOpen(shape(storyPlaylist(wanted.story, kind)), index);
+  };
+}
+
 /** Plays a story from wherever the child had got to. */
 export function usePlayOn() {
-  const { playAndOpen } = useControls();
+  const playStory = usePlayStory();
   const places = useApp().progress.places(useChild().id);
   return ({ story, kind }: StoryOfKind) => {
     const chapters = story.chapters[kind];
     const underWay = chapterToContinue(chapters, places.getState());
-    playAndOpen(storyPlaylist(story, kind), underWay ? chapters.indexOf(underWay) : 0);
+    playStory({ story, kind }, underWay ? chapters.indexOf(underWay) : 0);
   };
 }
 
