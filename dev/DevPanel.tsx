@@ -79,6 +79,11 @@ export function DevPanel({ onClose, onSeed }: { onClose: () => void; onSeed: () 
           Offline: 'offline',
         }}
       />
+      <Switch
+        title="Connection"
+        name="isOnMobileData"
+        choices={{ 'Wi-Fi': false, 'Mobile data': true }}
+      />
       <ClockSwitch />
       <Switch title="Speed, in a browser" name="speed" choices={{ '1×': 1, '4×': 4, '16×': 16 }} />
       <Switch

@@ -16,6 +16,7 @@ export interface Switches {
   /** Runs listening time, and the sound with it, faster. */
   speed: number;
   isDiskFull: boolean;
+  isOnMobileData: boolean;
 }
 
 export type Switchboard = Pick<StoreApi<Switches>, 'getState' | 'setState' | 'subscribe'>;
@@ -31,4 +32,5 @@ export const defaultSwitches: Switches = {
   clockOffsetMs: 0,
   speed: 1,
   isDiskFull: false,
+  isOnMobileData: false,
 };

@@ -32,6 +32,7 @@ function browserFolder(cacheName: string): Folder {
       await opened;
       return Object.fromEntries([...files].map(([name, { blob }]) => [name, blob.size]));
     },
+    size: async (name) => files.get(name)?.blob.size ?? null,
     uri: (name) => files.get(name)?.uri ?? '',
     read: async (name) => new Uint8Array(await blobOf(name).arrayBuffer()),
     readText: (name) => blobOf(name).text(),

@@ -36,11 +36,13 @@ export function createSwitchedHost(apiAddress: string, switches: Switchboard): C
 export function switchedNetwork(network: Network, switches: Switchboard): Network {
   return {
     isConnected: () => network.isConnected() && switches.getState().host !== 'offline',
+    isMetered: () => network.isMetered() || switches.getState().isOnMobileData,
     onChange(listener) {
       const stops = [
         network.onChange(listener),
         switches.subscribe((state, before) => {
-          if (state.host !== before.host || state.catalog !== before.catalog) listener();
+          const names = ['host', 'catalog', 'isOnMobileData'] as const;
+          if (names.some((name) => state[name] !== before[name])) listener();
         }),
       ];
       return () => stops.map((stop) => stop());

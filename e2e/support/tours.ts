@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { bedtimeTours } from './bedtime-tours';
+import { downloadTours } from './download-tours';
 import { type Fanoos, YUSUF } from './fanoos';
 import { findingTours } from './finding-tours';
 import { answerGrownUpQuestion } from './grown-up';
@@ -162,6 +163,7 @@ export const tours: Record<
     await see('home-offline');
   },
 
+  ...downloadTours,
   ...storeTours,
 
   async limits(app, see) {

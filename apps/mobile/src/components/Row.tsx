@@ -6,7 +6,8 @@ import { Icon, type IconName } from './Icon';
 import { Touch, type TouchProps } from './Touch';
 import { Type } from './Type';
 
-interface RowProps extends Pick<TouchProps, 'onPress' | 'role' | 'aria-checked' | 'disabled'> {
+interface RowProps
+  extends Pick<TouchProps, 'onPress' | 'role' | 'aria-checked' | 'aria-expanded' | 'disabled'> {
   title: string;
   /** A line of explanation. */
   detail?: string;

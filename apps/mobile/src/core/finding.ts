@@ -50,7 +50,7 @@ export function createFinding(records: Records, sources: Sources) {
   });
 
   // A story may be hidden while it is in the player, or queued there.
-  const noLibrary = buildLibrary(undefined, []);
+  const noLibrary = buildLibrary();
   const shown = follow(profiles.active, (child) => child && hiding.libraryOf(child.id), noLibrary);
   shown.subscribe(({ storyById }) => {
     const isHidden = (id: string) => library.getState().storyById.has(id) && !storyById.has(id);

@@ -3,7 +3,6 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { createAdmission } from '@/domain/access/admission';
 import type { Circumstances } from '@/domain/access/refusal';
 import { openCatalog } from '@/domain/catalog/catalog';
-import { buildLibrary, picturesOf } from '@/domain/catalog/library';
 import { createDownloads } from '@/domain/downloads/downloads';
 import { createProfiles } from '@/domain/family/profiles';
 import { createBookkeeper } from '@/domain/listening/bookkeeper';
@@ -29,6 +28,7 @@ import { openRecords } from '@/storage/records';
 import { createBedtime } from './bedtime';
 import { finishInterruptedErasure } from './erase';
 import { createFinding } from './finding';
+import { startKeeping } from './keeping';
 import { watchListener } from './listener';
 import { createScreens } from './screens';
 
@@ -55,12 +55,7 @@ export async function openApp(services: Services) {
   const premium = createPremium(services, records, now);
   const hasPremium = premium.isActive;
   const downloads = createDownloads(services, records, { catalog, media, premium: hasPremium });
-  const library = derive([catalog.cached, downloads.all], () =>
-    buildLibrary(
-      catalog.cached.getState()?.manifest,
-      downloads.all.getState().filter(({ state }) => state === 'done'),
-    ),
-  );
+  const { library } = downloads;
   for (const { id } of profiles.all.getState()) {
     progress.recover(id);
     void history.recover(id);
@@ -141,7 +136,7 @@ export async function openApp(services: Services) {
       player.dropStaleTimer();
       bedtime.onForeground();
       void gate.onForeground();
-      void media.rescan();
+      void media.onForeground();
       catchUp();
     }),
     lifecycle.onBackground(() => {
@@ -151,18 +146,10 @@ export async function openApp(services: Services) {
     now.subscribe(player.dropExpired),
     network.onChange(catchUp),
     purchases.onChange(() => void premium.recheck()),
-    // Files that a new release has replaced would otherwise stay cached for good.
-    catalog.cached.subscribe(() =>
-      media.prune('cache', () => [
-        ...picturesOf(library.getState()),
-        ...library.getState().soundscapes.map(({ loopPath }) => loopPath),
-        ...library.getState().duas.flatMap((dua) => [dua.audioPath, dua.practice.audioPath]),
-      ]),
-    ),
   ];
 
   catchUp();
-  downloads.resumeQueue();
+  startKeeping(downloads, player);
 
   return {
     bedtime,

@@ -10,6 +10,10 @@ function deviceFolder(directory: () => Directory): Folder {
       const entries = directory().exists ? directory().list() : [];
       return Object.fromEntries(entries.map((entry) => [entry.name, entry.size ?? 0]));
     },
+    async size(name) {
+      const target = file(name);
+      return target.exists ? target.size : null;
+    },
     uri: (name) => file(name).uri,
     read: (name) => file(name).bytes(),
     readText: (name) => file(name).text(),

@@ -2,6 +2,8 @@
 export interface Folder {
   /** Each file's size in bytes, by name. */
   list(): Promise<Record<string, number>>;
+  /** Null when there is no such file. */
+  size(name: string): Promise<number | null>;
   uri(name: string): string;
   read(name: string): Promise<Uint8Array<ArrayBuffer>>;
   readText(name: string): Promise<string>;

@@ -1,7 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
+import { shallow } from 'zustand/vanilla/shallow';
 
 export interface Network {
   isConnected(): boolean;
+  /** Mobile data, or a hotspot that says it is paid for by the byte. */
+  isMetered(): boolean;
   onChange(listener: () => void): () => void;
 }
 
@@ -9,14 +12,20 @@ export function createDeviceNetwork(): Network {
   // Left alone, NetInfo polls a Google host on iOS.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const listeners = new Set<() => void>();
-  let connected = true;
-  NetInfo.addEventListener((state) => {
-    if (connected === (state.isConnected !== false)) return;
-    connected = !connected;
+  // Until the phone has said, small things may try and large ones wait.
+  let line = { isConnected: true, isMetered: true };
+  NetInfo.addEventListener(({ type, isConnected, details }) => {
+    const now = {
+      isConnected: isConnected !== false,
+      isMetered: type === 'cellular' || details?.isConnectionExpensive === true,
+    };
+    if (shallow(line, now)) return;
+    line = now;
     for (const listener of listeners) listener();
   });
   return {
-    isConnected: () => connected,
+    isConnected: () => line.isConnected,
+    isMetered: () => line.isMetered,
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,3 +1,4 @@
+import { states } from '@/domain/downloads/test/subscriber';
 import { dayOf } from '@/lib/calendar';
 import { Phone } from '@/test/phone';
 import formatOne from './test/format-1.json';
@@ -89,12 +90,17 @@ test('format 1 opens whole after a kill at each write of its migration', async (
   expect(kills).toBeGreaterThan(8);
 });
 
-test('a download’s error sentence becomes its code', async () => {
+test('a download that 1.0 left unfinished is finished', async () => {
   const phone = await restored();
   const { data } = formatOne.storage['download/ship-micro'];
   const failed = { ...data, state: 'failed', error: 'Not enough storage' };
   phone.storage.data.set('download/ship-micro', JSON.stringify({ v: 1, data: failed }));
-  expect((await phone.launch()).downloads.all.getState()).toMatchObject([{ error: 'no-space' }]);
+  phone.files.downloads.data.clear();
+  await phone.launch();
+  await phone.launch();
+  expect(states(phone)).toEqual(['offline']);
+  await phone.set({ host: 'healthy' });
+  expect(states(phone)).toEqual(['done']);
 });
 
 describe.each(Object.keys(formatOne.storage))('the record %s', (key) => {
@@ -108,9 +114,9 @@ describe.each(Object.keys(formatOne.storage))('the record %s', (key) => {
       await phone.settle();
 
       expect(phone.storage.data.get(`${key}#damaged`)).toBe(damage);
-      const others = Object.keys(formatOne.storage).filter(
-        (other) => other !== key && !other.includes('/open-'),
-      );
+      const others = Object.keys(formatOne.storage)
+        .filter((other) => other !== key && !other.includes('/open-'))
+        .map((other) => other.replace('download/ship-micro', 'story-copy/ship'));
       expect([...phone.storage.data.keys()]).toEqual(expect.arrayContaining(others));
       expect(gate.state.getState()).toEqual({ hasPin: true, isOpen: false });
       expect(await gate.tryPin('0000')).toBe(key === 'pin-tries' ? 'locked' : 'wrong');

@@ -23,6 +23,10 @@ export interface Collection<T> extends Watchable<Readonly<Record<string, T>>> {
   /** Like `save`, but nothing changes unless it reached the device. */
   commit(name: string, value: T): Promise<boolean>;
   remove(name: string): Promise<boolean>;
+  /** Saves many, and removes those that are null, as one change to whoever watches. */
+  change(values: ReadonlyMap<string, T | null>): Promise<boolean>;
+  /** Removes them all, readable or not. */
+  clear(): Promise<boolean>;
 }
 
 export type Records = Awaited<ReturnType<typeof openRecords>>;
@@ -97,14 +101,25 @@ export async function openRecords(services: StorageServices) {
       if (value !== undefined) stored[name] = value;
     }
     const store = createStore(() => stored);
+
+    async function change(values: ReadonlyMap<string, T | null>) {
+      const next = { ...store.getState() };
+      const landings = [...values].map(([name, value]) => {
+        if (value === null) delete next[name];
+        else next[name] = value;
+        const key = kind.key + name;
+        return value === null ? disk.remove(key) : disk.write(key, seal(kind, value));
+      });
+      store.setState(next, true);
+      return (await Promise.all(landings)).every(Boolean);
+    }
+
     return {
       ...store,
+      change,
       isWhole: () => !disk.keys(kind.key).some(disk.isWithheld),
-      save(name, value) {
-        const landed = disk.write(kind.key + name, seal(kind, value));
-        store.setState({ [name]: value });
-        return landed;
-      },
+      save: (name, value) => change(new Map([[name, value]])),
+      remove: (name) => change(new Map([[name, null]])),
       async commit(name, value) {
         const before = disk.read(kind.key + name) ?? null;
         const landed = await disk.write(kind.key + name, seal(kind, value));
@@ -112,10 +127,9 @@ export async function openRecords(services: StorageServices) {
         else void disk.write(kind.key + name, before);
         return landed;
       },
-      remove(name) {
-        const landed = disk.remove(kind.key + name);
-        store.setState(({ [name]: _removed, ...rest }) => rest, true);
-        return landed;
+      clear() {
+        store.setState({}, true);
+        return disk.removeAll(kind.key);
       },
     };
   }

@@ -34,6 +34,7 @@ export function createMemoryFiles() {
     return {
       data,
       list: async () => Object.fromEntries([...data].map(([name, bytes]) => [name, bytes.length])),
+      size: async (name) => data.get(name)?.length ?? null,
       uri: (name) => `file://${files.container}/${folderName}/${name}`,
       read: async (name) => data.get(name),
       readText: async (name) => Buffer.from(data.get(name)).toString(),

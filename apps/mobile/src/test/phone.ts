@@ -106,7 +106,10 @@ export class Phone {
         onBackground: this.background.on,
       },
       locale: { uses24Hours: () => this.uses24Hours },
-      network: switchedNetwork({ isConnected: () => true, onChange: () => () => {} }, switches),
+      network: switchedNetwork(
+        { isConnected: () => true, isMetered: () => false, onChange: () => () => {} },
+        switches,
+      ),
       purchases: createStorePurchases(
         createTestStore(switches, {
           now: this.clock.now,
@@ -169,7 +172,7 @@ export class Phone {
   dua = (id) => duaPlaylist(this.manifest.duas.find((item) => item.id === id));
 
   async download({ steps } = this.story()) {
-    for (const { track } of steps) this.app.downloads.add(track.story, [track.chapter]);
+    this.app.downloads.add(steps.map(({ track }) => track.id));
     await this.settle();
   }
 

@@ -1,5 +1,6 @@
 import { chaptersOf, type LibraryStory } from '@/domain/catalog/library';
-import { type HeldFiles, isOnDevice, type Source } from '@/domain/media/media';
+import type { HeldFiles } from '@/domain/media/file-index';
+import { isOnDevice, type Source } from '@/domain/media/media';
 
 export type Refusal = 'limit' | 'premium' | 'offline';
 
@@ -27,7 +28,11 @@ export function refusalOf(
 
 /** Null when any chapter of either kind plays. */
 export const storyRefusal = (circumstances: Circumstances, story: LibraryStory) =>
-  refusalOf(circumstances, story, ...chaptersOf(story).map(({ audioPath }) => ({ host: audioPath })));
+  refusalOf(
+    circumstances,
+    story,
+    ...chaptersOf(story).map(({ audioPath }) => ({ host: audioPath })),
+  );
 
 export const NEEDS_INTERNET = 'Needs internet';
 

@@ -20,20 +20,37 @@ test('a hanging host shows the cache at once, is given up after 10 s, and is fou
 });
 
 test.each([
-  ['a 404', () => new Response('{}', { status: 404 })],
-  ['a 500', () => new Response(null, { status: 500 })],
-  ['a sign-in page', () => new Response('<html>')],
-  ['other JSON', () => Response.json({ version: 2 })],
+  ['a 404', 'offline', () => new Response('{}', { status: 404 })],
+  ['a 500', 'offline', () => new Response(null, { status: 500 })],
+  ['a web page', null, () => new Response('<html>')],
+  ['other JSON', null, () => Response.json({ version: 2 })],
+  ['too much', null, () => new Response('', { headers: { 'Content-Length': '9000000' } })],
   [
     'no readable story',
+    null,
     () => Response.json({ version: 2, stories: [{}], chapters: [], soundscapes: [], duas: [] }),
   ],
-])('%s never replaces the cache', async (_, reply) => {
+])('%s never replaces the cache, and a stream’s refusal is %s', async (_, refusal, reply) => {
   const phone = await Phone.withFamily();
   phone.host = async () => reply();
   await phone.launch();
-  expect(isOnline(phone)).toBe(false);
+  expect(await phone.play()).toBe(refusal);
   await phone.launch();
+  expect(titles(phone)).toHaveLength(4);
+});
+
+test('with no cache, a release that can’t be used is read once, and the next is found unasked', async () => {
+  const phone = new Phone();
+  const { stories } = phone.manifest;
+  phone.manifest.stories = [];
+  await phone.launch();
+  await phone.pass(3);
+  expect(phone.requests.map((request) => request['If-None-Match'])).toEqual([
+    undefined,
+    '"fixed-1"',
+  ]);
+  Object.assign(phone.manifest, { stories, version: 2 });
+  await phone.pass(5);
   expect(titles(phone)).toHaveLength(4);
 });
 

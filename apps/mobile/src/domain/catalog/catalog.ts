@@ -1,7 +1,7 @@
 import { MAX_BYTES } from '@fanoos/catalog';
 import { createStore } from 'zustand/vanilla';
 import { retryDelayMs } from '@/lib/backoff';
-import { textOf } from '@/lib/bounded-body';
+import { TooLargeError, textOf } from '@/lib/bounded-body';
 import { withDeadline } from '@/lib/deadline';
 import type { Services } from '@/services/services';
 import type { Records } from '@/storage/records';
@@ -9,23 +9,30 @@ import { openManifestCache } from './manifest-cache';
 
 export type Catalog = Awaited<ReturnType<typeof openCatalog>>;
 
-/** The cached manifest, and whether its host can be reached. It keeps trying while it can't. */
+/** The cached manifest, and whether its host can be reached. It keeps trying until it has both. */
 export async function openCatalog(services: Services, records: Records) {
   const { clock, content, network } = services;
   const cache = await openManifestCache(services, records);
   const { cached } = cache;
   const online = createStore(() => network.isConnected());
+  /** A reply that came and can't be used. The host is there, so the cached catalog still streams. */
+  const refused = createStore<{ etag: string | null } | null>(() => null);
   let attempt: { controller: AbortController; done: Promise<void> } | null = null;
   let failures = 0;
   let retryAt = 0;
   let cancelRetry = () => {};
 
   async function fetchManifest(signal: AbortSignal, alive: () => void) {
-    const etag = cached.getState()?.etag ?? null;
+    const etag = (refused.getState() ?? cached.getState())?.etag ?? null;
     const response = await content.manifest({ etag, signal });
     if (response.status === 304 && etag) return;
-    const text = await textOf(response, MAX_BYTES.manifest, alive);
-    if (!signal.aborted) cache.replace(text, response.headers.get('ETag'));
+    const text = await textOf(response, MAX_BYTES.manifest, alive).catch((error) => {
+      if (error instanceof TooLargeError) return null;
+      throw error;
+    });
+    if (signal.aborted) return;
+    const reply = { etag: response.headers.get('ETag') };
+    refused.setState(text !== null && cache.replace(text, reply.etag) ? null : reply, true);
   }
 
   function stop() {
@@ -36,8 +43,8 @@ export async function openCatalog(services: Services, records: Records) {
 
   function settle(reached: boolean) {
     attempt = null;
-    failures = reached ? 0 : failures + 1;
-    if (!reached) cancelRetry = clock.after(retryDelayMs(failures), refresh);
+    failures = reached && cached.getState() ? 0 : failures + 1;
+    if (failures > 0) cancelRetry = clock.after(retryDelayMs(failures), refresh);
     retryAt = clock.monotonic() + retryDelayMs(failures);
     online.setState(reached, true);
   }
@@ -70,5 +77,5 @@ export async function openCatalog(services: Services, records: Records) {
     return cache.saved();
   }
 
-  return { cached, online, refresh, retryIfDue, close };
+  return { cached, online, refused, refresh, retryIfDue, close };
 }

@@ -49,20 +49,34 @@ export function withoutStories(library: Library, isLeftOut: (story: Story) => bo
   };
 }
 
-/** A downloaded chapter keeps its own records, so it outlives any change to the catalog. */
-export function buildLibrary(
-  manifest: Manifest | undefined,
-  downloaded: { story: Story; chapter: Chapter }[],
-): Library {
+/** A story's record, with those of some or all of its chapters. */
+export interface StoryCopy {
+  story: Story;
+  chapters: Chapter[];
+}
+
+/** Records that match the files on the device. */
+export interface Copies {
+  stories: StoryCopy[];
+  soundscapes: Soundscape[];
+  duas: Dua[];
+}
+
+const withCopies = <Item extends { id: string }>(items: Item[] = [], copies: Item[] = []) => [
+  ...new Map([...items, ...copies].map((item) => [item.id, item])).values(),
+];
+
+/** An older copy takes the catalog's place until its correction is whole, or if it has none. */
+export function buildLibrary(manifest?: Manifest, older?: Copies): Library {
   const storyById = new Map<string, LibraryStory>();
   const add = (story: Story) =>
     storyById.set(story.id, { ...story, chapters: { full: [], micro: [] } });
   const chapterById = new Map(manifest?.chapters.map((chapter) => [chapter.id, chapter]));
 
   manifest?.stories.forEach(add);
-  for (const { story, chapter } of downloaded) {
+  for (const { story, chapters } of older?.stories ?? []) {
     add({ ...(storyById.get(story.id) ?? story), coverPath: story.coverPath });
-    chapterById.set(chapter.id, chapter);
+    for (const chapter of chapters) chapterById.set(chapter.id, chapter);
   }
   for (const chapter of [...chapterById.values()].sort((a, b) => a.order - b.order)) {
     storyById.get(chapter.storyId)?.chapters[chapter.kind].push(chapter);
@@ -72,16 +86,10 @@ export function buildLibrary(
   }
   return {
     stories: [...storyById.values()],
-    soundscapes: manifest?.soundscapes ?? [],
-    duas: manifest?.duas ?? [],
+    soundscapes: withCopies(manifest?.soundscapes, older?.soundscapes),
+    duas: withCopies(manifest?.duas, older?.duas),
     collections: manifest?.collections ?? [],
     storyById,
     chapterById,
   };
 }
-
-/** The pictures that the lock screen may show. */
-export const picturesOf = ({ stories, soundscapes, duas }: Library) => [
-  ...stories.map(({ coverPath }) => coverPath),
-  ...[...soundscapes, ...duas].map(({ picturePath }) => picturePath),
-];

@@ -37,7 +37,12 @@ function parseManifest(text: string): Manifest {
   if (manifest.stories.length === 0 || manifest.chapters.length === 0) {
     throw new Error('The manifest has no readable story');
   }
-  return manifest;
+  const isOffered = ({ id }: { id: string }) => !manifest.withdrawn.includes(id);
+  return {
+    ...manifest,
+    stories: manifest.stories.filter(isOffered),
+    duas: manifest.duas.filter(isOffered),
+  };
 }
 
 /** Keeps the manifest as the host sent it, so that a later app can read what this one skips. */
@@ -84,10 +89,17 @@ export async function openManifestCache(
     cached,
     saved: () => saving,
 
-    /** Throws, and changes nothing, unless the text is a manifest. */
-    replace(text: string, etag: string | null) {
-      store.setState({ manifest: parseManifest(text), etag }, true);
+    /** False, with nothing changed, unless the text is a manifest that this version can use. */
+    replace(text: string, etag: string | null): boolean {
+      let manifest: Manifest;
+      try {
+        manifest = parseManifest(text);
+      } catch {
+        return false;
+      }
       save(text, etag, clock.now());
+      store.setState({ manifest, etag }, true);
+      return true;
     },
   };
 }

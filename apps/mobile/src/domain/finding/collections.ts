@@ -21,8 +21,7 @@ export const collectionPages = (viewpoint: Viewpoint): CollectionPage[] =>
     if (collection.isSeries) {
       return { collection, stories, nextNight: nextNight(collection, 'full', viewpoint) };
     }
-    const refusalOf = (story: LibraryStory) =>
-      storyRefusal(circumstances, story);
+    const refusalOf = (story: LibraryStory) => storyRefusal(circumstances, story);
     return { collection, stories: ownLayerFirst(stories, layer, refusalOf), nextNight: undefined };
   });
 

@@ -18,9 +18,11 @@ export function playAll(
     timer: isPastBedtime ? BEDTIME_MINUTES : null,
     steps: stories.flatMap(({ story, kind }, part) => {
       const start = wayInto(circumstances, { story, kind });
-      return story.chapters[start.kind].slice(start.index).map((chapter) =>
-        stepOf(chapterTrack(story, chapter), { from: 'start', ifRefused: 'skip', part }),
-      );
+      return story.chapters[start.kind]
+        .slice(start.index)
+        .map((chapter) =>
+          stepOf(chapterTrack(story, chapter), { from: 'start', ifRefused: 'skip', part }),
+        );
     }),
   };
 }

@@ -18,7 +18,7 @@ for (const [id, title, figure, figureArabic, value, ...otherNames] of [
 }
 manifest.stories.splice(0, 4);
 manifest.duas.splice(1);
-const library = buildLibrary(manifest, []);
+const library = buildLibrary(manifest);
 
 function found(query) {
   const { stories, duas } = search(library, query);

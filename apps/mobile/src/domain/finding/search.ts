@@ -9,7 +9,6 @@ import {
 } from '@/domain/access/refusal';
 import type { Library, LibraryStory } from '@/domain/catalog/library';
 import { plainWords, soundOf } from './spelling';
-import { fullestKind } from './viewpoint';
 
 export const MAX_QUERY_LENGTH = 80;
 const FILLERS = new Set(['a', 'about', 'and', 'for', 'of', 'stories', 'story', 'the']);

@@ -19,12 +19,11 @@ export function arrangeShelves(viewpoint: Viewpoint) {
   const { library, layer, circumstances, places } = viewpoint;
   const arrivals = new Set(viewpoint.arrivals);
   const isOpen = (story: LibraryStory) => !isLocked(circumstances, story);
-  const refusalOf = (kind: ChapterKind) => (story: LibraryStory) =>
-    storyRefusal(circumstances, story, kind);
+  const refusalOf = (story: LibraryStory) => storyRefusal(circumstances, story);
 
   function listOf(kind: ChapterKind) {
     const stories = library.stories.filter(({ chapters }) => chapters[kind].length > 0);
-    return orderStories(stories, layer, refusalOf(kind));
+    return orderStories(stories, layer, refusalOf);
   }
 
   const lists = { full: listOf('full'), micro: listOf('micro') };
@@ -34,7 +33,7 @@ export function arrangeShelves(viewpoint: Viewpoint) {
     const ofLayer = lists.full.filter((story) => story.ageLayer === shown && isOpen(story));
     const newFirst = firstThose(ofLayer, ({ id }) => arrivals.has(id));
     const unheardFirst = firstThose(newFirst, ({ chapters }) => !isFinished(chapters.full, places));
-    return playableFirst(unheardFirst, refusalOf('full')).slice(0, SHELF_LENGTH);
+    return playableFirst(unheardFirst, refusalOf).slice(0, SHELF_LENGTH);
   }
 
   const open = firstThose(library.stories.filter(isOpen), ({ ageLayer }) => ageLayer === layer);

@@ -1,21 +1,16 @@
-import { createStore } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 import { TooLargeError, textOf } from '@/lib/bounded-body';
 import { withDeadline } from '@/lib/deadline';
 import type { Services } from '@/services/services';
-import { fileNameOf, partNameOf, transfer } from './transfer';
+import { createFileIndex, type HeldFiles, type MediaFolder, mediaFolders } from './file-index';
+import { fileNameOf, partNameOf, type TransferRequest, transfer } from './transfer';
 
-const folderNames = ['downloads', 'cache'] as const;
-
-type FolderName = (typeof folderNames)[number];
-export type HeldFiles = Record<FolderName, Readonly<Record<string, number>>>;
 export type Media = Awaited<ReturnType<typeof openMedia>>;
 
 /** Published sound, by its media path, or the family's own, which the host is never asked for. */
 export type Source = { host: string } | { device: string };
 
 export const folderHolding = (held: HeldFiles, path: string) =>
-  folderNames.find((name) => fileNameOf(path) in held[name]);
+  mediaFolders.find((name) => fileNameOf(path) in held[name]);
 
 export const isOnDevice = (held: HeldFiles, source: Source) =>
   'device' in source || folderHolding(held, source.host) !== undefined;
@@ -23,15 +18,26 @@ export const isOnDevice = (held: HeldFiles, source: Source) =>
 /** Finds each media file: on the device first, with the content host behind it. */
 export async function openMedia(services: Services) {
   const { clock, content, files } = services;
-  const held = createStore<HeldFiles>(() => ({ downloads: {}, cache: {} }));
-  const caching = new Map<string, Promise<void>>();
+  const index = createFileIndex(files);
+  const { held, publish, rescan } = index;
+  const underWay = new Map<string, Promise<void>>();
   const lifetime = new AbortController();
 
-  async function rescan() {
-    for (const name of folderNames) {
-      const sizes = await files[name].list().catch(() => ({}));
-      if (!shallow(sizes, held.getState()[name])) held.setState({ [name]: sizes });
+  /** Brings a file into a folder, once however many ask. It shows in `held` at the next `publish`. */
+  function fetch(folder: MediaFolder, request: TransferRequest): Promise<void> {
+    const [name, part] = [fileNameOf(request.path), partNameOf(request.path)];
+    const key = `${folder}/${name}`;
+    async function run() {
+      try {
+        index.note(folder, name, await transfer(services, files[folder], request));
+      } finally {
+        index.note(folder, part, await files[folder].size(part).catch(() => null));
+        underWay.delete(key);
+      }
     }
+    const job = underWay.get(key) ?? run();
+    underWay.set(key, job);
+    return job;
   }
 
   function uri(path: string, from: HeldFiles = held.getState()): string {
@@ -43,6 +49,8 @@ export async function openMedia(services: Services) {
 
   return {
     held,
+    fetch,
+    publish,
     rescan,
     uri,
 
@@ -63,25 +71,26 @@ export async function openMedia(services: Services) {
 
     /** Keeps a copy in the cache. If that fails, the next play tries again. */
     keep(path: string) {
-      if (caching.has(path) || folderHolding(held.getState(), path)) return;
-      const job = transfer(services, { path, folder: files.cache, signal: lifetime.signal })
-        .then(rescan, () => {})
-        .finally(() => caching.delete(path));
-      caching.set(path, job);
+      if (folderHolding(held.getState(), path)) return;
+      void fetch('cache', { path, signal: lifetime.signal }).then(publish, () => {});
     },
 
     /** Removes every file, whole or part, that none of these paths names. */
-    async prune(name: FolderName, keptPaths: () => string[]) {
-      const present = Object.keys(await files[name].list().catch(() => ({})));
-      const kept = new Set(keptPaths().flatMap((path) => [fileNameOf(path), partNameOf(path)]));
-      const strays = present.filter((file) => !kept.has(file));
-      await Promise.allSettled(strays.map((file) => files[name].remove(file)));
-      await rescan();
+    async prune(folder: MediaFolder, keptPaths: string[]) {
+      const kept = new Set(keptPaths.flatMap((path) => [fileNameOf(path), partNameOf(path)]));
+      const strays = index.namesIn(folder).filter((name) => !kept.has(name));
+      await Promise.allSettled(
+        strays.map((name) => files[folder].remove(name).then(() => index.note(folder, name, null))),
+      );
+      publish();
     },
+
+    /** The system empties only the cache. No downloads at all may be a listing that failed. */
+    onForeground: () => rescan(index.namesIn('downloads').length > 0 ? ['cache'] : mediaFolders),
 
     async stop() {
       lifetime.abort();
-      await Promise.all(caching.values());
+      await Promise.allSettled(underWay.values());
     },
   };
 }

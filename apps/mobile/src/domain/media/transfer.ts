@@ -9,9 +9,7 @@ import type { Services } from '@/services/services';
 export const fileNameOf = (mediaPath: string) => mediaPath.replaceAll('/', '_');
 export const partNameOf = (mediaPath: string) => `${fileNameOf(mediaPath)}.part`;
 
-export const transferFailures = ['interrupted', 'no-space', 'server', 'wrong-file'] as const;
-
-export type TransferFailure = (typeof transferFailures)[number];
+export type TransferFailure = 'interrupted' | 'no-space' | 'server' | 'wrong-file';
 
 class TransferError extends Error {
   constructor(readonly failure: TransferFailure) {
@@ -24,11 +22,15 @@ export function failureOf(error: unknown): TransferFailure {
   return error instanceof TooLargeError ? 'wrong-file' : 'interrupted';
 }
 
+/** The platforms word it in many ways, but a write to the app's own folder fails for want of room. */
+function failToWrite(): never {
+  throw new TransferError('no-space');
+}
+
 const SPARE_BYTES = 50 * MEGABYTE;
 
-interface TransferRequest {
+export interface TransferRequest {
   path: string;
-  folder: Folder;
   signal: AbortSignal;
   /** The size that the manifest gives, where it gives one. */
   bytes?: number;
@@ -51,18 +53,19 @@ function startOf(response: Response, heldBytes: number, bytes: number | undefine
   return start;
 }
 
-/** Brings one media file into a folder, going on from the bytes already held. */
+/** Brings one media file into a folder, going on from the bytes already held. Gives its size. */
 export async function transfer(
   { clock, content, cryptography, files }: Services,
-  { path, folder, signal: cancel, bytes, mostBytes = MAX_BYTES.media, onProgress }: TransferRequest,
-): Promise<void> {
+  folder: Folder,
+  { path, signal: cancel, bytes, mostBytes = MAX_BYTES.media, onProgress }: TransferRequest,
+): Promise<number> {
   const part = partNameOf(path);
-  const sizes = await folder.list();
-  if (fileNameOf(path) in sizes) return;
+  const wholeBytes = await folder.size(fileNameOf(path));
+  if (wholeBytes !== null) return wholeBytes;
   // A phone that won't tell its free space gets to try.
   const freeBytes = (await files.freeBytes()) ?? Number.POSITIVE_INFINITY;
   if (freeBytes < (bytes ?? 0) + SPARE_BYTES) throw new TransferError('no-space');
-  let held = sizes[part] ?? 0;
+  let held = (await folder.size(part)) ?? 0;
   onProgress?.(held);
 
   await withDeadline(clock, cancel, async (signal, alive) => {
@@ -73,7 +76,7 @@ export async function transfer(
     if (held === 0) await folder.remove(part);
     await eachChunk(response, (bytes ?? mostBytes) - held, async (chunk) => {
       if (signal.aborted) throw new TransferError('interrupted');
-      await folder.append(part, chunk);
+      await folder.append(part, chunk).catch(failToWrite);
       held += chunk.length;
       alive();
       onProgress?.(held);
@@ -88,5 +91,6 @@ export async function transfer(
     await folder.remove(part);
     throw new TransferError('wrong-file');
   }
-  await folder.rename(part, fileNameOf(path));
+  await folder.rename(part, fileNameOf(path)).catch(failToWrite);
+  return held;
 }

@@ -9,7 +9,7 @@ import { createEngine } from './engine';
 import { watchHostWait } from './host-wait';
 import { atSameLevel, joined } from './joining';
 import { wayPast } from './passing-over';
-import { currentTrack, hasNextStep, isRunning } from './playback';
+import { currentStep, currentTrack, hasNextStep, isRunning } from './playback';
 import type { Ports } from './ports';
 import { noTimer, restarted, startTimer } from './sleep-timer';
 
@@ -158,6 +158,10 @@ export function createPlayer(services: Services, records: Records, ports: Ports)
     /** Takes steps out of the playlist. The sound stops only if its own is among them. */
     dropSteps(isGone: (step: Step) => boolean) {
       if (!playback().playlist?.steps.some(isGone)) return;
+      const step = currentStep(playback());
+      // A routine goes on without it.
+      if (step && isGone(step) && isRunning(playback()))
+        engine.giveUp('unplayable', true, (next) => !isGone(next));
       const rest = withoutSteps(playback(), isGone);
       if (rest) engine.select(rest.playlist, rest.index);
       else engine.stop();

@@ -5,6 +5,7 @@ import type { LibraryStory } from '@/domain/catalog/library';
 import { type CollectionPage, storiesToPlay } from '@/domain/finding/collections';
 import { isLocked } from '@/domain/finding/viewpoint';
 import { useCircumstances } from '@/features/access/useAccess';
+import { CollectionDownload } from '@/features/downloads/CollectionDownload';
 import { usePlayAll, usePlayOn } from '@/features/library/useStories';
 import { useLayer } from '@/features/profiles/useChild';
 import { dotted } from '@/lib/wording';
@@ -50,6 +51,7 @@ export function CollectionHead({ page }: { page: CollectionPage }) {
             style={size}
           />
         )}
+        <CollectionDownload collection={collection} style={size} />
       </View>
     </View>
   );

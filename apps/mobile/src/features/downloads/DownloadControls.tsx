@@ -5,12 +5,11 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { RoundButton } from '@/components/RoundButton';
 import { useApp } from '@/core/app-context';
-import { isPending } from '@/domain/downloads/download';
 import { useAnswerRefusal, useRefusal } from '@/features/access/useAccess';
 import { percentText } from '@/lib/wording';
 import { layout, target } from '@/theme/scale';
-import { failureWords } from './failure-words';
-import { useDownloadedFraction, useDownloads } from './useDownloads';
+import { obstacles, useRemedy } from './obstacles';
+import { idsOf, useFraction, useStanding, useStock } from './useDownloads';
 
 interface Subject {
   story: Story;
@@ -19,27 +18,27 @@ interface Subject {
 
 function useDownloadOf({ story, chapters }: Subject) {
   const { downloads } = useApp();
-  const own = useDownloads().filter(({ chapter }) => chapters.some(({ id }) => id === chapter.id));
-  const pending = own.filter(isPending);
+  const { chapters: asked, pending, status, tally } = useStanding(chapters);
   // Downloading needs Premium and a connection, just as a premium item that isn't here does.
   const refusal = useRefusal()({ isFree: false });
   const answerRefusal = useAnswerRefusal();
   return {
-    own,
+    tally,
     isLocked: refusal === 'premium',
-    isPending: pending.length > 0,
-    isDone: own.filter(({ state }) => state === 'done').length === chapters.length,
-    cancel: () => downloads.remove(pending.map(({ chapter }) => chapter.id)),
-    start(wanted: Chapter[]) {
-      if (refusal) answerRefusal(refusal, { story: story.id });
-      else downloads.add(story, wanted);
+    isPending: status === 'coming' || status === 'offline',
+    isDone: status === 'done' && asked.length === chapters.length,
+    cancel: () => downloads.remove(idsOf(pending)),
+    start() {
+      const isRetry = refusal === 'offline' && pending.length > 0;
+      if (refusal && !isRetry) answerRefusal(refusal, { story: story.id });
+      else downloads.add(idsOf(chapters));
     },
   };
 }
 
 export function StoryDownload(subject: Subject) {
-  const { own, isLocked, isPending, isDone, start, cancel } = useDownloadOf(subject);
-  const percent = percentText(useDownloadedFraction(own));
+  const { tally, isLocked, isPending, isDone, start, cancel } = useDownloadOf(subject);
+  const percent = percentText(useFraction(tally));
   if (isDone) {
     return <Button kind="plain" tone="done" icon="checkmark-circle" label="Downloaded" />;
   }
@@ -60,7 +59,7 @@ export function StoryDownload(subject: Subject) {
       kind="plain"
       icon={isLocked ? 'lock-closed-outline' : 'arrow-down-circle-outline'}
       label="Download"
-      onPress={() => start(subject.chapters)}
+      onPress={start}
     />
   );
 }
@@ -89,21 +88,23 @@ export function ChapterDownload({ story, chapter }: { story: Story; chapter: Cha
       tone={isPending ? 'action' : 'quiet'}
       icon={isPending ? 'stop-circle-outline' : 'arrow-down-circle-outline'}
       label={`${isPending ? 'Cancel' : 'Download'} ${chapter.title}`}
-      onPress={isPending ? cancel : () => start([chapter])}
+      onPress={isPending ? cancel : start}
     />
   );
 }
 
-export function DownloadFailure(subject: Subject) {
-  const { own, start } = useDownloadOf(subject);
-  const failed = own.filter(({ state }) => state === 'failed');
-  if (!failed[0]?.error) return null;
-  const retry = () => start(failed.map(({ chapter }) => chapter));
+/** A pack's troubles are told in Downloads, and not on the page of each of its stories. */
+export function DownloadFailure({ chapters }: Subject) {
+  const { owed } = useStock();
+  const { status } = useStanding(chapters.filter(({ id }) => owed.get(id) === 'single'));
+  const remedy = useRemedy(status);
+  if (status === 'done' || status === 'coming') return null;
+  const { icon, message } = obstacles[status];
   return (
     <Banner
-      icon="alert-circle"
-      message={failureWords[failed[0].error]}
-      action={<Button kind="link" size="small" label="Retry" onPress={retry} />}
+      icon={icon}
+      message={message}
+      action={remedy && <Button kind="link" size="small" {...remedy} />}
     />
   );
 }

@@ -44,7 +44,9 @@ export function DuaCard({ dua, width }: { dua: Dua; width?: number }) {
   const dimming = useDimming(refusal);
   return (
     <Touch
-      aria-label={[dua.title, learned ? learned.label : null, obstacle?.label].filter(Boolean).join(', ')}
+      aria-label={[dua.title, learned ? learned.label : null, obstacle?.label]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress}
       style={[layout.row, styles.card, { width }]}
     >

@@ -2,7 +2,7 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import type { LibraryStory } from '@/domain/catalog/library';
 import { fullestKind } from '@/domain/finding/viewpoint';
-import { refusalMarks } from '@/features/access/useAccess';
+import { refusalMarks, useDimming } from '@/features/access/useAccess';
 import { layerBadges } from '@/features/catalog/labels';
 import { Picture } from '@/features/media/Picture';
 import { useLayer } from '@/features/profiles/useChild';
@@ -20,8 +20,11 @@ interface StoryRowProps {
 }
 
 export function StoryRow({ story, place, isNext }: StoryRowProps) {
-  const kind = fullestKind(story);
-  const { refusal, isNew, isFinished, open } = useStoryLink({ story, kind });
+  const { kind, refusal, isNew, isFinished, open } = useStoryLink({
+    story,
+    kind: fullestKind(story),
+  });
+  const dimming = useDimming(refusal);
   const isLittle = useLayer() === 'little';
   const mark =
     (refusal && ({ ...refusalMarks[refusal], tone: 'quiet' } as const)) ||
@@ -37,7 +40,7 @@ export function StoryRow({ story, place, isNext }: StoryRowProps) {
         lengthOf(story, kind),
         mark?.label,
       )}
-      leading={<Picture path={story.coverPath} size={isLittle ? 96 : 60} />}
+      leading={<Picture path={story.coverPath} size={isLittle ? 96 : 60} style={dimming} />}
       mark={mark && <Icon name={mark.icon} size={24} tone={mark.tone} />}
       onPress={open}
     />

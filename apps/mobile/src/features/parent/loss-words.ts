@@ -1,4 +1,4 @@
-import { downloadRecord } from '@/domain/downloads/download';
+import { storyCopyRecord } from '@/domain/downloads/ledger';
 import { type Profile, profileRecord } from '@/domain/family/profile';
 import { familyRecord } from '@/domain/family/profiles';
 import { favouritesRecord } from '@/domain/finding/favourites';
@@ -31,7 +31,7 @@ function whatIsLost(kind: string, child: Profile | undefined): string {
     [hiddenRecord.key]: `the list of ${whose} hidden stories. Only their own age’s stories show now; hide any of those again in Library.`,
     [learnedRecord.key]: `${whose} learned du’as.`,
     [routineRecord.key]: `${whose} bedtime steps. The usual ones play until you set these again.`,
-    [downloadRecord.key]: 'a downloaded chapter.',
+    [storyCopyRecord.key]: 'a downloaded story.',
   };
   return words[kind] ?? (child ? `one of ${whose} settings.` : 'one of the app’s own settings.');
 }

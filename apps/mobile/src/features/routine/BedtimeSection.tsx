@@ -22,10 +22,12 @@ function RoutineRow({ child }: { child: Profile }) {
 }
 
 export function BedtimeSection() {
+  const family = useChildren();
+  if (family.length === 0) return null;
   return (
     <Section title="Bedtime">
       <RowCard>
-        {useChildren().map((child) => (
+        {family.map((child) => (
           <RoutineRow key={child.id} child={child} />
         ))}
       </RowCard>

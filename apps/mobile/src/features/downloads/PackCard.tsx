@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card, Divider } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Type } from '@/components/Type';
+import { packUnderWay } from '@/domain/downloads/overview';
+import { collectionPack, type Pack, wholePack } from '@/domain/downloads/packs';
+import type { Profile } from '@/domain/family/profile';
+import { useLibrary } from '@/features/catalog/useLibrary';
+import { useChildren } from '@/features/profiles/useChild';
+import { counted, isolated } from '@/lib/wording';
+import { layout } from '@/theme/scale';
+import { PackProgress } from './PackProgress';
+import { PackSheet, useChildPack } from './PackSheet';
+import { useOffer, useStock } from './useDownloads';
+
+function Finished({ name }: Pack) {
+  return (
+    <View style={layout.row}>
+      <Icon name="checkmark-circle" size={32} tone="done" />
+      <Type role="status" variant="strong" style={layout.fill}>
+        {name ? `Everything is downloaded for ${isolated(name)}` : 'Everything is downloaded'}
+      </Type>
+    </View>
+  );
+}
+
+/** How a smaller pack ends, above the offer of the rest. */
+function LastPack({ pack }: { pack: Pack }) {
+  if (useOffer(pack).size) return null;
+  return (
+    <>
+      <Finished {...pack} />
+      <Divider />
+    </>
+  );
+}
+
+function IfLast({ pack }: { pack: Pack }) {
+  return useStock().orders.lastPackId === pack.id && <LastPack pack={pack} />;
+}
+
+const IfChildLast = ({ child }: { child: Profile }) => <IfLast pack={useChildPack(child)} />;
+
+function Offer() {
+  const library = useLibrary();
+  const family = useChildren();
+  const [isChoosing, setChoosing] = useState(false);
+  const pack = wholePack(library);
+  const { size, icon, start } = useOffer(pack);
+  if (!size) return <Finished {...pack} />;
+  return (
+    <>
+      {family.map((child) => (
+        <IfChildLast key={child.id} child={child} />
+      ))}
+      {library.collections.map((collection) => (
+        <IfLast key={collection.id} pack={collectionPack(collection)} />
+      ))}
+      <View>
+        <Type variant="heading">Pack for a trip</Type>
+        <Type variant="strong">{size}</Type>
+        <Type variant="caption" tone="quiet">
+          {`Have ${counted(pack.storyIds.length, 'story', 'stories')}, and every du’a and soundscape, without internet.`}
+        </Type>
+      </View>
+      <Button size="small" icon={icon} label="Download everything" onPress={start} />
+      <Button kind="raised" size="small" label="Choose stories" onPress={() => setChoosing(true)} />
+      {isChoosing && <PackSheet onClose={() => setChoosing(false)} />}
+    </>
+  );
+}
+
+export function PackCard() {
+  const underWay = packUnderWay(useStock());
+  return <Card>{underWay ? <PackProgress {...underWay} /> : <Offer />}</Card>;
+}
