@@ -7,6 +7,9 @@ import { show } from '@/test/show';
 import { happen, tap } from '@/test/touch';
 import { DownloadsScreen } from './DownloadsScreen';
 
+// The list draws more rows on a timer of its own.
+jest.useFakeTimers();
+
 test('a pack gives its size first, pauses, and ends on “Everything is downloaded”', async () => {
   const phone = await subscriber();
   const pass = await show(phone, <DownloadsScreen />);
