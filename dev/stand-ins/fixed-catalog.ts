@@ -1,4 +1,4 @@
-import type { Chapter, Dua, Manifest, Soundscape, Story } from '@fanoos/catalog';
+import type { Chapter, Dua, Manifest, Recitation, Soundscape, Story } from '@fanoos/catalog';
 import { toneBytes } from './tone';
 
 const picturePath = 'picture.svg';
@@ -54,6 +54,23 @@ function dua(id: string, title: string, isFree: boolean): Dua {
   };
 }
 
+const passage: Recitation = {
+  id: 'passage',
+  title: 'A passage',
+  reference: 'Sample 1:1',
+  source: 'Sample',
+  count: 3,
+  ayat: null,
+  picturePath,
+  meaning: 'One, two, three.',
+  lines: [
+    { arabic: 'وَاحِد', transliteration: 'wāḥid' },
+    { arabic: 'اِثْنَان', transliteration: 'ithnān' },
+    { arabic: 'ثَلَاثَة', transliteration: 'thalāthah' },
+  ],
+  notice: 'A sample, and no part of the Qur’an.',
+};
+
 export function fixedCatalog(chapterSec = 30): Manifest {
   const chapters = tales.flatMap(({ id }) => [
     ...[1, 2, 3].map((order) => chapter(id, order, chapterSec)),
@@ -82,6 +99,7 @@ export function fixedCatalog(chapterSec = 30): Manifest {
     soundscapes: [soundscape('Rain', true), soundscape('Wind', true), soundscape('Ocean', false)],
     duas: [dua('lying-down', 'When I lie down', true), dua('last-words', 'Last words', false)],
     collections: [],
+    recitations: [passage],
     withdrawn: [],
   };
 }

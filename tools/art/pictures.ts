@@ -8,7 +8,7 @@ import { tintOf } from './tint';
 
 const PICTURE_PIXELS = 900;
 const PICTURE_PATH =
-  /^(stories\/[^/]+\/cover|(duas|soundscapes|collections)\/[^/]+\/picture)\.svg$/;
+  /^(stories\/[^/]+\/cover|(duas|recitations|soundscapes|collections)\/[^/]+\/picture)\.svg$/;
 
 async function renderSquare(svg: string): Promise<Buffer> {
   const image = sharp(Buffer.from(svg));

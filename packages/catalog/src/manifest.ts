@@ -4,6 +4,7 @@ import {
   chapterSchema,
   collectionSchema,
   duaSchema,
+  recitationSchema,
   soundscapeSchema,
   storySchema,
 } from './records';
@@ -18,8 +19,9 @@ export const manifestSchema = z.object({
   chapters: z.array(chapterSchema),
   soundscapes: z.array(soundscapeSchema),
   duas: z.array(duaSchema),
-  // Older releases, and the copies that phones keep of them, have no such list.
+  // Older releases, and the copies that phones keep of them, have no such lists.
   collections: z._default(z.array(collectionSchema), []),
+  recitations: z._default(z.array(recitationSchema), []),
   withdrawn: withdrawnSchema,
 });
 
@@ -45,5 +47,6 @@ export const receivedManifestSchema = z.object({
   soundscapes: readableRecords(soundscapeSchema),
   duas: readableRecords(duaSchema),
   collections: z._default(readableRecords(collectionSchema), []),
+  recitations: z._default(readableRecords(recitationSchema), []),
   withdrawn: withdrawnSchema,
 });

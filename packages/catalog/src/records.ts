@@ -66,6 +66,8 @@ export const chapterSchema = z.object({
   transcriptPath: mediaPathSchema,
   /** Size of the audio file. */
   bytes: positive,
+  /** How many of the transcript's sentences each paragraph has. */
+  paragraphs: z.optional(z.array(positive)),
 });
 
 export const soundscapeSchema = z.object({
@@ -116,6 +118,24 @@ export const duaSchema = z.object({
   ...creditsSchema.shape,
 });
 
+/** A passage of the Qur'an. It has no sound: a family reads it, or records it. */
+export const recitationSchema = z.object({
+  id: text,
+  title: text,
+  /** "Qur’an 112:1–4" */
+  reference: text,
+  /** The hadith that tells of saying it. */
+  source: text,
+  count: z.nullable(positive),
+  /** How many it has, if it is a whole surah. Its first line is then the basmalah. */
+  ayat: z.nullable(positive),
+  picturePath: mediaPathSchema,
+  meaning: text,
+  lines: z.array(z.object({ arabic: text, transliteration: text })).check(z.minLength(1)),
+  /** The terms of the Arabic text, which must go with every copy of it. */
+  notice: text,
+});
+
 export type Category = (typeof categories)[number];
 export type AgeLayer = (typeof ageLayers)[number];
 export type ChapterKind = (typeof chapterKinds)[number];
@@ -127,3 +147,4 @@ export type Chapter = z.infer<typeof chapterSchema>;
 export type Soundscape = z.infer<typeof soundscapeSchema>;
 export type Dua = z.infer<typeof duaSchema>;
 export type Collection = z.infer<typeof collectionSchema>;
+export type Recitation = z.infer<typeof recitationSchema>;

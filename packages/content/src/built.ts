@@ -36,6 +36,10 @@ export function readMedia(library: Library, problems: Problem[]) {
   return {
     stories: readEach(library.stories, problems, readBuiltStory),
     duas: readEach(library.duas, problems, readBuiltDua),
+    recitations: readEach(library.recitations, problems, (passage) => ({
+      ...passage,
+      ...readArt(passage, 'picture'),
+    })),
     soundscapes: readEach(library.soundscapes, problems, readBuiltSoundscape),
     collections: readEach(library.collections, problems, readBuiltCollection),
   };

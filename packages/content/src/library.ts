@@ -4,6 +4,7 @@ import { type CollectionSource, readCollection } from './collection';
 import { failOn, type Problem, readEach } from './content-error';
 import { type DuaSource, readDua } from './dua';
 import { type Glossary, readGlossary } from './glossary';
+import { type RecitationSource, readRecitation } from './recitation';
 import { readSoundscape, type SoundscapeSource } from './soundscape';
 import { readStory, type StorySource } from './story';
 import { joinTellings } from './tales';
@@ -13,6 +14,7 @@ export interface Library {
   glossary: Glossary;
   stories: StorySource[];
   duas: DuaSource[];
+  recitations: RecitationSource[];
   soundscapes: SoundscapeSource[];
   collections: CollectionSource[];
 }
@@ -35,6 +37,7 @@ export function readLibrary(contentDir: string): Library {
     glossary,
     stories: joinTellings(stories, problems),
     duas: readShelf('duas', readDua),
+    recitations: readShelf('recitations', readRecitation),
     soundscapes: readShelf('soundscapes', readSoundscape),
     collections: readShelf('collections', (folder) => readCollection(folder, known.stories)),
   };

@@ -9,6 +9,7 @@ import {
   typeset,
 } from '@fanoos/content';
 import type { Catalog } from '../db/schema';
+import { toRecitations } from './recitations';
 
 /** Gives a built file its path under `/media/`, inside the named folder. */
 export type PathOf = (folder: string, file: string) => string;
@@ -18,6 +19,7 @@ export function toCatalog(library: BuiltLibrary, pathOf: PathOf): Catalog {
     stories: library.stories.map((story) => toStory(story, pathOf)),
     chapters: library.stories.flatMap((story) => toChapters(story, pathOf)),
     soundscapes: library.soundscapes.map((soundscape) => toSoundscape(soundscape, pathOf)),
+    recitations: toRecitations(library, pathOf),
     duas: library.duas.map((dua) => toDua(dua, pathOf)),
     collections: library.collections.map((collection) => toCollection(collection, pathOf)),
     withdrawn: [],
@@ -62,6 +64,7 @@ function toChapters(story: BuiltStory, pathOf: PathOf): Chapter[] {
     audioPath: pathOf(folder, chapter.audioFile),
     transcriptPath: pathOf(folder, chapter.transcriptFile),
     bytes: statSync(chapter.audioFile).size,
+    paragraphs: chapter.paragraphs.map(({ sentences }) => sentences.length),
   }));
 }
 

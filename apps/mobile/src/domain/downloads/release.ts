@@ -16,9 +16,11 @@ export const inChapterOrder = (chapters: Chapter[]) =>
     (a, b) => Number(a.kind === 'micro') - Number(b.kind === 'micro') || a.order - b.order,
   );
 
-const extrasOf = ({ stories, duas, soundscapes, collections }: Manifest) => [
+const extrasOf = ({ stories, duas, recitations, soundscapes, collections }: Manifest) => [
   ...stories.map(({ coverPath }) => pictureFile(coverPath)),
-  ...[...duas, ...soundscapes, ...collections].map(({ picturePath }) => pictureFile(picturePath)),
+  ...[...duas, ...recitations, ...soundscapes, ...collections].map(({ picturePath }) =>
+    pictureFile(picturePath),
+  ),
   ...[...duas, ...soundscapes].flatMap(audioOf),
 ];
 
