@@ -5,10 +5,12 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 import { createAudioOutput } from '@/services/audio';
 import { deviceCryptography } from '@/services/cryptography';
-import { deviceFiles } from '@/services/files';
+import { deviceFiles, deviceSoundFiles } from '@/services/files';
 import { deviceLifecycle } from '@/services/lifecycle';
 import { deviceLocale } from '@/services/locale';
+import { createMicrophone } from '@/services/microphone';
 import { createDeviceNetwork } from '@/services/network';
+import { deviceRecording } from '@/services/recording-library';
 import { deviceSecrets } from '@/services/secrets';
 import type { Services } from '@/services/services';
 import { deviceStorage } from '@/services/storage';
@@ -16,6 +18,7 @@ import { createStorePurchases } from '@/services/store-purchases';
 import { showPurchaseSheet } from './PurchaseSheet';
 import { adjustableAudio, adjustableClock } from './stand-ins/adjustable-time';
 import { createBrowserFiles } from './stand-ins/browser-files';
+import { browserRecording, createBrowserSoundFiles } from './stand-ins/browser-recording';
 import { browserSecrets } from './stand-ins/browser-secrets';
 import { createSwitchedHost, switchedNetwork } from './stand-ins/switched-host';
 import { createTestStore } from './stand-ins/test-store';
@@ -59,9 +62,11 @@ export const services: Services = {
   },
   lifecycle: deviceLifecycle,
   locale: deviceLocale,
+  microphone: createMicrophone(isBrowser ? browserRecording : deviceRecording, Platform.OS),
   network: switchedNetwork(network, switches),
   // The store has a switch of its own, so the content host's doesn't reach it.
   purchases: createStorePurchases(store, { isOnline: network.isConnected, clock }),
   secrets: isBrowser ? browserSecrets : deviceSecrets,
+  soundFiles: isBrowser ? createBrowserSoundFiles(files.recordings) : deviceSoundFiles,
   storage: deviceStorage,
 };

@@ -20,14 +20,19 @@ test('the banner comes at bedtime without a reload, and goes at 05:00', async ({
   await expect(app.heading('Stories for you')).toBeVisible();
 });
 
-test('"Say it with me" lights each phrase and leaves room to repeat it', async ({ app, page }) => {
+test('"Say it with me" builds up from each phrase, with room to repeat it', async ({
+  app,
+  page,
+}) => {
   await app.start();
   await page.goto('/dua/tasbih-fatimah');
   const lit = page.locator('[aria-current="true"]');
+  await app.tap('Words');
   await app.role('switch', 'Say it with me').click();
   await expect(lit).toContainText('سُبْحَانَ');
   await expect(app.text('Your turn')).toBeVisible();
-  await expect(lit).toContainText('34 times', { timeout: 30_000 });
+  await expect(lit).toHaveCount(2, { timeout: 30_000 });
+  await expect(lit.first()).toContainText('34 times', { timeout: 30_000 });
 });
 
 test('the longest du’a shows whole at 320 points wide and 200% text', async ({

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { fileAsMicrophone } from './microphone';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -15,5 +16,5 @@ function findChromium(): string {
 
 export const launchOptions = {
   executablePath: findChromium(),
-  args: ['--disable-quic', '--disable-gpu'],
+  args: ['--disable-quic', '--disable-gpu', ...fileAsMicrophone()],
 };

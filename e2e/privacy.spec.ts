@@ -1,6 +1,7 @@
 import { API_URL, APP_URL } from './hosts';
 import { PIN } from './support/fanoos';
 import { expect, test } from './support/fixtures';
+import { makeTake } from './support/voice-tours';
 
 test('check 11: a whole evening sends only anonymous reads to the content host', async ({
   app,
@@ -28,9 +29,17 @@ test('check 11: a whole evening sends only anonymous reads to the content host',
   await app.enterPin();
   await app.role('textbox', 'Name').fill('Zubayda');
   await app.tap('Save', 'Zubayda');
+  await app.openParentZone();
+  await app.tap(/^Family voices/, /^For Zubayda/);
+  await makeTake(app, ['Stop']);
+  await app.choose('Other');
+  await app.role('textbox', 'Their name').fill('Khalto');
+  await app.tap('Save', 'Add to Zubayda’s bedtime', 'Back', 'Done');
   await app.setClock('2027-01-06T20:00:00Z');
   await app.tap('Play bedtime');
   await app.expectSound();
+  await app.tap(/Goodnight, Zubayda$/);
+  await expect(app.heading('Rain')).toBeVisible();
   await page.reload();
   await app.openParentZone();
   await app.tap(/^Weekly report/, 'Back', /^Subscription/, 'Restore', 'Back', /^About/);
@@ -56,7 +65,7 @@ test('check 11: a whole evening sends only anonymous reads to the content host',
     expect(['GET', 'OPTIONS']).toContain(sent.method());
     expect(sent.postData()).toBeNull();
     const personal = new RegExp(
-      ['cookie', 'authorization', 'Amina', 'Zubayda', `\\b${PIN}\\b`, ...ids].join('|'),
+      ['cookie', 'authorization', 'Amina', 'Zubayda', 'Khalto', `\\b${PIN}\\b`, ...ids].join('|'),
       'i',
     );
     expect(JSON.stringify(await sent.allHeaders())).not.toMatch(personal);

@@ -6,10 +6,12 @@ import { createAudioOutput } from '@/services/audio';
 import { deviceClock } from '@/services/clock';
 import { createContentHost } from '@/services/content';
 import { deviceCryptography } from '@/services/cryptography';
-import { deviceFiles, keepOutOfBackups } from '@/services/files';
+import { deviceFiles, deviceSoundFiles, keepOutOfBackups } from '@/services/files';
 import { deviceLifecycle } from '@/services/lifecycle';
 import { deviceLocale } from '@/services/locale';
+import { createMicrophone } from '@/services/microphone';
 import { createDeviceNetwork } from '@/services/network';
+import { deviceRecording } from '@/services/recording-library';
 import { deviceSecrets } from '@/services/secrets';
 import type { Services } from '@/services/services';
 import { deviceStorage } from '@/services/storage';
@@ -35,12 +37,14 @@ const services: Services = {
   files: deviceFiles,
   lifecycle: deviceLifecycle,
   locale: deviceLocale,
+  microphone: createMicrophone(deviceRecording, Platform.OS),
   network,
   purchases: createStorePurchases(storeBilling, {
     isOnline: network.isConnected,
     clock: deviceClock,
   }),
   secrets: deviceSecrets,
+  soundFiles: deviceSoundFiles,
   storage: deviceStorage,
 };
 

@@ -21,9 +21,15 @@ export function adjustableAudio(library: AudioLibrary, switches: Switchboard): A
     ...library,
     createAudioPlayer(...settings) {
       const player = library.createAudioPlayer(...settings);
+      const setRate = player.setPlaybackRate.bind(player);
+      let ownRate = 1;
+      const pace = () => ownRate * switches.getState().speed;
       const keepPace = () => {
-        const { speed } = switches.getState();
-        if (player.playing && player.playbackRate !== speed) player.setPlaybackRate(speed);
+        if (player.playing && player.playbackRate !== pace()) setRate(pace());
+      };
+      player.setPlaybackRate = (rate, quality) => {
+        ownRate = rate;
+        setRate(pace(), quality);
       };
       player.addListener('playbackStatusUpdate', keepPace);
       switches.subscribe(keepPace);

@@ -26,6 +26,7 @@ function browserFolder(cacheName: string): Folder {
   }
 
   const blobOf = (name: string) => files.get(name)?.blob ?? new Blob();
+  const whenOpen = (name: string) => opened.then(() => blobOf(name));
 
   return {
     async list() {
@@ -34,8 +35,8 @@ function browserFolder(cacheName: string): Folder {
     },
     size: async (name) => files.get(name)?.blob.size ?? null,
     uri: (name) => files.get(name)?.uri ?? '',
-    read: async (name) => new Uint8Array(await blobOf(name).arrayBuffer()),
-    readText: (name) => blobOf(name).text(),
+    read: async (name) => new Uint8Array(await (await whenOpen(name)).arrayBuffer()),
+    readText: async (name) => (await whenOpen(name)).text(),
     append: (name, bytes) => store(name, new Blob([blobOf(name), bytes])),
     async rename(from, to) {
       await store(to, blobOf(from));

@@ -5,6 +5,7 @@ import { type Fanoos, YUSUF } from './fanoos';
 import { findingTours } from './finding-tours';
 import { answerGrownUpQuestion } from './grown-up';
 import { storeTours } from './store-tours';
+import { voiceTours } from './voice-tours';
 
 const BIG_FAMILY = [
   { name: 'Abdurrahman Muhammad', avatar: 'camel', dailyLimitMin: 240 },
@@ -75,6 +76,7 @@ export const tours: Record<
 
   ...bedtimeTours,
   ...findingTours,
+  ...voiceTours,
 
   async duas(app, see) {
     await app.start({ subscription: 'yearly' });

@@ -25,9 +25,14 @@ describe('iOS', () => {
     expect(readPlist('Info.plist').UIBackgroundModes).toEqual(['audio']);
   });
 
-  test('can ask for no permission: not the microphone, Face ID or tracking', () => {
-    const keys = Object.keys(readPlist('Info.plist'));
-    expect(keys.filter((key) => /UsageDescription|SKAdNetwork/.test(key))).toEqual([]);
+  test('can ask only for the microphone, and says what it is for', () => {
+    const entries = Object.entries(readPlist('Info.plist'));
+    expect(entries.filter(([key]) => /UsageDescription|SKAdNetwork/.test(key))).toEqual([
+      [
+        'NSMicrophoneUsageDescription',
+        expect.stringMatching(/only while a parent records.*stay on this device/),
+      ],
+    ]);
   });
 
   test('has no iCloud entitlement, and leaves stored data out of backups', () => {
@@ -133,18 +138,18 @@ describe('Android', () => {
       'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'android.permission.INTERNET',
       'android.permission.MODIFY_AUDIO_SETTINGS',
+      'android.permission.RECORD_AUDIO',
       'android.permission.VIBRATE',
       'com.android.vending.BILLING',
     ]);
   });
 
-  test('no library can bring back the microphone or the advertising id', async () => {
+  test('no library can bring back the advertising id', async () => {
     const { blocked } = await permissionsOf([join(app.root, 'android/app')]);
-    expect(blocked).toContain('android.permission.RECORD_AUDIO');
     expect(blocked).toContain('com.google.android.gms.permission.AD_ID');
   });
 
-  test('its only service is private, and plays audio in the background', async () => {
+  test('its only service is private and plays audio, so nothing records in the background', async () => {
     expect((await application()).service).toMatchObject([
       { $: { 'android:foregroundServiceType': 'mediaPlayback', 'android:exported': 'false' } },
     ]);

@@ -25,8 +25,11 @@ export type AppProcess = ReturnType<typeof startApp>;
 export function startApp(device: Device, bundle: Script) {
   const realm = createRealm(device.clock.now);
   const loop = createEventLoop(device);
-  const audio = new SimulatedAudio(device.platform, (uri) =>
-    (uri.startsWith('file:') ? device.files.has(uri) : device.isOnline) ? 'flowing' : 'none',
+  const audio = new SimulatedAudio(
+    device.platform,
+    (uri) =>
+      (uri.startsWith('file:') ? device.files.has(uri) : device.isOnline) ? 'flowing' : 'none',
+    device.files,
   );
   const host: Host = { device, realm, loop, audio, wakeLocks: new Set(), exits: 0 };
   const { dom, surface, uiManager } = createFabric(host);

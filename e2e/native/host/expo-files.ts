@@ -70,6 +70,8 @@ export function expoFiles({ device, realm }: Host) {
       return this.listAsRecords().length > 0;
     }
 
+    create() {}
+
     listAsRecords() {
       const inside = [...files.keys()].filter((uri) => uri.startsWith(this.uri));
       return inside.map((uri) => ({ uri, isDirectory: false }));

@@ -1,5 +1,6 @@
 import { randomFillSync, randomUUID } from 'node:crypto';
 import { SimulatedPlayer } from '@/test/simulated-player';
+import { SimulatedRecorder } from '@/test/simulated-recorder';
 import { expo as appConfig } from '../../../apps/mobile/app.json';
 import { createTestStore } from '../../../dev/stand-ins/test-store';
 import { sha256 } from './device';
@@ -14,9 +15,17 @@ function expoAudio({ audio, device }: Host) {
       audio.players.push(this);
     }
   }
+  class AudioRecorder extends SimulatedRecorder {
+    constructor() {
+      super(audio);
+      audio.recorders.push(this);
+    }
+  }
   return {
     AudioPlayer: strictClass(device, AudioPlayer),
-    AudioRecorder: strictClass(device, class AudioRecorder {}),
+    AudioRecorder: strictClass(device, AudioRecorder),
+    getRecordingPermissionsAsync: () => audio.getRecordingPermissionsAsync(),
+    requestRecordingPermissionsAsync: () => audio.requestRecordingPermissionsAsync(),
     setAudioModeAsync: audio.setAudioModeAsync.bind(audio),
   };
 }

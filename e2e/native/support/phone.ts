@@ -25,7 +25,8 @@ export class Phone {
   async pass(seconds: number) {
     await this.app.settle();
     for (let step = 0; step < Math.round((seconds * 1000) / STATUS_INTERVAL_MS); step++) {
-      for (const player of this.app.audio.players) player.advance(STATUS_INTERVAL_MS);
+      const { players, recorders } = this.app.audio;
+      for (const each of [...players, ...recorders]) each.advance(STATUS_INTERVAL_MS);
       this.device.clock.advance(STATUS_INTERVAL_MS);
       await this.app.settle();
     }
@@ -97,6 +98,7 @@ export class Phone {
   unlock() {
     this.device.isLocked = false;
     this.device.clock.timersFrozen = false;
+    this.app.audio.enterForeground();
     return this.announce('appStateDidChange', { app_state: 'active' });
   }
 

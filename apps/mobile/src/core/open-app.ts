@@ -21,6 +21,9 @@ import { createPlayer } from '@/domain/playback/player';
 import { createPremium } from '@/domain/premium/premium';
 import { createStoreVisits } from '@/domain/premium/store-visits';
 import { createPreview } from '@/domain/preview/preview';
+import { openShelf } from '@/domain/voices/shelf';
+import { createVoices } from '@/domain/voices/voices';
+import { watchVoicedLibrary } from '@/domain/voices/with-voices';
 import { SECOND } from '@/lib/numbers';
 import { derive } from '@/lib/watchable';
 import type { Services } from '@/services/services';
@@ -42,20 +45,23 @@ export async function openApp(services: Services) {
   const { clock, lifecycle, network, purchases } = services;
   await finishInterruptedErasure(services);
   const [records, media] = await Promise.all([openRecords(services), openMedia(services)]);
-  const [gate, catalog] = await Promise.all([
+  const [gate, catalog, shelf] = await Promise.all([
     createGate(services, records),
     openCatalog(services, records),
+    openShelf(services, records),
   ]);
 
   const now = createStore(() => clock.now());
-  const profiles = createProfiles(services, records);
+  const profiles = createProfiles(services, records, (id) =>
+    shelf.remove({ kind: 'goodnight', id }),
+  );
   const progress = createProgress(services, records);
   const history = createHistory(services, records);
   const meter = createMeter(services, history);
   const premium = createPremium(services, records, now);
   const hasPremium = premium.isActive;
   const downloads = createDownloads(services, records, { catalog, media, premium: hasPremium });
-  const { library } = downloads;
+  const library = watchVoicedLibrary(downloads.library, shelf);
   for (const { id } of profiles.all.getState()) {
     progress.recover(id);
     void history.recover(id);
@@ -101,6 +107,8 @@ export async function openApp(services: Services) {
     profiles,
     progress,
   });
+
+  const voices = createVoices(services, records, { gate, library, player, profiles, shelf });
 
   const stage = derive(
     [profiles.all, profiles.active, gate.state, player.state, circumstances],
@@ -177,12 +185,14 @@ export async function openApp(services: Services) {
     screens,
     stage,
     storeVisits: createStoreVisits(premium, gate.holdOpenDuring),
+    voices,
     storageHealth: records.health,
     losses: records.losses,
     dismissLosses: records.dismissLosses,
 
     /** After this, nothing of this app writes to the device. */
     async close() {
+      await voices.close();
       for (const stop of [...subscriptions, stopTicking, gate.stop, screens.stop]) stop();
       pictureRetries.stop();
       player.close();

@@ -15,7 +15,7 @@ export interface ChannelStatus {
 
 export interface Channel {
   /** Leaves the channel paused. */
-  load(uri: string, loop: boolean): void;
+  load(uri: string, loop: boolean, rate?: number): void;
   /** False when the system refuses, as it does during a call. */
   play(): boolean;
   pause(): void;
@@ -37,6 +37,13 @@ export interface AudioOutput {
 
 export type AudioLibrary = Pick<typeof ExpoAudio, 'createAudioPlayer' | 'setAudioModeAsync'>;
 
+/** Always set whole, since omitted fields reset. */
+export const PLAYBACK_MODE = {
+  playsInSilentMode: true,
+  shouldPlayInBackground: true,
+  interruptionMode: 'doNotMix',
+} as const;
+
 function activityOf(status: ExpoAudio.AudioStatus, player: ExpoAudio.AudioPlayer): Activity {
   if (status.error) return 'failed';
   if (status.didJustFinish) return 'ended';
@@ -49,6 +56,7 @@ function activityOf(status: ExpoAudio.AudioStatus, player: ExpoAudio.AudioPlayer
 
 function channelOf(player: ExpoAudio.AudioPlayer): Channel {
   let volume = 1;
+  let rate = 1;
   let isReplacing = false;
 
   /** Statuses of the old source still arrive after replace(). Only the player itself can tell. */
@@ -67,13 +75,16 @@ function channelOf(player: ExpoAudio.AudioPlayer): Channel {
   }
 
   return {
-    load(uri, loop) {
+    load(uri, loop, nextRate = 1) {
       // Otherwise replace() starts the new source by itself, even after the old one has ended.
       player.pause();
       player.replace({ uri });
       isReplacing = true;
       player.loop = loop;
       player.volume = volume;
+      // A browser's replace() resets the rate, and a phone's doesn't.
+      if (nextRate !== 1 || rate !== 1) player.setPlaybackRate(nextRate, 'high');
+      rate = nextRate;
     },
     play,
     pause: () => player.pause(),
@@ -140,12 +151,7 @@ function secondChannelOf(player: ExpoAudio.AudioPlayer, main: Channel): Channel 
 }
 
 export function createAudioOutput(library: AudioLibrary, platform: PlatformOSType): AudioOutput {
-  // One call, since omitted fields reset.
-  void library.setAudioModeAsync({
-    playsInSilentMode: true,
-    shouldPlayInBackground: true,
-    interruptionMode: 'doNotMix',
-  });
+  void library.setAudioModeAsync(PLAYBACK_MODE);
   const options = { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true };
   const main = library.createAudioPlayer(null, options);
   const second = library.createAudioPlayer(null, options);

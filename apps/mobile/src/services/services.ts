@@ -6,9 +6,11 @@ import type { Cryptography } from './cryptography';
 import type { Files } from './folders';
 import type { Lifecycle } from './lifecycle';
 import type { Locale } from './locale';
+import type { Microphone } from './microphone';
 import type { Network } from './network';
 import type { PurchaseService } from './purchases';
 import type { Secrets } from './secrets';
+import type { SoundFiles } from './sound-files';
 import type { KeyValueStorage } from './storage';
 
 /** Everything outside the app. The entry point builds these and hands them in. */
@@ -21,8 +23,10 @@ export interface Services {
   files: Files;
   lifecycle: Lifecycle;
   locale: Locale;
+  microphone: Microphone;
   network: Network;
   purchases: PurchaseService;
   secrets: Secrets;
+  soundFiles: SoundFiles;
   storage: KeyValueStorage;
 }

@@ -4,6 +4,7 @@ import { duaPlaylist, soundscapePlaylist, storyPlaylist } from '@/domain/playlis
 import { createAudioOutput, STATUS_INTERVAL_MS } from '@/services/audio';
 import { createContentHost } from '@/services/content';
 import { folderNames } from '@/services/folders';
+import { createMicrophone } from '@/services/microphone';
 import { createStorePurchases } from '@/services/store-purchases';
 import { amina } from '../../../../dev/sample-family';
 import { createFakeHost } from '../../../../dev/stand-ins/fake-host';
@@ -13,6 +14,7 @@ import { createTestStore } from '../../../../dev/stand-ins/test-store';
 import { defaultSwitches } from '../../../../dev/switches';
 import { createManualClock } from './manual-clock';
 import { createMemoryFiles, createMemoryStorage, createSignal } from './memory-devices';
+import { createMemorySoundFiles } from './memory-sound-files';
 import { nodeCryptography } from './node-cryptography';
 import { SimulatedAudio } from './simulated-audio';
 
@@ -24,6 +26,7 @@ export class Phone {
   storage = createMemoryStorage();
   secrets = createMemoryStorage();
   files = createMemoryFiles();
+  soundFiles = createMemorySoundFiles(this.files);
   switches = createStore(() => defaultSwitches);
   healthyHost = createFakeHost(() => this.manifest);
   /** Tests replace it to bend a reply. */
@@ -75,7 +78,11 @@ export class Phone {
     const { getState, setState } = this.switches;
     const subscribe = (hear) => this.switches.subscribe((...s) => this.life === life && hear(...s));
     const switches = { getState, setState, subscribe };
-    this.audio = new SimulatedAudio(this.platform, (uri) => this.supplyOf(uri));
+    this.audio = new SimulatedAudio(
+      this.platform,
+      (uri) => this.supplyOf(uri),
+      this.soundFiles.disk,
+    );
     const audio = createAudioOutput(this.audio, this.platform);
     this.players = this.audio.players;
     [this.main, this.ambience] = this.players;
@@ -106,6 +113,7 @@ export class Phone {
         onBackground: this.background.on,
       },
       locale: { uses24Hours: () => this.uses24Hours },
+      microphone: createMicrophone(this.audio, this.platform),
       network: switchedNetwork(
         { isConnected: () => true, isMetered: () => false, onChange: () => () => {} },
         switches,
@@ -119,6 +127,7 @@ export class Phone {
         { isOnline: () => getState().store !== 'unreachable', clock: this.clock },
       ),
       secrets: whileAlive(this.secrets),
+      soundFiles: whileAlive(this.soundFiles),
       storage: whileAlive(this.storage),
     };
     this.app = await openApp(this.services);
@@ -140,6 +149,7 @@ export class Phone {
         const { uri, volume } = player;
         return player.advance(STATUS_INTERVAL_MS) > 0 ? { uri, volume } : null;
       });
+      for (const recorder of this.audio.recorders) recorder.advance(STATUS_INTERVAL_MS);
       this.clock.advance(STATUS_INTERVAL_MS);
       const childId = this.app.profiles.active.getState()?.id;
       if (main || ambience)

@@ -1,11 +1,11 @@
 import type { AudioMetadata, AudioStatus } from 'expo-audio';
-import { secondsIn } from '../../../../dev/stand-ins/fixed-catalog';
 
 type Status = Partial<AudioStatus>;
 
 export interface AudioSystem {
   platform: 'ios' | 'android';
   supplyOf(uri: string): 'flowing' | 'stalled' | 'none';
+  secondsOf(uri: string): number;
   /** Throws when the system refuses. */
   takeFocus(): void;
   onSilence(): void;
@@ -16,6 +16,7 @@ export class SimulatedPlayer {
   uri = '';
   loop = false;
   volume = 1;
+  rate = 1;
   positionMs = 0;
   state: 'idle' | 'loading' | 'stalled' | 'ready' | 'ended' = 'idle';
   playWhenReady = false;
@@ -38,7 +39,7 @@ export class SimulatedPlayer {
   }
 
   get duration() {
-    return this.state === 'idle' || this.state === 'loading' ? 0 : secondsIn(this.uri);
+    return this.state === 'idle' || this.state === 'loading' ? 0 : this.world.secondsOf(this.uri);
   }
 
   get playing() {
@@ -90,6 +91,10 @@ export class SimulatedPlayer {
     this.setPlaying(true);
   }
 
+  setPlaybackRate(rate: number) {
+    this.rate = rate;
+  }
+
   pause() {
     this.setPlaying(false);
   }
@@ -131,7 +136,7 @@ export class SimulatedPlayer {
   /** Some broken streams claim to have reached their end. */
   finish({ saysStopped = false } = {}) {
     this.state = 'ended';
-    this.positionMs = secondsIn(this.uri) * 1000;
+    this.positionMs = this.world.secondsOf(this.uri) * 1000;
     if (this.world.platform === 'ios') this.playWhenReady = false;
     if (saysStopped) this.report();
     this.report({ didJustFinish: true });
@@ -147,7 +152,7 @@ export class SimulatedPlayer {
   advance(ms: number) {
     if (this.state === 'idle' || this.state === 'ended') return 0;
     const supply = this.world.supplyOf(this.uri);
-    if (supply === 'none') {
+    if (supply === 'none' || Number.isNaN(this.world.secondsOf(this.uri))) {
       this.state = 'idle';
       this.report({ error: 'Source error' });
       this.report();
@@ -161,8 +166,8 @@ export class SimulatedPlayer {
       this.state = 'ready';
       this.report();
     } else if (this.playWhenReady) {
-      const durationMs = secondsIn(this.uri) * 1000;
-      this.positionMs += ms;
+      const durationMs = this.world.secondsOf(this.uri) * 1000;
+      this.positionMs += ms * this.rate;
       if (this.loop) this.positionMs %= durationMs;
       if (this.positionMs >= durationMs) this.playToEnd();
       else this.report();

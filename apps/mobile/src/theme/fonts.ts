@@ -40,3 +40,7 @@ export const typeStyles = {
   overline: { ...bold(12), letterSpacing: 1, textTransform: 'uppercase' },
   arabic: arabicType(32),
 } as const;
+
+/** The same face and leading, for text that must fit a shape. */
+export const resized = (style: ReturnType<typeof arabicType>, fontSize: number) =>
+  face(style.fontFamily, style.lineHeight / style.fontSize)(fontSize);

@@ -1,4 +1,5 @@
 import { chaptersOf, type LibraryStory } from '@/domain/catalog/library';
+import { sourceOf } from '@/domain/catalog/voice';
 import type { HeldFiles } from '@/domain/media/file-index';
 import { isOnDevice, type Source } from '@/domain/media/media';
 
@@ -28,11 +29,7 @@ export function refusalOf(
 
 /** Null when any chapter of either kind plays. */
 export const storyRefusal = (circumstances: Circumstances, story: LibraryStory) =>
-  refusalOf(
-    circumstances,
-    story,
-    ...chaptersOf(story).map(({ audioPath }) => ({ host: audioPath })),
-  );
+  refusalOf(circumstances, story, ...chaptersOf(story).map(sourceOf));
 
 export const NEEDS_INTERNET = 'Needs internet';
 

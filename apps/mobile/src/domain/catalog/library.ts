@@ -4,20 +4,29 @@ import type {
   Collection,
   Dua,
   Manifest,
+  Recitation,
   Soundscape,
   Story,
 } from '@fanoos/catalog';
-import { sum } from '@/lib/numbers';
+import { SECOND, sum } from '@/lib/numbers';
+import { type Audible, durationMsOf, type Voice, type Voiced } from './voice';
 
 export interface LibraryStory extends Story {
-  chapters: Record<ChapterKind, Chapter[]>;
+  chapters: Record<ChapterKind, Voiced<Chapter>[]>;
+  /** Who in the family has recorded any of it. */
+  speakers?: string[];
 }
 
 export interface Library {
   stories: LibraryStory[];
   soundscapes: Soundscape[];
-  duas: Dua[];
+  duas: Voiced<Dua>[];
+  recitations: Voiced<Recitation>[];
   collections: Collection[];
+  /** The family's own. They aren't among `stories`, but are found by id. */
+  ownStories: LibraryStory[];
+  /** By child id. */
+  goodnights: ReadonlyMap<string, Voice>;
   storyById: ReadonlyMap<string, LibraryStory>;
   chapterById: ReadonlyMap<string, Chapter>;
 }
@@ -30,8 +39,7 @@ export const chaptersOf = ({ chapters }: LibraryStory) => [...chapters.full, ...
 /** The same for every telling of one tale. */
 export const taleOf = ({ id, taleId }: Story) => taleId ?? id;
 
-export const secondsOf = (chapters: Chapter[]) =>
-  sum(chapters.map(({ durationSec }) => durationSec));
+export const secondsOf = (sounds: Audible[]) => sum(sounds.map(durationMsOf)) / SECOND;
 
 /** As if these stories had never been published. A collection that is left empty goes too. */
 export function withoutStories(library: Library, isLeftOut: (story: Story) => boolean): Library {
@@ -88,7 +96,10 @@ export function buildLibrary(manifest?: Manifest, older?: Copies): Library {
     stories: [...storyById.values()],
     soundscapes: withCopies(manifest?.soundscapes, older?.soundscapes),
     duas: withCopies(manifest?.duas, older?.duas),
+    recitations: manifest?.recitations ?? [],
     collections: manifest?.collections ?? [],
+    ownStories: [],
+    goodnights: new Map(),
     storyById,
     chapterById,
   };

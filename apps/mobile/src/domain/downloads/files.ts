@@ -19,10 +19,7 @@ export const pictureFile = (path: string): MediaFile => ({ path, weight: TYPICAL
 export const audioOf = (sound: Sound): MediaFile[] =>
   'loopPath' in sound
     ? [{ path: sound.loopPath, weight: TYPICAL_BYTES.loop }]
-    : [sound, sound.practice].map(({ audioPath }) => ({
-        path: audioPath,
-        weight: TYPICAL_BYTES.dua,
-      }));
+    : [{ path: sound.audioPath, weight: TYPICAL_BYTES.dua }];
 
 export const filesOfSound = (sound: Sound) => [...audioOf(sound), pictureFile(sound.picturePath)];
 

@@ -19,7 +19,9 @@ const storiesOn = (phone) => [...stockOf(phone).stories.keys()].sort();
 test('everything is every file that the catalog names, fetched once', async () => {
   const phone = await subscriber();
   await packEverything(phone);
-  const named = [...JSON.stringify(phone.manifest).matchAll(/Path":"(.+?)"/g)].map(
+  // Only release 1.0 plays the practice tracks.
+  const duas = phone.manifest.duas.map(({ practice: _, ...dua }) => dua);
+  const named = [...JSON.stringify({ ...phone.manifest, duas }).matchAll(/Path":"(.+?)"/g)].map(
     ([, path]) => path,
   );
   expect(mediaRequests(phone)).toHaveLength(named.length);

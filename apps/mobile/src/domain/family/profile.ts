@@ -27,16 +27,17 @@ export const avatars = [
 /** Anything but white space and the invisible marks that keyboards and pasting leave behind. */
 const VISIBLE = /[^\s\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069]/;
 
+/** In any script, and counted as a person would. */
+export const nameSchema = (ifEmpty: string, most = MAX_NAME_LENGTH) =>
+  z.string().check(
+    z.trim(),
+    z.regex(VISIBLE, ifEmpty),
+    z.refine((name) => countGraphemes(name) <= most, `Use ${most} characters or fewer`),
+  );
+
 /** What a parent fills in. The form and the stored record share these rules. */
 export const profileFieldsSchema = z.object({
-  name: z.string().check(
-    z.trim(),
-    z.regex(VISIBLE, 'Enter a name'),
-    z.refine(
-      (name) => countGraphemes(name) <= MAX_NAME_LENGTH,
-      `Use ${MAX_NAME_LENGTH} characters or fewer`,
-    ),
-  ),
+  name: nameSchema('Enter a name'),
   avatar: z.enum(avatars),
   age: z.int().check(z.gte(AGES.min), z.lte(AGES.max)),
   /** Null follows the age. */

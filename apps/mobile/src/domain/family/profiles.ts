@@ -18,6 +18,8 @@ export type Profiles = ReturnType<typeof createProfiles>;
 export function createProfiles(
   { clock, cryptography }: Pick<Services, 'clock' | 'cryptography'>,
   records: Records,
+  /** Removes what is a child's, but is kept among the family's records. */
+  removeBelongings = async (_id: string) => {},
 ) {
   const stored = records.collection(profileRecord);
   const family = records.cell(familyRecord, { activeProfileId: null, pinToSwitch: false });
@@ -69,6 +71,7 @@ export function createProfiles(
       // First, so that the player has stopped and booked its time before the records go.
       if (active.getState()?.id === id) choose(null);
       // The profile goes last: cut short, the child is still there to be deleted again.
+      await removeBelongings(id);
       await records.removeChild(id);
       await stored.remove(id);
     },

@@ -8,6 +8,7 @@ import {
   storyRefusal,
 } from '@/domain/access/refusal';
 import type { Library, LibraryStory } from '@/domain/catalog/library';
+import { sourceOf } from '@/domain/catalog/voice';
 import { plainWords, soundOf } from './spelling';
 
 export const MAX_QUERY_LENGTH = 80;
@@ -80,7 +81,7 @@ export function inChildsOrder(found: Findings, layer: AgeLayer, circumstances: C
   const refusalFor = (item: Item) =>
     isStory(item)
       ? storyRefusal(circumstances, item)
-      : refusalOf(circumstances, item, { host: item.audioPath });
+      : refusalOf(circumstances, item, sourceOf(item));
   const stories = ownLayerFirst(found.stories, layer, refusalFor);
   return playableFirst([...stories, ...found.duas], refusalFor);
 }

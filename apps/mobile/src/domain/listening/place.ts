@@ -1,6 +1,6 @@
 import type { Chapter } from '@fanoos/catalog';
 import * as z from 'zod/mini';
-import { SECOND } from '@/lib/numbers';
+import { durationMsOf } from '@/domain/catalog/voice';
 
 const COMPLETE_AT = 0.95;
 
@@ -16,7 +16,7 @@ export type Place = z.infer<typeof placeSchema>;
 export type Places = Readonly<Record<string, Place>>;
 
 export const fractionOf = (chapter: Chapter, positionMs: number) =>
-  positionMs / (chapter.durationSec * SECOND);
+  positionMs / durationMsOf(chapter);
 
 export const isHeardOut = (chapter: Chapter, positionMs: number) =>
   fractionOf(chapter, positionMs) >= COMPLETE_AT;

@@ -1,6 +1,7 @@
 import { TooLargeError, textOf } from '@/lib/bounded-body';
 import { withDeadline } from '@/lib/deadline';
 import type { Services } from '@/services/services';
+import { bundledName } from './bundled';
 import { createFileIndex, type HeldFiles, type MediaFolder, mediaFolders } from './file-index';
 import { fileNameOf, partNameOf, type TransferRequest, transfer } from './transfer';
 
@@ -71,7 +72,7 @@ export async function openMedia(services: Services) {
 
     /** Keeps a copy in the cache. If that fails, the next play tries again. */
     keep(path: string) {
-      if (folderHolding(held.getState(), path)) return;
+      if (bundledName(path) || folderHolding(held.getState(), path)) return;
       void fetch('cache', { path, signal: lifetime.signal }).then(publish, () => {});
     },
 

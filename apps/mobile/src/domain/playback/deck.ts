@@ -1,8 +1,10 @@
+import type { Track } from '@/domain/playlist/track';
 import { HOST_TIMEOUT_MS } from '@/lib/deadline';
 import { SECOND } from '@/lib/numbers';
-import type { Activity, Channel, ChannelStatus } from '@/services/audio';
+import type { Activity, ChannelStatus } from '@/services/audio';
 import type { Clock } from '@/services/clock';
 import { heardBetween, type Reading } from './heard-time';
+import type { Splicer } from './splicer';
 
 const STALLED_AFTER_MS = 1.5 * SECOND;
 const NEAR_MS = SECOND;
@@ -30,7 +32,7 @@ export interface DeckListener {
  * Turns the main channel's raw statuses into facts about the loaded track. Statuses arrive late,
  * so those that describe a position from before a seek are dropped here.
  */
-export function createDeck(channel: Channel, clock: Clock, listener: DeckListener) {
+export function createDeck(channel: Splicer, clock: Clock, listener: DeckListener) {
   let source: { uri: string; durationMs: number | null } | null = null;
   let activity: Activity = 'paused';
   let last: Reading = { at: 0, positionMs: 0 };
@@ -143,14 +145,18 @@ export function createDeck(channel: Channel, clock: Clock, listener: DeckListene
     /** False while the channel would sound from anywhere but the right place. */
     isInPlace: () => source !== null && !target?.isCue,
 
-    load(uri: string, durationMs: number | null, positionMs: number) {
+    load(
+      uri: string,
+      { durationMs, edit }: Pick<Track, 'durationMs' | 'edit'>,
+      positionMs: number,
+    ) {
       unwatch();
       source = { uri, durationMs };
       activity = 'paused';
       last = { at: clock.monotonic(), positionMs };
       // The seek waits for the first status: a player that is still loading may ignore it.
       target = { ...last, seeks: 0, isCue: positionMs >= NEAR_MS };
-      channel.load(uri, durationMs === null);
+      channel.load(uri, durationMs === null, edit);
     },
 
     /** False when the system refuses. */

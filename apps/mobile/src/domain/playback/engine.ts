@@ -51,7 +51,7 @@ export function createEngine(services: Services, records: Records, ports: Ports)
     giveUp,
   });
   const lull = watchLull(clock, state);
-  const deck = createDeck(audio.main, clock, { moved, became, failed, endedEarly, wanted });
+  const deck = createDeck(speakers.main, clock, { moved, became, failed, endedEarly, wanted });
   const lockScreen = createLockScreen(audio, supply);
   let unsavedMs = 0;
   /** While the scrubber is held, the track's end waits for it. */
@@ -124,7 +124,7 @@ export function createEngine(services: Services, records: Records, ports: Ports)
     store.setState({ positionMs, problem: null });
     const refused = ruling(track);
     if (refused) return giveUp(refused, andPlay);
-    deck.load(supply.locate(track.source), track.durationMs, positionMs);
+    deck.load(supply.locate(track.source), track, positionMs);
     if (andPlay) run('loading');
     else rest();
     lockScreen.show(track);

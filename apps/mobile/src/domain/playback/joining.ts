@@ -1,5 +1,5 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import { type Playlist, type Step, withStep } from '@/domain/playlist/playlist';
+import { isSameSound } from '@/domain/playlist/track';
 import { currentStep, isRunning, type Playback } from './playback';
 
 const isSameItem = (a: Step, b: Step) => a.track.type === b.track.type && a.track.id === b.track.id;
@@ -19,7 +19,7 @@ export function joined(playback: Playback, wanted: Playlist, index: number): Pla
   if (step.track.type === 'chapter' && !isRunning(playback)) return null;
   const isAskedFor = (own: Step) => wanted.steps.some((other) => isSameItem(own, other));
   if (playlist.steps.every(isAskedFor)) return null;
-  return shallow(current.track.source, step.track.source)
+  return isSameSound(current.track, step.track)
     ? playlist
     : withStep(playlist, playback.index, { track: step.track });
 }

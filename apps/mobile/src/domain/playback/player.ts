@@ -1,6 +1,6 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import type { Refusal } from '@/domain/access/refusal';
 import type { Playlist, Step, TimerChoice } from '@/domain/playlist/playlist';
+import { isSameSound } from '@/domain/playlist/track';
 import { clamp, SECOND } from '@/lib/numbers';
 import type { Services } from '@/services/services';
 import type { Records } from '@/storage/records';
@@ -54,9 +54,7 @@ export function createPlayer(services: Services, records: Records, ports: Ports)
   /** Whether the step's sound is loaded already, at the place where it would start. */
   function isCued(step: Step): boolean {
     const { phase, positionMs } = playback();
-    if (phase === 'ended' || !shallow(currentTrack(playback())?.source, step.track.source)) {
-      return false;
-    }
+    if (phase === 'ended' || !isSameSound(currentTrack(playback()), step.track)) return false;
     books.savePlace();
     const isLoop = step.track.durationMs === null;
     return isLoop || Math.abs(engine.startOf(step, true) - positionMs) < SECOND;

@@ -5,9 +5,11 @@ import { createMixer } from './mix';
 import { currentTrack, hasNextStep, isRunning, type Playback } from './playback';
 import type { Ports } from './ports';
 import type { SleepTimer } from './sleep-timer';
+import { createSplicer } from './splicer';
 
 /** Makes the two channels' volumes, and the ambience, follow the state of playback. */
 export function createSpeakers({ audio, clock }: Services, ports: Ports) {
+  const main = createSplicer(audio.main, clock);
   const ambience = createAmbience(audio.ambience, clock, ports.supply);
   const mix = createMixer();
 
@@ -27,6 +29,7 @@ export function createSpeakers({ audio, clock }: Services, ports: Ports) {
   }
 
   return {
+    main,
     afterglow,
     stop: ambience.stop,
 
@@ -36,7 +39,7 @@ export function createSpeakers({ audio, clock }: Services, ports: Ports) {
       const goesOn = hasNextStep(playback) || afterglow(playback, timer) !== null;
       const isLastWord = isChapter && (timer.choice === 'chapter' || !goesOn);
       const volume = mix({ playback, timer, listener: ports.listener.getState(), isLastWord });
-      audio.main.setVolume(isMuted ? 0 : volume.main);
+      main.setVolume(isMuted ? 0 : volume.main);
 
       const under = isRunning(playback) ? ambienceTrack() : null;
       const isWaiting = playback.phase === 'loading';

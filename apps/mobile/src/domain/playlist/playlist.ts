@@ -1,7 +1,9 @@
 import type { ChapterKind, Dua, Soundscape } from '@fanoos/catalog';
 import type { LibraryStory } from '@/domain/catalog/library';
 import { MINUTE } from '@/lib/numbers';
-import { chapterTrack, type DuaMode, duaTrack, soundscapeTrack, type Track } from './track';
+import type { DuaMode, Manner } from './recital';
+import type { Saying, Sound } from './saying';
+import { chapterTrack, duaTrack, sayingTrack, soundscapeTrack, type Track } from './track';
 
 export const timerChoices = ['off', 5, 15, 30, 45, 'chapter'] as const;
 
@@ -64,6 +66,9 @@ export const storyPlaylist = (story: LibraryStory, kind: ChapterKind) =>
 
 export const duaPlaylist = (dua: Dua, mode?: DuaMode) =>
   plainPlaylist('dua', [duaTrack(dua, mode)]);
+
+export const sayingPlaylist = (saying: Saying<Sound>, manner: Manner) =>
+  plainPlaylist('dua', [sayingTrack(saying, manner)]);
 
 export const soundscapePlaylist = (soundscape: Soundscape) =>
   plainPlaylist('soundscape', [soundscapeTrack(soundscape)]);

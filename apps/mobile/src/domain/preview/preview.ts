@@ -6,6 +6,7 @@ import { createDeck, type DeckListener } from '@/domain/playback/deck';
 import { isRunning } from '@/domain/playback/playback';
 import type { Player } from '@/domain/playback/player';
 import { fadeLevel } from '@/domain/playback/sleep-timer';
+import { createSplicer } from '@/domain/playback/splicer';
 import { SECOND } from '@/lib/numbers';
 import type { Watchable } from '@/lib/watchable';
 import type { Services } from '@/services/services';
@@ -62,7 +63,7 @@ export function createPreview({ audio, clock }: Services, parts: Parts) {
   };
 
   function openOutput() {
-    const channel = audio.addChannel();
+    const channel = createSplicer(audio.addChannel(), clock);
     return { deck: createDeck(channel, clock, listener), setVolume: channel.setVolume };
   }
 
@@ -86,7 +87,7 @@ export function createPreview({ audio, clock }: Services, parts: Parts) {
       if (phase === 'offline') return;
       output ??= openOutput();
       output.setVolume(1);
-      output.deck.load(media.locate(source), chapter.durationSec * SECOND, 0);
+      output.deck.load(media.locate(source), { durationMs: chapter.durationSec * SECOND }, 0);
       if (output.deck.play()) return;
       output.deck.unload();
       update({ phase: 'failed' });

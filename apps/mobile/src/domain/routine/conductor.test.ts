@@ -31,6 +31,9 @@ async function locked(options) {
   return night;
 }
 
+/** After it, the du'a is silent for the child's turn. */
+const PHRASE_MS = 4300;
+
 describe.each(['android', 'ios'])('on %s with timers frozen, a six-step routine', (platform) => {
   test('plays through with each step’s volume and fade, and books every second once', async () => {
     const { phone, play, booked } = await locked({ platform });
@@ -43,7 +46,8 @@ describe.each(['android', 'ios'])('on %s with timers frozen, a six-step routine'
         main.uri.includes(id) ? main.volume : [],
       );
       const isLoop = id === 'ocean' || id === 'rain';
-      const expected = (at) => (isLoop ? 0.4 * Math.min(1, (volumes.length - at) / 50) : 1);
+      const voice = (at) => (id === 'lying-down' && at * 200 > PHRASE_MS ? 0 : 1);
+      const expected = (at) => (isLoop ? 0.4 * Math.min(1, (volumes.length - at) / 50) : voice(at));
       expect(volumes.filter((volume, at) => Math.abs(volume - expected(at)) > 1e-6)).toEqual([]);
     }
     expect(phone.playback.phase).toBe('ended');

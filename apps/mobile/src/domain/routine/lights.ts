@@ -41,7 +41,8 @@ export function createLights(clock: Clock, { now, playback, isAllowed }: Sources
 
   function mayGoOutUnasked(state: Playback): boolean {
     if (!viewer || viewer.isReading || !isForSleep(state.playlist) || state.problem) return false;
-    if (isRunning(state)) return currentTrack(state)?.type !== 'dua';
+    const track = currentTrack(state);
+    if (isRunning(state)) return track?.type !== 'dua' || track.lines.length === 0;
     return clock.now() < (state.playlist?.expiresAt ?? 0);
   }
 

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Refusal } from '@/domain/access/refusal';
+import { secondsOf } from '@/domain/catalog/library';
 import { isPastBedtime, nightOf } from '@/domain/family/bedtime';
 import type { Profile } from '@/domain/family/profile';
 import { isRunning } from '@/domain/playback/playback';
@@ -21,11 +22,11 @@ const LONGEST_DUA_SEC = 30;
 /** A short du'a and the child's soundscape. They come out of a day that has barely begun. */
 export function backToSleepSteps({ dailyLimitMin }: Profile, situation: Situation): Step[] {
   const dua = [...playableDuas(situation, 'night'), ...playableDuas(situation, 'evening')].find(
-    ({ durationSec }) => durationSec <= LONGEST_DUA_SEC,
+    (each) => secondsOf([each]) <= LONGEST_DUA_SEC,
   );
   const soundscape = ownSoundscape(situation);
   const share = (dailyLimitMin ?? Number.POSITIVE_INFINITY) * SHARE_OF_LIMIT;
-  const minutes = Math.min(SOUNDSCAPE_MINUTES, share - (dua?.durationSec ?? 0) / 60);
+  const minutes = Math.min(SOUNDSCAPE_MINUTES, share - secondsOf(dua ? [dua] : []) / 60);
   const policy = { from: 'start', ifRefused: 'skip', level: 'faint' } as const;
   return [
     dua && stepOf(duaTrack(dua), policy),

@@ -7,6 +7,7 @@ import { duaPart, duaStep, duaStepSchema } from './steps/dua';
 import type { Part, Setting } from './steps/part';
 import { soundscapePart, soundscapeStep, soundscapeStepSchema } from './steps/soundscape';
 import { storyPart, storyStep, storyStepSchema } from './steps/story';
+import { voicePart, voiceStep, voiceStepSchema } from './steps/voice';
 
 export const MAX_STEPS = 12;
 
@@ -14,6 +15,7 @@ const stepSchema = z.discriminatedUnion('type', [
   duaStepSchema,
   storyStepSchema,
   soundscapeStepSchema,
+  voiceStepSchema,
 ]);
 
 export type RoutineStep = z.infer<typeof stepSchema>;
@@ -26,6 +28,8 @@ export function partOf(step: RoutineStep, setting: Setting): Part {
       return storyPart(step, setting);
     case 'soundscape':
       return soundscapePart(step, setting);
+    case 'voice':
+      return voicePart(step, setting);
   }
 }
 
@@ -51,6 +55,15 @@ export const areSameSteps = (these: RoutineStep[], those: RoutineStep[]) =>
 /** A voice that came after the closing soundscape would wake the child. */
 export const placeForNew = ({ type }: RoutineStep, steps: RoutineStep[]) =>
   steps.length - (type !== 'soundscape' && steps.at(-1)?.type === 'soundscape' ? 1 : 0);
+
+/** The routine with the child's goodnight as its last words, or why there is nothing to add. */
+export function withGoodnight(routine: Routine): Routine | 'there' | 'full' {
+  const [goodnight, steps] = [voiceStep('goodnight'), [...routine.steps]];
+  if (steps.some((step) => shallow(step, goodnight))) return 'there';
+  if (steps.length >= MAX_STEPS) return 'full';
+  steps.splice(placeForNew(goodnight, steps), 0, goodnight);
+  return { ...routine, steps };
+}
 
 /** Routines to start from. They use only what is free. */
 export function starters({ duas }: Library): { name: string; steps: RoutineStep[] }[] {

@@ -121,7 +121,7 @@ test.each([
   const { phone, play, sounding } = await evening();
   await play(2);
   await phone.play(duaPlaylist(phone.manifest.duas[0], 'practice'));
-  expect(sounding()).toBe('lying-down-practice');
+  expect([sounding(), phone.main.lockScreenCard.artist]).toEqual(['lying-down', 'Say it with me']);
   then(phone.app.player);
   await phone.pass(seconds);
   expect(sounding()).toBe('milk-micro');

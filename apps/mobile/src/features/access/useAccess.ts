@@ -2,14 +2,15 @@ import { router } from 'expo-router';
 import { useNotify } from '@/components/Notice';
 import { useApp, useStore } from '@/core/app-context';
 import { NEEDS_INTERNET, type Refusal, refusalOf } from '@/domain/access/refusal';
+import { sourceOf, type Voiced } from '@/domain/catalog/voice';
 
 export const useCircumstances = () => useStore(useApp().circumstances);
 
-/** The access rule, for a published item and its audio files. */
+/** The access rule, for a published item and its sounds. */
 export function useRefusal() {
   const circumstances = useCircumstances();
-  return (item: { isFree: boolean }, ...audioPaths: string[]) =>
-    refusalOf(circumstances, item, ...audioPaths.map((host) => ({ host })));
+  return (item: { isFree: boolean }, ...sounds: Voiced<{ audioPath: string }>[]) =>
+    refusalOf(circumstances, item, ...sounds.map(sourceOf));
 }
 
 /** What a child asked for, so that they land on it after a purchase. */

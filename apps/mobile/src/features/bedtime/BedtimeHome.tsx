@@ -5,6 +5,7 @@ import { DuaTile } from '@/features/duas/DuaCard';
 import { useDuas } from '@/features/duas/useDuas';
 import { AgainShelf } from '@/features/library/AgainShelf';
 import { ContinueShelf } from '@/features/library/ContinueShelf';
+import { OwnStoriesShelf } from '@/features/library/OwnStoriesShelf';
 import { StoryTile } from '@/features/library/StoryTile';
 import { usePlayStory, useShelves } from '@/features/library/useStories';
 import { SoundscapeTiles } from '@/features/soundscapes/SoundscapeTiles';
@@ -45,6 +46,7 @@ export function BedtimeHome() {
         ))}
       </Shelf>
       <AgainShelf />
+      <OwnStoriesShelf />
       <ContinueShelf hidesWhenEmpty />
     </Shelves>
   );

@@ -13,5 +13,6 @@ export function useContactLinks() {
   return {
     email: email ? link(email, `mailto:${email}`, 'No mail app would open') : null,
     policy: policy ? link(policy, policy, 'No browser would open') : null,
+    tanzil: link('tanzil.net', 'https://tanzil.net', 'No browser would open'),
   };
 }

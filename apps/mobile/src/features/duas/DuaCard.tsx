@@ -1,4 +1,4 @@
-import type { Dua } from '@fanoos/catalog';
+import type { Dua, Recitation } from '@fanoos/catalog';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
@@ -23,8 +23,10 @@ import { themedStyles } from '@/theme/styles';
 
 const LEARNED = { icon: 'star', label: 'Learned', tone: 'done' } as const;
 
-function useDuaLink(dua: Dua) {
-  const refusal = useRefusal()(dua, dua.audioPath);
+function useDuaLink(dua: Dua | Recitation) {
+  const refusalOf = useRefusal();
+  // A passage is free, and needs nothing from the host.
+  const refusal = 'audioPath' in dua ? refusalOf(dua, dua) : null;
   const answerRefusal = useAnswerRefusal();
   return {
     refusal,
@@ -37,11 +39,12 @@ function useDuaLink(dua: Dua) {
   };
 }
 
-export function DuaCard({ dua, width }: { dua: Dua; width?: number }) {
+export function DuaCard({ dua, width }: { dua: Dua | Recitation; width?: number }) {
   const styles = useStyles();
   const { refusal, mark: learned, onPress } = useDuaLink(dua);
   const obstacle = refusal && refusalMarks[refusal];
   const dimming = useDimming(refusal);
+  const detail = 'when' in dua ? dua.when : dua.reference;
   return (
     <Touch
       aria-label={[dua.title, learned ? learned.label : null, obstacle?.label]
@@ -54,7 +57,7 @@ export function DuaCard({ dua, width }: { dua: Dua; width?: number }) {
       <View style={layout.fill}>
         <Type variant="strong">{dua.title}</Type>
         <Type variant="caption" tone="quiet">
-          {refusal === 'offline' ? NEEDS_INTERNET : dua.when}
+          {refusal === 'offline' ? NEEDS_INTERNET : detail}
         </Type>
       </View>
       <View style={layout.tightStack}>
@@ -79,7 +82,7 @@ export function DuaRow({ dua }: { dua: Dua }) {
   );
 }
 
-export function DuaTile({ dua, width }: { dua: Dua; width: number }) {
+export function DuaTile({ dua, width }: { dua: Dua | Recitation; width: number }) {
   return (
     <Tile title={dua.title} picturePath={dua.picturePath} width={width} {...useDuaLink(dua)} />
   );

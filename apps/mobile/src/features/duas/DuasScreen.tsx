@@ -1,6 +1,8 @@
 import { type DuaOccasion, duaOccasions } from '@fanoos/catalog';
 import { Shelf, Shelves, useGrid } from '@/components/Shelf';
-import { DuaCard } from './DuaCard';
+import { useLibrary } from '@/features/catalog/useLibrary';
+import { useLayer } from '@/features/profiles/useChild';
+import { DuaCard, DuaTile } from './DuaCard';
 import { useDuas } from './useDuas';
 
 const occasionNames: Record<DuaOccasion, string> = {
@@ -13,18 +15,23 @@ const occasionNames: Record<DuaOccasion, string> = {
 
 export function DuasScreen() {
   const duas = useDuas();
-  const { tileWidth } = useGrid(270);
+  const { recitations } = useLibrary();
+  const isLittle = useLayer() === 'little';
+  const { tileWidth } = useGrid(isLittle ? undefined : 270);
+  const Entry = isLittle ? DuaTile : DuaCard;
+  const shelves = duaOccasions.flatMap((occasion) => [
+    { title: occasionNames[occasion], items: duas.filter((dua) => dua.occasion === occasion) },
+    ...(occasion === 'sleep' ? [{ title: 'Qur’an at bedtime', items: recitations }] : []),
+  ]);
   return (
     <Shelves>
-      {duaOccasions
-        .filter((occasion) => duas.some((dua) => dua.occasion === occasion))
-        .map((occasion) => (
-          <Shelf key={occasion} title={occasionNames[occasion]} shape="grid">
-            {duas
-              .filter((dua) => dua.occasion === occasion)
-              .map((dua) => (
-                <DuaCard key={dua.id} dua={dua} width={tileWidth} />
-              ))}
+      {shelves
+        .filter(({ items }) => items.length > 0)
+        .map(({ title, items }) => (
+          <Shelf key={title} title={title} shape="grid">
+            {items.map((item) => (
+              <Entry key={item.id} dua={item} width={tileWidth} />
+            ))}
           </Shelf>
         ))}
     </Shelves>

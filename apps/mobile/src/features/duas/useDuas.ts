@@ -4,5 +4,5 @@ import { useLibrary } from '@/features/catalog/useLibrary';
 
 export function useDuas() {
   const refusalOf = useRefusal();
-  return playableFirst(useLibrary().duas, (dua) => refusalOf(dua, dua.audioPath));
+  return playableFirst(useLibrary().duas, (dua) => refusalOf(dua, dua));
 }

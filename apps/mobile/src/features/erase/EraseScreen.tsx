@@ -6,6 +6,7 @@ import { Page } from '@/components/Page';
 import { Row } from '@/components/Row';
 import { useBusy } from '@/components/useBusy';
 import { useApp } from '@/core/app-context';
+import { RecordingsAtStake } from '@/features/voices/SaveCopy';
 
 const CONFIRMATION = 'DELETE';
 
@@ -37,9 +38,10 @@ export function EraseScreen({ leading }: { leading?: ReactNode }) {
         </>
       }
     >
+      <RecordingsAtStake />
       <Section
         title="What will be lost"
-        note="This can’t be undone, since there is no copy anywhere else. Premium is not cancelled: it comes back from the store."
+        note="This can’t be undone, since Fanoos keeps no copy anywhere else. Premium is not cancelled: it comes back from the store."
       >
         <RowCard>
           <Row icon="people-outline" title="Every child" detail="Profiles, bedtimes and limits" />

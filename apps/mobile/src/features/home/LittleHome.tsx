@@ -9,6 +9,7 @@ import { categoryNames } from '@/features/catalog/labels';
 import { CollectionsShelf } from '@/features/collections/CollectionsShelf';
 import { AgainShelf } from '@/features/library/AgainShelf';
 import { ContinueShelf } from '@/features/library/ContinueShelf';
+import { OwnStoriesShelf } from '@/features/library/OwnStoriesShelf';
 import { StoryTile } from '@/features/library/StoryTile';
 import { useShelves } from '@/features/library/useStories';
 import { categoryPictures } from '@/theme/art';
@@ -39,6 +40,7 @@ export function LittleHome() {
       <DaytimeCard />
       <AgainShelf />
       <ContinueShelf />
+      <OwnStoriesShelf />
       <CollectionsShelf />
       <Shelf
         title="Stories for you"

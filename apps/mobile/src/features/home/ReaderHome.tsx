@@ -7,6 +7,7 @@ import { categoryNames } from '@/features/catalog/labels';
 import { CollectionsShelf } from '@/features/collections/CollectionsShelf';
 import { AgainShelf } from '@/features/library/AgainShelf';
 import { ContinueShelf } from '@/features/library/ContinueShelf';
+import { OwnStoriesShelf } from '@/features/library/OwnStoriesShelf';
 import { SearchButton } from '@/features/library/SearchButton';
 import { layout } from '@/theme/scale';
 import { browse, StoryShelf } from './StoryShelf';
@@ -32,6 +33,7 @@ export function ReaderHome() {
         ))}
       </ScrollView>
       <ContinueShelf />
+      <OwnStoriesShelf />
       <AgainShelf />
       <StoryShelf name="reader" />
       <CollectionsShelf />

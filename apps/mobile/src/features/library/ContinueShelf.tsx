@@ -20,7 +20,7 @@ import { useShelves } from './useStories';
 function ContinueCard({ story, chapter, fraction, width }: UnderWay & { width: number }) {
   const styles = useStyles();
   const { playAndOpen } = useControls();
-  const refusal = useRefusal()(story, chapter.audioPath);
+  const refusal = useRefusal()(story, chapter);
   const isLittle = useLayer() === 'little';
   const siblings = story.chapters[chapter.kind];
   const index = siblings.indexOf(chapter);

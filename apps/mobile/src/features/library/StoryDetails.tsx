@@ -24,6 +24,7 @@ import { arabicType } from '@/theme/fonts';
 import { layout, space, target } from '@/theme/scale';
 import { OtherTellings } from './OtherTellings';
 import { lengthOf, usePlayOn } from './useStories';
+import { VoiceChoice } from './VoiceChoice';
 
 interface StoryDetailsProps {
   story: LibraryStory;
@@ -77,6 +78,7 @@ export function StoryDetails({ story, firstKind }: StoryDetailsProps) {
         <StoryDownload {...everything} />
       </View>
       <DownloadFailure {...everything} />
+      <VoiceChoice story={story} />
       <View>
         <Segmented
           label="Length"

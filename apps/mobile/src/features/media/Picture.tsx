@@ -2,9 +2,12 @@ import { Image, type ImageStyle } from 'expo-image';
 import { useState } from 'react';
 import type { StyleProp } from 'react-native';
 import { useApp, useStore } from '@/core/app-context';
-import { scenes } from '@/theme/art';
+import { bundledName } from '@/domain/media/bundled';
+import { avatarPictures, scenes } from '@/theme/art';
 import { usePalette } from '@/theme/palettes';
 import { radius } from '@/theme/scale';
+
+const bundled: Record<string, number> = { ...avatarPictures, ...scenes };
 
 interface PictureProps {
   path: string;
@@ -23,7 +26,9 @@ export function Picture({ path, size, style }: PictureProps) {
   return (
     <Image
       accessibilityLabel=""
-      source={failedAttempt === attempt ? scenes.welcome : { uri }}
+      source={
+        bundled[bundledName(path) ?? ''] ?? (failedAttempt === attempt ? scenes.welcome : { uri })
+      }
       recyclingKey={path}
       onError={() => {
         setFailedAttempt(attempt);

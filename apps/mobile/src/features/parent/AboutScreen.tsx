@@ -3,12 +3,14 @@ import { Page } from '@/components/Page';
 import { useApp, useStore } from '@/core/app-context';
 import { type Credited, hasSyntheticVoice, howAllIsMade } from '@/domain/catalog/credits';
 import { ContactSection } from '@/features/contact/ContactSection';
+import { QuranTextSection } from './QuranTextSection';
 
 const VOICE_CREDIT = 'Synthetic voice: Kokoro-82M by hexgrad, under the Apache 2.0 licence.';
 
 const about = (published: Credited) => ({
   'What stays on this device': [
     'Names, ages, bedtimes, progress and reports are kept here and sent nowhere. The PIN is kept only as a salted hash.',
+    'The microphone is on only while you record in Family voices. Recordings and their names stay on this device, out of backups, unless you save a copy.',
     'Fanoos has no accounts, no ads, no analytics and no tracking. Its data and downloads stay out of your device’s backups.',
   ],
   'What our server can see': [
@@ -33,6 +35,7 @@ export function AboutScreen() {
     <Page title="About and privacy">
       <ContactSection />
       <Passages passages={about(manifest ?? { stories: [], duas: [] })} />
+      <QuranTextSection />
     </Page>
   );
 }

@@ -39,7 +39,7 @@ export function EditChildScreen() {
       {isConfirming && (
         <ConfirmSheet
           title={`Delete ${isolated(child.name)}?`}
-          message="Their progress, bedtime, listening reports and learned du’as go too. This can’t be undone."
+          message="Their progress, bedtime, listening reports, learned du’as and recorded goodnight go too. This can’t be undone."
           confirmLabel="Delete"
           onConfirm={() => {
             goBack();

@@ -13,6 +13,7 @@ import { useChildren } from '@/features/profiles/useChild';
 import { useReportView } from '@/features/report/useReportView';
 import { WeekCard } from '@/features/report/WeekCard';
 import { BedtimeSection } from '@/features/routine/BedtimeSection';
+import { VoicesSection } from '@/features/voices/VoicesSection';
 import { sizeText } from '@/lib/wording';
 import { space } from '@/theme/scale';
 import { ChildrenSection } from './ChildrenSection';
@@ -66,6 +67,7 @@ export function ParentZoneScreen() {
       <ThisWeek childId={restingChild?.id} />
       <ChildrenSection />
       <BedtimeSection />
+      <VoicesSection />
       <Section title="Stories">
         <RowCard>
           <Row

@@ -7,6 +7,8 @@ import { foldedWeeksRecord, openSessionsRecord, weekRecord } from '@/domain/list
 import { learnedRecord } from '@/domain/listening/learning';
 import { progressRecord } from '@/domain/listening/progress';
 import { routineRecord } from '@/domain/routine/routine';
+import { ownStoryRecord } from '@/domain/voices/own-story';
+import { recordingRecord } from '@/domain/voices/recording';
 import { isolated } from '@/lib/wording';
 import type { Loss } from '@/storage/losses';
 
@@ -32,6 +34,9 @@ function whatIsLost(kind: string, child: Profile | undefined): string {
     [learnedRecord.key]: `${whose} learned du’as.`,
     [routineRecord.key]: `${whose} bedtime steps. The usual ones play until you set these again.`,
     [storyCopyRecord.key]: 'a downloaded story.',
+    [recordingRecord.key]:
+      'the details of a recording. “Save a copy” in Family voices still gives its sound.',
+    [ownStoryRecord.key]: 'the title and picture of a story of your own.',
   };
   return words[kind] ?? (child ? `one of ${whose} settings.` : 'one of the app’s own settings.');
 }

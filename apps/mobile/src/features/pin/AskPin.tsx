@@ -7,6 +7,7 @@ import { EraseScreen } from '@/features/erase/EraseScreen';
 import { AskGrownUp } from './AskGrownUp';
 import { PinPad } from './PinPad';
 import { useLockMessage } from './useLockMessage';
+import { useUntilShut } from './useUntilShut';
 
 const problems: Record<string, string> = {
   wrong: 'That isn’t the PIN. Try again.',
@@ -24,7 +25,7 @@ export function AskPin({ title, hint, hasBack = true, onRight }: AskPinProps) {
   const { gate } = useApp();
   const lockMessage = useLockMessage();
   const [problem, setProblem] = useState<string>();
-  const [step, setStep] = useState<'pin' | 'question' | 'erase'>('pin');
+  const [step, setStep] = useUntilShut<'pin' | 'question' | 'erase'>('pin');
   const backToPad = <BackButton onPress={() => setStep('pin')} />;
 
   if (step === 'erase') return <EraseScreen leading={backToPad} />;

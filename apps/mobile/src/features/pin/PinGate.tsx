@@ -1,15 +1,16 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useApp, useStore } from '@/core/app-context';
 import { layout } from '@/theme/scale';
 import { AskGrownUp } from './AskGrownUp';
 import { AskPin } from './AskPin';
 import { ChoosePin } from './ChoosePin';
+import { useUntilShut } from './useUntilShut';
 
 /** Android can lose the secure store's key. Nothing that a child does in the app leads here. */
 function ReplaceLostPin() {
-  const [isGrownUp, setGrownUp] = useState(false);
+  const [isGrownUp, setGrownUp] = useUntilShut(false);
   if (isGrownUp) return <ChoosePin title="Choose a new PIN" />;
   return (
     <AskGrownUp

@@ -59,7 +59,7 @@ export function AmbienceChip() {
   const [isOpen, setOpen] = useState(false);
   const soundscapes = useLibrary().soundscapes.map((soundscape) => ({
     ...soundscape,
-    refusal: refusalOf(soundscape, soundscape.loopPath),
+    refusal: refusalOf(soundscape, { audioPath: soundscape.loopPath }),
   }));
   const chosen = soundscapes.find(({ id, refusal }) => id === ambienceId && !refusal);
 

@@ -5,18 +5,20 @@ import { Divided } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Type } from '@/components/Type';
+import { secondsOf } from '@/domain/catalog/library';
+import type { Voiced } from '@/domain/catalog/voice';
 import { fractionOf, isComplete, resumePosition } from '@/domain/listening/place';
 import { refusalMarks, useRefusal } from '@/features/access/useAccess';
 import { usePlaces } from '@/features/listening/useListening';
 import { useChild } from '@/features/profiles/useChild';
-import { dotted, lengthText, percentText } from '@/lib/wording';
+import { dotted, isolated, lengthText, percentText } from '@/lib/wording';
 import { layout, radius, target } from '@/theme/scale';
 import { themedStyles } from '@/theme/styles';
 import { useIsPlaying } from './usePlayback';
 
 interface ChapterRowProps {
   story: Story;
-  chapter: Chapter;
+  chapter: Voiced<Chapter>;
   actions: ReactNode;
   onPress: () => void;
 }
@@ -24,7 +26,7 @@ interface ChapterRowProps {
 function ChapterRow({ story, chapter, ...row }: ChapterRowProps) {
   const styles = useStyles();
   const place = usePlaces(useChild().id)[chapter.id];
-  const refusal = useRefusal()(story, chapter.audioPath);
+  const refusal = useRefusal()(story, chapter);
   const isPlaying = useIsPlaying('chapter', chapter.id);
   const resumeMs = resumePosition(chapter, place);
   const isFinished = isComplete(place);
@@ -40,7 +42,12 @@ function ChapterRow({ story, chapter, ...row }: ChapterRowProps) {
     <Row
       {...row}
       title={chapter.title}
-      detail={dotted(lengthText(chapter.durationSec), percent, state ? state.label : null)}
+      detail={dotted(
+        lengthText(secondsOf([chapter])),
+        chapter.familyVoice && isolated(chapter.familyVoice.speaker),
+        percent,
+        state ? state.label : null,
+      )}
       mark={null}
       leading={
         <View aria-hidden style={[layout.centre, styles.disc]}>

@@ -4,6 +4,7 @@ import { Type } from '@/components/Type';
 import type { Track } from '@/domain/playlist/track';
 import { Picture } from '@/features/media/Picture';
 import { layout, space } from '@/theme/scale';
+import { Speaker } from './Speaker';
 
 /** The cover takes whatever room the controls and the title leave. */
 export function CoverPane({ track, isCompact }: { track: Track; isCompact: boolean }) {
@@ -23,9 +24,12 @@ export function CoverPane({ track, isCompact }: { track: Track; isCompact: boole
         <Type role="heading" variant={isCompact ? 'heading' : 'title'} centred numberOfLines={2}>
           {track.title}
         </Type>
-        <Type tone="quiet" centred numberOfLines={1}>
-          {track.subtitle}
-        </Type>
+        {![track.title, track.speaker].includes(track.subtitle) && (
+          <Type tone="quiet" centred numberOfLines={1}>
+            {track.subtitle}
+          </Type>
+        )}
+        {track.speaker && <Speaker name={track.speaker} />}
       </View>
     </View>
   );

@@ -1,21 +1,23 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useShallow } from 'zustand/shallow';
 import { Type } from '@/components/Type';
 import { useFollowScroll } from '@/components/useFollowScroll';
-import type { Track } from '@/domain/playlist/track';
+import type { DuaTrack } from '@/domain/playlist/track';
 import { Picture } from '@/features/media/Picture';
 import { DuaPhrase } from '@/features/read-along/DuaPhrase';
-import { recitalOf } from '@/features/read-along/recital';
+import { isLitAt, useMoment } from '@/features/read-along/useMoment';
+import { numbered } from '@/lib/numbered';
 import { layout, maxWidth, radius, SHORT_HEIGHT, space } from '@/theme/scale';
 import { themedStyles } from '@/theme/styles';
+import { Speaker } from './Speaker';
 import { usePlayback } from './usePlayback';
 
 /** A du'a's picture and its words, with the phrase that is being said lit. */
-export function DuaPane({ track }: { track: Extract<Track, { type: 'dua' }> }) {
+export function DuaPane({ track }: { track: DuaTrack }) {
   const styles = useStyles();
-  const { dua } = track;
-  const { phrase: lit, isChildsTurn } = usePlayback(useShallow((now) => recitalOf(dua, now)));
-  const { scrollProps, placeRow } = useFollowScroll(lit);
+  const hasEnded = usePlayback(({ phase }) => phase === 'ended');
+  const moment = useMoment(hasEnded ? undefined : track);
+  const isChildsTurn = moment?.isChildsTurn;
+  const { scrollProps, placeRow } = useFollowScroll(moment?.first ?? -1);
   const { width, height } = useWindowDimensions();
   const isShort = height < SHORT_HEIGHT;
   const isWide = width > height && !isShort;
@@ -28,14 +30,18 @@ export function DuaPane({ track }: { track: Extract<Track, { type: 'dua' }> }) {
           <Type role="heading" variant="heading" centred={!isShort} maxFontSizeMultiplier={1.4}>
             {track.title}
           </Type>
-          <Type
-            variant="caption"
-            tone={isChildsTurn ? 'action' : 'quiet'}
-            centred={!isShort}
-            maxFontSizeMultiplier={1.4}
-          >
-            {isChildsTurn ? 'Your turn' : track.subtitle}
-          </Type>
+          {track.speaker && !isChildsTurn ? (
+            <Speaker name={track.speaker} centred={!isShort} />
+          ) : (
+            <Type
+              variant="caption"
+              tone={isChildsTurn ? 'action' : 'quiet'}
+              centred={!isShort}
+              maxFontSizeMultiplier={1.4}
+            >
+              {isChildsTurn ? 'Your turn' : track.subtitle}
+            </Type>
+          )}
         </View>
       </View>
       <ScrollView
@@ -46,11 +52,11 @@ export function DuaPane({ track }: { track: Extract<Track, { type: 'dua' }> }) {
         style={styles.card}
         contentContainerStyle={styles.words}
       >
-        {dua.phrases.map((phrase, index) => (
+        {numbered(track.lines).map(([index, line]) => (
           <DuaPhrase
-            key={phrase.startMs}
-            phrase={phrase}
-            isLit={index === lit}
+            key={index}
+            line={line}
+            isLit={isLitAt(moment, index)}
             onLayout={(event) => placeRow(index, event.nativeEvent.layout)}
           />
         ))}

@@ -48,7 +48,9 @@ export function Listening({ track }: { track: Track }) {
   };
 
   const isChapter = track.type === 'chapter';
-  const showsText = isChapter && readAlong;
+  // A story of the family's own has none.
+  const hasText = isChapter && track.chapter.familyVoice?.lines.length !== 0;
+  const showsText = hasText && readAlong;
   const showsCover = !showsText || width >= TABLET_WIDTH;
   const isCompact = height < SHORT_HEIGHT;
   useIdleLights(showsText);
@@ -58,14 +60,14 @@ export function Listening({ track }: { track: Track }) {
       <View style={[layout.fill, layout.browseColumn]}>
         <PlayerTopBar track={track} showsText={showsText} showsTitle={!showsCover} />
         <View style={styles.panes}>
-          {track.type === 'dua' ? (
+          {track.type === 'dua' && track.lines.length > 0 ? (
             <DuaPane key={track.id} track={track} />
           ) : (
             showsCover && <CoverPane track={track} isCompact={isCompact} />
           )}
           {showsText && (
             <View style={styles.text}>
-              <ReadAlong path={track.chapter.transcriptPath} onPlayFrom={playFrom} />
+              <ReadAlong chapter={track.chapter} onPlayFrom={playFrom} />
             </View>
           )}
         </View>
@@ -84,7 +86,7 @@ export function Listening({ track }: { track: Track }) {
         </View>
         <Transport isLoop={track.durationMs === null} playSize={isCompact ? 72 : 92} />
         <View style={layout.tightRow}>
-          {isChapter && (
+          {hasText && (
             <Chip
               role="switch"
               aria-label="Read along"

@@ -1,34 +1,48 @@
-import type { Dua } from '@fanoos/catalog';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { Type } from '@/components/Type';
+import { Touch } from '@/components/Touch';
+import { Type, type TypeProps } from '@/components/Type';
+import type { Line } from '@/domain/catalog/voice';
 import { space } from '@/theme/scale';
 
-interface DuaPhraseProps extends ViewProps {
-  phrase: Dua['phrases'][number];
-  isLit: boolean;
+export function Arabic({ style, ...type }: TypeProps) {
+  return (
+    <Type
+      accessibilityLanguage="ar"
+      variant="arabic"
+      centred
+      {...type}
+      style={[styles.arabic, style]}
+    />
+  );
 }
 
-export function DuaPhrase({ phrase, isLit, style, ...view }: DuaPhraseProps) {
-  return (
-    <View {...view} aria-current={isLit} style={[styles.phrase, style]}>
-      <Type
-        accessibilityLanguage="ar"
-        variant="arabic"
-        tone={isLit ? 'action' : 'text'}
-        centred
-        style={styles.arabic}
-      >
-        {phrase.arabic}
-      </Type>
+interface DuaPhraseProps extends Pick<ViewProps, 'style' | 'onLayout'> {
+  line: Line;
+  isLit: boolean;
+  /** Plays it alone. */
+  onPress?: () => void;
+}
+
+export function DuaPhrase({ line, isLit, onPress, style, onLayout }: DuaPhraseProps) {
+  const frame = { onLayout, 'aria-current': isLit, style: [styles.phrase, style] };
+  const words = (
+    <>
+      <Arabic tone={isLit ? 'action' : 'text'}>{line.arabic}</Arabic>
       <Type variant="lead" tone={isLit ? 'action' : 'quiet'} centred>
-        {phrase.transliteration}
+        {line.text}
       </Type>
-      {phrase.count && (
+      {line.count && (
         <Type variant="label" tone="done" centred>
-          {phrase.count} times
+          {line.count} times
         </Type>
       )}
-    </View>
+    </>
+  );
+  if (!onPress) return <View {...frame}>{words}</View>;
+  return (
+    <Touch {...frame} accessibilityHint="Plays this phrase" onPress={onPress}>
+      {words}
+    </Touch>
   );
 }
 

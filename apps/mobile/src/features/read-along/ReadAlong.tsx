@@ -1,8 +1,9 @@
-import type { Segment } from '@fanoos/catalog';
+import type { Chapter, Segment } from '@fanoos/catalog';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { StateView } from '@/components/StateView';
 import { useFollowScroll } from '@/components/useFollowScroll';
 import { useApp, useStore } from '@/core/app-context';
+import type { Voice, Voiced } from '@/domain/catalog/voice';
 import type { TextSize } from '@/domain/family/preferences';
 import { usePreferences } from '@/features/profiles/useChild';
 import { usePalette } from '@/theme/palettes';
@@ -48,10 +49,9 @@ function Sentences({ segments, onPlayFrom }: SentencesProps) {
   );
 }
 
-export function ReadAlong({
-  path,
-  onPlayFrom,
-}: { path: string } & Pick<SentencesProps, 'onPlayFrom'>) {
+type OnPlayFrom = Pick<SentencesProps, 'onPlayFrom'>;
+
+function Transcript({ path, onPlayFrom }: { path: string } & OnPlayFrom) {
   const palette = usePalette();
   const transcript = useTranscript(path);
   if (transcript === 'loading') {
@@ -69,4 +69,19 @@ export function ReadAlong({
     );
   }
   return <Sentences key={path} segments={transcript} onPlayFrom={onPlayFrom} />;
+}
+
+/** Paragraphs that were never marked have no time, so they are shown with the last that has. */
+function segmentsOf({ lines, spans, durationMs }: Voice): Segment[] {
+  const timed = spans.length > 0 ? spans : [{ startMs: 0, endMs: durationMs }];
+  return timed.map((span, at) => {
+    const own = lines.slice(at, at === timed.length - 1 ? undefined : at + 1);
+    return { ...span, text: own.map(({ text }) => text).join(' '), arabic: null };
+  });
+}
+
+export function ReadAlong({ chapter, onPlayFrom }: { chapter: Voiced<Chapter> } & OnPlayFrom) {
+  const { familyVoice: voice, transcriptPath } = chapter;
+  if (!voice) return <Transcript path={transcriptPath} onPlayFrom={onPlayFrom} />;
+  return <Sentences key={voice.file} segments={segmentsOf(voice)} onPlayFrom={onPlayFrom} />;
 }

@@ -13,7 +13,9 @@ const WITHDRAWN = 'No longer in the library';
 
 /** A row a story, naming its finished chapters. */
 function FinishedStories({ chapterIds }: { chapterIds: string[] }) {
-  const { chapterById, storyById } = useLibrary();
+  const { chapterById, storyById, ownStories } = useLibrary();
+  const pageOf = (id: string) =>
+    ownStories.some((own) => own.id === id) ? '/parent/voices/own/[id]' : '/parent/story/[id]';
   const chapters = chapterIds.flatMap((id) => chapterById.get(id) ?? []);
   const stories = new Set(chapters.flatMap(({ storyId }) => storyById.get(storyId) ?? []));
   const withdrawn = chapterIds.length - chapters.length;
@@ -25,7 +27,7 @@ function FinishedStories({ chapterIds }: { chapterIds: string[] }) {
           leading={<Picture path={coverPath} size={44} />}
           title={title}
           detail={dotted(...chapters.map((chapter) => chapter.storyId === id && chapter.title))}
-          onPress={() => router.navigate({ pathname: '/parent/story/[id]', params: { id } })}
+          onPress={() => router.navigate({ pathname: pageOf(id), params: { id } })}
         />
       ))}
       {withdrawn > 0 && (
@@ -36,7 +38,8 @@ function FinishedStories({ chapterIds }: { chapterIds: string[] }) {
 }
 
 function LearnedRow({ duaId }: { duaId: string }) {
-  const dua = useLibrary().duas.find(({ id }) => id === duaId);
+  const { duas, recitations } = useLibrary();
+  const dua = [...duas, ...recitations].find(({ id }) => id === duaId);
   if (!dua) return <Row icon="sparkles-outline" title="A du’a" detail={WITHDRAWN} />;
   return (
     <Row

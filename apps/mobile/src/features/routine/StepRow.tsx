@@ -21,7 +21,7 @@ export function StepRow({ look, part, onOpen, onMoveUp, onMoveDown }: StepRowPro
   const warning =
     part?.obstacle &&
     dotted(
-      isLocked ? 'Locked' : 'Not available',
+      isLocked ? 'Locked' : (look.ifGone ?? 'Not available'),
       part.steps.length > 0 ? 'Another plays' : 'Left out',
     );
   const path = look.picturePath ?? part?.steps[0]?.track.picturePath;

@@ -3,10 +3,12 @@ import type { RoutineStep } from '@/domain/routine/routine';
 import { duaStep } from '@/domain/routine/steps/dua';
 import { soundscapeStep } from '@/domain/routine/steps/soundscape';
 import { storyStep } from '@/domain/routine/steps/story';
+import { voiceStep } from '@/domain/routine/steps/voice';
 import { DuaStepForm, duaLook } from './steps/DuaStepForm';
 import { SoundscapeStepForm, soundscapeLook } from './steps/SoundscapeStepForm';
 import { StoryStepForm, storyLook } from './steps/StoryStepForm';
 import type { Placed, StepFormProps, StepLook } from './steps/step-form';
+import { VoiceStepForm, voiceLook } from './steps/VoiceStepForm';
 
 interface StepKind {
   name: string;
@@ -20,6 +22,7 @@ export const stepKinds: Record<RoutineStep['type'], StepKind> = {
   dua: { name: 'A du’a', icon: 'sparkles-outline', blank: duaStep() },
   story: { name: 'A story', icon: 'book-outline', blank: storyStep('full') },
   soundscape: { name: 'A soundscape', icon: 'rainy-outline', blank: soundscapeStep(15) },
+  voice: { name: 'A family voice', icon: 'mic-outline', blank: voiceStep('goodnight') },
 };
 
 export function lookOf({ step, ...place }: Placed<RoutineStep>): StepLook {
@@ -30,6 +33,8 @@ export function lookOf({ step, ...place }: Placed<RoutineStep>): StepLook {
       return storyLook({ step, ...place });
     case 'soundscape':
       return soundscapeLook({ step, ...place });
+    case 'voice':
+      return voiceLook({ step, ...place });
   }
 }
 
@@ -41,5 +46,7 @@ export function StepForm({ step, ...form }: StepFormProps<RoutineStep>) {
       return <StoryStepForm step={step} {...form} />;
     case 'soundscape':
       return <SoundscapeStepForm step={step} {...form} />;
+    case 'voice':
+      return <VoiceStepForm step={step} {...form} />;
   }
 }

@@ -22,7 +22,7 @@ function SoundscapeTile({ soundscape, width }: { soundscape: Soundscape; width: 
       title={soundscape.name}
       picturePath={soundscape.picturePath}
       width={width}
-      refusal={useRefusal()(soundscape, soundscape.loopPath)}
+      refusal={useRefusal()(soundscape, { audioPath: soundscape.loopPath })}
       mark={isPlaying && PLAYING}
       isLit={isPlaying}
       onPress={toggle}
@@ -35,7 +35,7 @@ export function SoundscapeTiles({ width, hidesLocked }: { width: number; hidesLo
   const soundscapes = useLibrary().soundscapes.filter(
     (item) => !hidesLocked || refusalOf(item) !== 'premium',
   );
-  return playableFirst(soundscapes, (item) => refusalOf(item, item.loopPath)).map((soundscape) => (
-    <SoundscapeTile key={soundscape.id} soundscape={soundscape} width={width} />
-  ));
+  return playableFirst(soundscapes, (item) => refusalOf(item, { audioPath: item.loopPath })).map(
+    (soundscape) => <SoundscapeTile key={soundscape.id} soundscape={soundscape} width={width} />,
+  );
 }

@@ -1,15 +1,15 @@
-import type { Dua } from '@fanoos/catalog';
 import * as z from 'zod/mini';
 import { isLearned } from '@/domain/listening/learning';
+import { duaModes } from '@/domain/playlist/recital';
 import { duaTrack } from '@/domain/playlist/track';
-import { refusalIn } from '../situation';
+import { playableDuas } from '../situation';
 import { type Part, type Setting, soloPart } from './part';
 
 export const duaStepSchema = z.object({
   type: z.literal('dua'),
   /** Null is the one being learned. */
   id: z.nullable(z.string()),
-  mode: z.enum(['listen', 'practice']),
+  mode: z.enum(duaModes),
 });
 
 export type DuaStep = z.infer<typeof duaStepSchema>;
@@ -22,13 +22,10 @@ export const duaStep = (mode: DuaStep['mode'] = 'listen', id: string | null = nu
 
 export function duaPart({ id, mode }: DuaStep, setting: Setting): Part {
   const { library, learned, held, taken } = setting;
-  /** Offline, a du'a that is only heard is better than none. */
-  const playableTrack = (dua: Dua) =>
-    [duaTrack(dua, mode), duaTrack(dua)].find((track) => !refusalIn(setting, track));
 
   /** The same du'a comes back every night until it is learned. */
   function beingLearned() {
-    const forSleep = library.duas.filter((dua) => dua.occasion === 'sleep' && playableTrack(dua));
+    const forSleep = playableDuas(setting, 'sleep');
     const spare = forSleep.filter((dua) => !taken.includes(dua.id));
     return (
       forSleep.find((dua) => dua.id === held) ??
@@ -39,6 +36,5 @@ export function duaPart({ id, mode }: DuaStep, setting: Setting): Part {
   }
 
   const dua = id === null ? beingLearned() : library.duas.find((known) => known.id === id);
-  const track = dua && (playableTrack(dua) ?? duaTrack(dua, mode));
-  return { ...soloPart(setting, track, 'a du’a'), pick: dua?.id };
+  return { ...soloPart(setting, dua && duaTrack(dua, mode), 'a du’a'), pick: dua?.id };
 }

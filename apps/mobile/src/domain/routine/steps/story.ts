@@ -27,7 +27,7 @@ export const storyStep = (
 ): StoryStep => ({ type: 'story', choice, id, kind });
 
 /** A long telling or a series goes on from its place. Any other story is told whole. */
-function tellingOf(story: LibraryStory, { kind, choice }: StoryStep, { places }: Setting) {
+export function tellingOf(story: LibraryStory, { kind, choice }: StoryStep, { places }: Setting) {
   const chapters = story.chapters[kind];
   const goesOn = isLongTelling(chapters) || (choice === 'series' && kind === 'full');
   const place = goesOn ? chapterToContinue(chapters, places) : null;

@@ -5,16 +5,17 @@ import { layout, maxWidth, space } from '@/theme/scale';
 import { Avatar } from '../Avatar';
 
 interface AvatarChoiceProps {
+  label?: string;
   value: AvatarName;
   onChange: (avatar: AvatarName) => void;
 }
 
-export function AvatarChoice({ value, onChange }: AvatarChoiceProps) {
+export function AvatarChoice({ label = 'Avatar', value, onChange }: AvatarChoiceProps) {
   const width = Math.min(useWindowDimensions().width, maxWidth.form) - 2 * space.lg;
   const columns = width < 340 ? 4 : 6;
   const size = Math.floor((width - (columns - 1) * space.sm) / columns);
   return (
-    <View role="radiogroup" aria-label="Avatar" style={layout.wrap}>
+    <View role="radiogroup" aria-label={label} style={layout.wrap}>
       {avatars.map((name) => (
         <Touch
           key={name}

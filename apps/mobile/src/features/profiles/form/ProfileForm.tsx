@@ -8,10 +8,10 @@ import { useGoBack } from '@/components/navigation';
 import { Page } from '@/components/Page';
 import { BackButton } from '@/components/TopBar';
 import { useBusy } from '@/components/useBusy';
+import { useFormDraft } from '@/components/useFormDraft';
 import { NOT_SAVED, useLeaveGuard } from '@/components/useLeaveGuard';
 import { ParentZoneButton } from '../ParentZoneButton';
 import { ProfileInputs } from './ProfileInputs';
-import { useDraft } from './useDraft';
 import { type FormValues, formSchema } from './values';
 
 interface ProfileFormProps {
@@ -29,7 +29,7 @@ export function ProfileForm({ title, initial, onSave, isFirstRun, children }: Pr
     defaultValues: initial,
     resolver: zodResolver(formSchema),
   });
-  useDraft(form);
+  useFormDraft(form);
   const { control, handleSubmit, setError } = form;
   const { isDirty, errors } = useFormState({ control });
   const scroll = useRef<ScrollView>(null);

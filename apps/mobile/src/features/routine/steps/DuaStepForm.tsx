@@ -1,25 +1,25 @@
 import { Section } from '@/components/Card';
 import { Segmented } from '@/components/Choices';
+import { duaModes } from '@/domain/playlist/recital';
+import { modeNames } from '@/domain/playlist/track';
 import type { DuaStep } from '@/domain/routine/steps/dua';
 import { useDuas } from '@/features/duas/useDuas';
+import { dotted, isolated } from '@/lib/wording';
 import { PickList, PickRow } from './PickRow';
 import { choosing, type Placed, type StepFormProps, type StepLook } from './step-form';
 
-const modeNames = { listen: 'Listen', practice: 'Say it with me' };
-const modeOptions = (['listen', 'practice'] as const).map((value) => ({
-  value,
-  label: modeNames[value],
-}));
+const modeOptions = duaModes.map((value) => ({ value, label: modeNames[value] }));
 const modeNotes = {
   listen: 'It is said once through.',
-  practice: 'Each phrase is followed by room to say it back.',
+  practice: 'It builds up a phrase at a time, with room to say each back.',
+  count: 'A du’a that has a count is said that many times.',
 };
 
 export function duaLook({ step, situation }: Placed<DuaStep>): StepLook {
   const dua = situation.library.duas.find(({ id }) => id === step.id);
   return {
     title: dua?.title ?? (step.id === null ? 'A du’a to learn' : 'A du’a'),
-    detail: modeNames[step.mode],
+    detail: dotted(dua?.familyVoice && isolated(dua.familyVoice.speaker), modeNames[step.mode]),
     picturePath: dua?.picturePath,
   };
 }

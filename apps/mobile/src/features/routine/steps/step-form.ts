@@ -20,6 +20,8 @@ export interface StepLook {
   detail: string;
   /** Left out, it is the picture of whatever the step would play. */
   picturePath?: string;
+  /** Why its item may be missing. */
+  ifGone?: string;
 }
 
 /** What makes a row stand for the step with these choices. */

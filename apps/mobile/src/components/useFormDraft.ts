@@ -1,16 +1,18 @@
 import { useRoute } from 'expo-router';
 import { useEffect } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
-import type { FormValues } from './values';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-const drafts = new WeakMap<object, FormValues>();
+const drafts = new WeakMap<object, FieldValues>();
 
 /** The gate unmounts the form when it shuts. What was typed waits for as long as the route does. */
-export function useDraft({ getValues, reset }: UseFormReturn<FormValues>) {
+export function useFormDraft<Values extends FieldValues>({
+  getValues,
+  reset,
+}: Pick<UseFormReturn<Values>, 'getValues' | 'reset'>) {
   const route = useRoute();
   useEffect(() => {
     const draft = drafts.get(route);
-    if (draft) reset(draft, { keepDefaultValues: true });
+    if (draft) reset(draft as Values, { keepDefaultValues: true });
     return () => void drafts.set(route, getValues());
   }, [route, getValues, reset]);
 }

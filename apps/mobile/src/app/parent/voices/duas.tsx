@@ -1,0 +1,1 @@
+export { DuaListScreen as default } from '@/features/voices/DuaListScreen';

@@ -1,0 +1,1 @@
+export { OwnStoryScreen as default } from '@/features/voices/OwnStoryScreen';

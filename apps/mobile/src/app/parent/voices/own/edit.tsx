@@ -1,0 +1,1 @@
+export { OwnStoryFormScreen as default } from '@/features/voices/OwnStoryFormScreen';

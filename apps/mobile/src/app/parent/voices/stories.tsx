@@ -1,0 +1,1 @@
+export { StoryListScreen as default } from '@/features/voices/StoryListScreen';

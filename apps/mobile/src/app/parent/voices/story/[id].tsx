@@ -1,0 +1,1 @@
+export { ChapterListScreen as default } from '@/features/voices/ChapterListScreen';
