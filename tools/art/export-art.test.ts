@@ -30,14 +30,16 @@ beforeEach(async () => {
 });
 afterEach(() => rm(root, { recursive: true }));
 
-test("exports covers and the pictures of du'as and soundscapes as 900 px WebP", async () => {
+test("exports covers and the pictures of du'as, soundscapes and collections as 900 px WebP", async () => {
   await write(RAIN, drawing());
   await write('content/duas/waking/picture.svg', drawing());
+  await write('content/collections/animals/picture.svg', drawing());
   await exportArt(root);
   for (const path of [
     COVER_IMAGE,
     'content/soundscapes/rain/media/picture.webp',
     'content/duas/waking/media/picture.webp',
+    'content/collections/animals/media/picture.webp',
   ]) {
     expect(await describeImage(path)).toMatchObject({ format: 'webp', width: 900, height: 900 });
   }

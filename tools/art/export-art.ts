@@ -25,7 +25,8 @@ export async function exportArt(root: string, ids: string[] = []): Promise<ArtRe
   const problems = ids
     .filter((id) => !chosen.some((drawing) => drawing.ids.includes(id)))
     .map(
-      (id) => `No drawing for "${id}". Name a story, du'a or soundscape that has one, or "app".`,
+      (id) =>
+        `No drawing for "${id}". Name a story, du'a, soundscape or collection that has one, or "app".`,
     );
   const report: ArtReport = { exported: [], upToDate: [], problems };
 

@@ -7,7 +7,8 @@ import { listPaths, readRecord, save, saveRecord } from './files';
 import { tintOf } from './tint';
 
 const PICTURE_PIXELS = 900;
-const PICTURE_PATH = /^(stories\/[^/]+\/cover|(duas|soundscapes)\/[^/]+\/picture)\.svg$/;
+const PICTURE_PATH =
+  /^(stories\/[^/]+\/cover|(duas|soundscapes|collections)\/[^/]+\/picture)\.svg$/;
 
 async function renderSquare(svg: string): Promise<Buffer> {
   const image = sharp(Buffer.from(svg));
@@ -34,7 +35,7 @@ function picture(root: string, path: string): Drawing {
   };
 }
 
-/** The cover of each story, and the picture of each du'a and soundscape. */
+/** The cover of each story, and the picture of each du'a, soundscape and collection. */
 export async function findPictures(root: string): Promise<Drawing[]> {
   const paths = await listPaths(join(root, 'content'));
   return paths
