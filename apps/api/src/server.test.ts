@@ -65,7 +65,7 @@ test('a data folder serves on its own, with no content beside it', async () => {
 
 test('a release is committed whole or not at all', async () => {
   const data = await openDataFolder((await sampleServer()).settings);
-  const catalog = { stories: [], chapters: [], soundscapes: [], duas: [] };
+  const catalog = { stories: [], chapters: [], soundscapes: [], duas: [], collections: [] };
   const sound = { path: 'new.m4a', contentType: 'audio/mp4', bytes: 1, sha256: '0' };
   const broken = { ...sound, path: 'broken.m4a', bytes: null };
   await expect(commitRelease(data.db, catalog, [sound, broken])).rejects.toThrow();

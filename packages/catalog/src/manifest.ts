@@ -1,5 +1,11 @@
 import * as z from 'zod/mini';
-import { chapterSchema, duaSchema, soundscapeSchema, storySchema } from './records';
+import {
+  chapterSchema,
+  collectionSchema,
+  duaSchema,
+  soundscapeSchema,
+  storySchema,
+} from './records';
 
 /** What the server promises to send. */
 export const manifestSchema = z.object({
@@ -8,6 +14,8 @@ export const manifestSchema = z.object({
   chapters: z.array(chapterSchema),
   soundscapes: z.array(soundscapeSchema),
   duas: z.array(duaSchema),
+  // Older releases, and the copies that phones keep of them, have no such list.
+  collections: z._default(z.array(collectionSchema), []),
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;
@@ -31,4 +39,5 @@ export const receivedManifestSchema = z.object({
   chapters: readableRecords(chapterSchema),
   soundscapes: readableRecords(soundscapeSchema),
   duas: readableRecords(duaSchema),
+  collections: z._default(readableRecords(collectionSchema), []),
 });

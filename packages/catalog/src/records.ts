@@ -19,7 +19,7 @@ export const storySchema = z.object({
   summary: z.string(),
   /** "Prophet Nuh" */
   figure: text,
-  /** "‘alayhis-salam" */
+  /** "‘alayhis-salam", or empty: release 1.0 of the app skips a story that leaves it out. */
   honorific: z.string(),
   /** The name followed by its honorific. */
   figureArabic: z.string(),
@@ -34,6 +34,13 @@ export const storySchema = z.object({
   value: z.string(),
   question: z.string(),
   duaId: z.nullable(text),
+  /** Shared by all tellings of a tale, when it has more than one. */
+  taleId: z.optional(text),
+  /** Tells parents of a hard moment. */
+  note: z.optional(text),
+  addedOn: z.optional(z.iso.date()),
+  /** What else the figure is called: "Noah", "Nooh". */
+  otherNames: z.optional(z.array(text)),
 });
 
 export const chapterSchema = z.object({
@@ -56,6 +63,16 @@ export const soundscapeSchema = z.object({
   loopPath: mediaPathSchema,
   picturePath: mediaPathSchema,
   isFree: z.boolean(),
+});
+
+export const collectionSchema = z.object({
+  id: text,
+  title: text,
+  summary: z.string(),
+  picturePath: mediaPathSchema,
+  storyIds: z.array(text),
+  /** A series is heard in the order of its stories. */
+  isSeries: z.boolean(),
 });
 
 const spanSchema = z.object({ startMs: whole, endMs: whole });
@@ -96,3 +113,4 @@ export type Story = z.infer<typeof storySchema>;
 export type Chapter = z.infer<typeof chapterSchema>;
 export type Soundscape = z.infer<typeof soundscapeSchema>;
 export type Dua = z.infer<typeof duaSchema>;
+export type Collection = z.infer<typeof collectionSchema>;

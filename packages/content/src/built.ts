@@ -2,11 +2,12 @@ import { join } from 'node:path';
 import { transcriptSchema } from '@fanoos/catalog';
 import { z } from 'zod';
 import { builtFiles } from './built-files';
+import type { CollectionSource } from './collection';
 import { ContentError, failOn, type Problem, readEach } from './content-error';
 import type { DuaSource } from './dua';
 import { readText, sha256 } from './files';
 import type { ItemFolder } from './item-folder';
-import { readLibrary } from './library';
+import { type Library, readLibrary } from './library';
 import { duaNarrationSchema, storyNarrationSchema } from './narration';
 import { sentencesOf } from './script';
 import type { SoundscapeSource } from './soundscape';
@@ -17,21 +18,27 @@ import { spanFault, transcriptFault } from './timings';
 export type BuiltStory = ReturnType<typeof readBuiltStory>;
 export type BuiltDua = ReturnType<typeof readBuiltDua>;
 export type BuiltSoundscape = ReturnType<typeof readBuiltSoundscape>;
+export type BuiltCollection = ReturnType<typeof readBuiltCollection>;
 export type BuiltLibrary = ReturnType<typeof readBuiltLibrary>;
 
 const artSchema = z.object({ source: z.hash('sha256'), tint: z.string().regex(/^#[0-9a-f]{6}$/i) });
 
 /** Throws one `ContentError` that names every item unfit to publish. */
 export function readBuiltLibrary(contentDir: string) {
-  const { stories, duas, soundscapes } = readLibrary(contentDir);
   const problems: Problem[] = [];
-  const library = {
-    stories: readEach(stories, problems, readBuiltStory),
-    duas: readEach(duas, problems, readBuiltDua),
-    soundscapes: readEach(soundscapes, problems, readBuiltSoundscape),
-  };
+  const library = readMedia(readLibrary(contentDir), problems);
   failOn(problems);
   return library;
+}
+
+/** Keeps the items that are built, and notes what the others lack. */
+export function readMedia(library: Library, problems: Problem[]) {
+  return {
+    stories: readEach(library.stories, problems, readBuiltStory),
+    duas: readEach(library.duas, problems, readBuiltDua),
+    soundscapes: readEach(library.soundscapes, problems, readBuiltSoundscape),
+    collections: readEach(library.collections, problems, readBuiltCollection),
+  };
 }
 
 export function readBuiltStory(story: StorySource) {
@@ -79,6 +86,10 @@ export function readBuiltDua(dua: DuaSource) {
 export function readBuiltSoundscape(soundscape: SoundscapeSource) {
   const loopFile = builtFiles(soundscape.mediaFolder, 'npm run soundscapes').audio('loop.m4a');
   return { ...soundscape, loopFile, ...readArt(soundscape, 'picture') };
+}
+
+export function readBuiltCollection(collection: CollectionSource) {
+  return { ...collection, ...readArt(collection, 'picture') };
 }
 
 function narratedFiles({ id, mediaFolder }: ItemFolder) {

@@ -24,6 +24,14 @@ export const trueOrFalse = exactText.pipe(z.stringbool('must be true or false'))
 export const countingNumber = exactText
   .regex(/^0*[1-9]\d{0,5}$/, 'must be a whole number from 1')
   .transform(Number);
+export const calendarDay = exactText.pipe(z.iso.date('must be a date, written like 2026-03-21'));
+
+/** The id of another item. Where `ids` are not given, any will do. */
+export function folderIn(shelf: string, ids: string[] | undefined) {
+  return plainText.refine((id) => ids?.includes(id) ?? true, {
+    error: ({ input }) => `"${input}" is not the name of a folder in ${shelf}`,
+  });
+}
 
 /** Null when the key is left out or left blank. */
 export function orNull<Value extends z.ZodType>(value: Value) {

@@ -5,15 +5,21 @@ const entriesOf = (text) => [...parseGlossary(text, 'glossary.tsv').values()];
 const withoutLines = (text) => entriesOf(text).map(({ line: _, ...entry }) => entry);
 
 test('each row is an entry', () => {
-  expect(entriesOf(GLOSSARY)).toHaveLength(8);
+  expect(entriesOf(GLOSSARY)).toHaveLength(11);
   expect(entriesOf(GLOSSARY)[2]).toEqual({
     english: 'Nuh',
     arabic: 'نُوح',
     phonemes: 'ˈnuːh',
     kind: 'prophet',
     note: '',
+    aliases: ['Noah', 'Nooh'],
     line: 4,
   });
+});
+
+test('the columns for notes and aliases may be left out', () => {
+  const entries = entriesOf(GLOSSARY.replace('\tnote\taliases', ''));
+  expect(entries[2]).toMatchObject({ english: 'Nuh', note: '', aliases: [] });
 });
 
 test.each([

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { ContentError, failOn, type Problem } from './content-error';
 import { ARABIC_SCRIPT, composedText, plainText } from './fields';
 import { readText } from './files';
-import { plain } from './typography';
+import { plain, typeset } from './typography';
 
 const REQUIRED_COLUMNS = ['english', 'arabic', 'phonemes', 'kind'];
 
@@ -14,6 +14,11 @@ const entrySchema = z.object({
   phonemes: composedText,
   kind: composedText.toLowerCase().regex(/^[a-z ]+$/, 'must be plain words, such as prophet'),
   note: z.string().default('').transform(plain),
+  /** What else people call this figure. */
+  aliases: z
+    .string()
+    .default('')
+    .transform((names) => names.split(',').map(typeset).filter(Boolean)),
 });
 
 /** An Arabic name or term: `english` is its spelling in scripts, with straight apostrophes. */

@@ -1,13 +1,13 @@
 import { basename, join } from 'node:path';
 import { ContentError } from './content-error';
 
-/** A story, du'a or soundscape: the folder's name is its id. */
+/** A story, du'a, soundscape or collection: the folder's name is its id. */
 export interface ItemFolder {
   id: string;
   folder: string;
   /** Where the tools put what they build from it. */
   mediaFolder: string;
-  /** The story.md, dua.yaml or soundscape.yaml. */
+  /** Its story.md, or the YAML file that describes it. */
   file: string;
 }
 

@@ -1,10 +1,12 @@
 import { existsSync, readdirSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import { type CollectionSource, readCollection } from './collection';
 import { failOn, type Problem, readEach } from './content-error';
 import { type DuaSource, readDua } from './dua';
 import { type Glossary, readGlossary } from './glossary';
 import { readSoundscape, type SoundscapeSource } from './soundscape';
 import { readStory, type StorySource } from './story';
+import { joinTellings } from './tales';
 
 /** Everything an editor writes, each list in its `order`. */
 export interface Library {
@@ -12,6 +14,7 @@ export interface Library {
   stories: StorySource[];
   duas: DuaSource[];
   soundscapes: SoundscapeSource[];
+  collections: CollectionSource[];
 }
 
 export type Shelf = Exclude<keyof Library, 'glossary'>;
@@ -25,12 +28,15 @@ export function readLibrary(contentDir: string): Library {
   ) => readEach(listFolders(contentDir, shelf), problems, read).sort((a, b) => a.order - b.order);
 
   const glossary = readGlossary(contentDir);
-  const duaIds = listFolders(contentDir, 'duas').map((folder) => basename(folder));
+  const idsOn = (shelf: Shelf) => listFolders(contentDir, shelf).map((folder) => basename(folder));
+  const known = { stories: idsOn('stories'), duas: idsOn('duas') };
+  const stories = readShelf('stories', (folder) => readStory(folder, glossary, known));
   const library = {
     glossary,
-    stories: readShelf('stories', (folder) => readStory(folder, glossary, duaIds)),
+    stories: joinTellings(stories, problems),
     duas: readShelf('duas', readDua),
     soundscapes: readShelf('soundscapes', readSoundscape),
+    collections: readShelf('collections', (folder) => readCollection(folder, known.stories)),
   };
   failOn(problems);
   return library;

@@ -2,8 +2,10 @@ import { ageLayers, categories } from '@fanoos/catalog';
 import { z } from 'zod';
 import { ContentError } from './content-error';
 import {
+  calendarDay,
   countingNumber,
   displayText,
+  folderIn,
   keysOf,
   listOf,
   oneOf,
@@ -17,7 +19,7 @@ import type { Glossary } from './glossary';
 import { type ItemFolder, itemFolder } from './item-folder';
 import { type Recording, readRecordings } from './recording';
 import { type ChapterScript, parseScript, sentencesOf } from './script';
-import { parseYamlRecord } from './yaml-record';
+import { lineOfValue, parseYamlRecord } from './yaml-record';
 
 export interface ChapterSource extends ChapterScript {
   /** "nuh-ship-full-1" */
@@ -35,13 +37,17 @@ type FrontMatter = z.output<ReturnType<typeof frontMatterSchema>>;
 export interface StorySource extends ItemFolder, FrontMatter {
   /** The full chapters in order, then the micro one. */
   chapters: ChapterSource[];
+  /** Where a value of the front matter stands: `lineOf('sources', 0)`. */
+  lineOf(key: keyof FrontMatter, ...within: number[]): number;
 }
 
-/** With `duaIds`, a link to any other du'a is a mistake. */
-export function readStory(folder: string, glossary: Glossary, duaIds?: string[]): StorySource {
+type KnownIds = Record<'stories' | 'duas', string[]>;
+
+/** With `known` ids, a link to any other story or du'a is a mistake. */
+export function readStory(folder: string, glossary: Glossary, known?: KnownIds): StorySource {
   const item = itemFolder(folder, 'story.md');
   const { head, body } = splitFrontMatter(readText(item.file), item.file);
-  const frontMatter = parseYamlRecord(frontMatterSchema(glossary, duaIds), head, item.file);
+  const frontMatter = parseYamlRecord(frontMatterSchema(glossary, known), head, item.file);
   const scripts = numberTracks(parseScript(body, item.file, glossary));
   const sentenceCounts = scripts.map(
     (script) => [script.track, sentencesOf(script).length] as const,
@@ -53,31 +59,31 @@ export function readStory(folder: string, glossary: Glossary, duaIds?: string[])
     const fingerprint = chapterFingerprint(script, frontMatter.layer, recording);
     return { ...script, id: `${item.id}-${script.track}`, recording, fingerprint };
   });
-  return { ...item, ...frontMatter, chapters };
+  return { ...item, ...frontMatter, chapters, lineOf: (...path) => lineOfValue(head, path) };
 }
 
-function frontMatterSchema(glossary: Glossary, duaIds: string[] | undefined) {
+function frontMatterSchema(glossary: Glossary, known: KnownIds | undefined) {
   const glossaryEntry = plainText.transform((english, context) => {
     const entry = glossary.get(english);
     if (entry) return entry;
     context.addIssue({ code: 'custom', message: `"${english}" is not in the glossary` });
     return z.NEVER;
   });
-  const duaId = plainText.refine((id) => duaIds?.includes(id) ?? true, {
-    error: ({ input }) => `"${input}" is not the name of a folder in duas`,
-  });
   return keysOf({
     title: displayText,
     order: countingNumber,
     figure: glossaryEntry,
-    honorific: glossaryEntry,
+    honorific: orNull(glossaryEntry),
     category: oneOf(categories),
     layer: oneOf(ageLayers),
     free: trueOrFalse,
     summary: displayText,
     value: displayText,
     question: displayText,
-    dua: orNull(duaId),
+    note: orNull(displayText),
+    tale: orNull(folderIn('stories', known?.stories)),
+    dua: orNull(folderIn('duas', known?.duas)),
+    added: orNull(calendarDay),
     sources: listOf(displayText),
   });
 }

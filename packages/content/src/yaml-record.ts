@@ -18,19 +18,12 @@ export function parseYamlRecord<Schema extends z.ZodType>(
   text: string,
   file: string,
 ): z.output<Schema> {
-  const lines = new LineCounter();
-  const document = parseDocument(mendTyping(text), {
-    lineCounter: lines,
-    prettyErrors: false,
-    // Every value stays text, so that the field decides what "1001" or "yes" means.
-    schema: 'failsafe',
-  });
+  const { document, lineAt } = parseYaml(text);
   const [syntaxError] = document.errors;
   if (syntaxError) {
-    const { line } = lines.linePos(syntaxError.pos[0]);
     throw new ContentError({
       file,
-      line,
+      line: lineAt(syntaxError.pos[0]),
       message: SYNTAX_ADVICE[syntaxError.code] ?? syntaxError.message,
     });
   }
@@ -39,10 +32,26 @@ export function parseYamlRecord<Schema extends z.ZodType>(
   if (result.success) return result.data;
   const problems = result.error.issues.flatMap(splitUnknownKeys).map(({ path, message }) => ({
     file,
-    line: lines.linePos(offsetOf(document, path)).line || 1,
+    line: lineAt(offsetOf(document, path)),
     message: `${path.filter((key) => typeof key === 'string').at(-1) ?? 'this file'} ${message}`,
   }));
   throw new ContentError(...problems);
+}
+
+export function lineOfValue(text: string, path: PropertyKey[]): number {
+  const { document, lineAt } = parseYaml(text);
+  return lineAt(offsetOf(document, path));
+}
+
+function parseYaml(text: string) {
+  const lines = new LineCounter();
+  const document = parseDocument(mendTyping(text), {
+    lineCounter: lines,
+    prettyErrors: false,
+    // Every value stays text, so that the field decides what "1001" or "yes" means.
+    schema: 'failsafe',
+  });
+  return { document, lineAt: (offset: number) => lines.linePos(offset).line || 1 };
 }
 
 /** Word processors restyle YAML's spaces and quotes, and YAML takes a bare 'alayhi for a quote. */

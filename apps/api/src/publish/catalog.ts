@@ -1,6 +1,7 @@
 import { statSync } from 'node:fs';
-import type { Chapter, Dua, Soundscape, Story } from '@fanoos/catalog';
+import type { Chapter, Collection, Dua, Soundscape, Story } from '@fanoos/catalog';
 import {
+  type BuiltCollection,
   type BuiltDua,
   type BuiltLibrary,
   type BuiltSoundscape,
@@ -18,6 +19,7 @@ export function toCatalog(library: BuiltLibrary, pathOf: PathOf): Catalog {
     chapters: library.stories.flatMap((story) => toChapters(story, pathOf)),
     soundscapes: library.soundscapes.map((soundscape) => toSoundscape(soundscape, pathOf)),
     duas: library.duas.map((dua) => toDua(dua, pathOf)),
+    collections: library.collections.map((collection) => toCollection(collection, pathOf)),
   };
 }
 
@@ -28,8 +30,8 @@ function toStory(story: BuiltStory, pathOf: PathOf): Story {
     title: story.title,
     summary: story.summary,
     figure: typeset(figure.kind === 'prophet' ? `Prophet ${figure.english}` : figure.english),
-    honorific: typeset(honorific.english),
-    figureArabic: `${figure.arabic} ${honorific.arabic}`,
+    honorific: typeset(honorific?.english ?? ''),
+    figureArabic: honorific ? `${figure.arabic} ${honorific.arabic}` : figure.arabic,
     category: story.category,
     ageLayer: story.layer,
     isFree: story.free,
@@ -40,6 +42,10 @@ function toStory(story: BuiltStory, pathOf: PathOf): Story {
     value: story.value,
     question: story.question,
     duaId: story.dua,
+    taleId: story.tale ?? undefined,
+    note: story.note ?? undefined,
+    addedOn: story.added ?? undefined,
+    otherNames: figure.aliases.length > 0 ? figure.aliases : undefined,
   };
 }
 
@@ -92,6 +98,17 @@ function toDua(dua: BuiltDua, pathOf: PathOf): Dua {
       durationSec: toSeconds(practice.durationMs),
       phrases: practice.phrases.map(({ startMs, endMs }) => ({ startMs, endMs })),
     },
+  };
+}
+
+function toCollection(collection: BuiltCollection, pathOf: PathOf): Collection {
+  return {
+    id: collection.id,
+    title: collection.title,
+    summary: collection.summary,
+    picturePath: pathOf(`collections/${collection.id}`, collection.imageFile),
+    storyIds: collection.stories,
+    isSeries: collection.series ?? false,
   };
 }
 

@@ -2,10 +2,11 @@ import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'nod
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { buildMedia } from './sample-media';
-import { DUA, GLOSSARY, SOUNDSCAPE, STORY } from './samples';
+import { COLLECTION, DUA, GLOSSARY, SOUNDSCAPE, STORY } from './samples';
 
 export const STORY_FILE = 'stories/ship/story.md';
 export const DUA_FILE = 'duas/rain/dua.yaml';
+export const COLLECTION_FILE = 'collections/sea/collection.yaml';
 
 const SVG = '<svg viewBox="0 0 600 600">\n</svg>\n';
 const FILES = {
@@ -38,6 +39,10 @@ export function sampleContent() {
       expect(text).toMatch(from);
       return content.write(path, text.replace(from, to));
     },
+    addStory: (id, text) =>
+      content.write(`stories/${id}/story.md`, text).write(`stories/${id}/cover.svg`, SVG),
+    addCollection: () =>
+      content.write(COLLECTION_FILE, COLLECTION).write('collections/sea/picture.svg', SVG),
     build(audioBytes?) {
       buildMedia(dir, audioBytes);
       return content;

@@ -5,7 +5,7 @@ import { readLibrary, readText, sentencesOf, sha256 } from '..';
 
 /** Stands in for the narration, art and soundscape tools: well-formed files of noise. */
 export function buildMedia(contentDir, audioBytes = 1000) {
-  const { stories, duas, soundscapes } = readLibrary(contentDir);
+  const { stories, duas, soundscapes, collections } = readLibrary(contentDir);
   const narrate = (item, track, fingerprint, parts) => {
     const durationMs = parts.length * 1000 + 500;
     save(item, `${track}.m4a`, m4a(durationMs, noise(fingerprint + track, audioBytes)));
@@ -32,6 +32,7 @@ export function buildMedia(contentDir, audioBytes = 1000) {
     save(soundscape, 'loop.m4a', m4a(120_000, noise(soundscape.id, audioBytes)));
     exportArt(soundscape, 'picture');
   }
+  for (const collection of collections) exportArt(collection, 'picture');
 }
 
 export function m4a(durationMs, sound = Buffer.alloc(16)) {

@@ -1,10 +1,13 @@
 export const GLOSSARY = [
-  'english\tarabic\tphonemes\tkind\tnote',
+  'english\tarabic\tphonemes\tkind\tnote\taliases',
   "'alayhis-salam\tعَلَيْهِ السَّلَام\tʔəˈleɪhɪs səˈlɑːm\thonorific\tafter a prophet",
   "radiyallahu 'anhu\tرَضِيَ اللَّهُ عَنْهُ\tˌrɑdɪjɑlˈlɑːhu ˈʔænhu\thonorific\t",
-  'Nuh\tنُوح\tˈnuːh\tprophet\t',
+  'Nuh\tنُوح\tˈnuːh\tprophet\t\tNoah, Nooh',
   'Anas\tأَنَس\tˈænæs\tmale companion\t',
   'Anas ibn Malik\tأَنَسُ بْنُ مَالِك\tˈænæs ɪbn ˈmɑːlɪk\tmale companion\t',
+  'Hasan\tالْحَسَن\tˈhæsæn\tmale companion\t',
+  'Husayn\tالْحُسَيْن\thʊˈseɪn\tmale companion\t',
+  'Hasan and Husayn\tالْحَسَنُ وَالْحُسَيْن\tˈhæsæn ænd hʊˈseɪn\tmale companion\t',
   'Muslim\tمُسْلِم\tˈmʊslɪm\tterm\t',
   'salam\tسَلَام\tsəˈlɑːm\tterm\t',
   "du'a\tدُعَاء\tdʊˈʔɑː\tterm\t",
@@ -64,3 +67,10 @@ phrases:
 `;
 
 export const SOUNDSCAPE = 'name: Wind\norder: 1\nfree: false\n';
+
+export const COLLECTION = `title: At Sea
+order: 1
+summary: Tales of ships and water.
+stories:
+  - ship
+`;
