@@ -1,4 +1,6 @@
 export * from './built';
+export { checkContent } from './check/content';
+export type { CollectionSource } from './collection';
 export { ContentError, type Problem } from './content-error';
 export { type DuaSource, type Phrase, readDua } from './dua';
 export { readText, sha256 } from './files';
