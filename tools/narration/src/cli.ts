@@ -7,7 +7,7 @@ import { narrate } from './narrate';
 import type { Progress } from './studio';
 
 const USAGE = "Usage: npm run narrate -- [story or du'a ids] [--workers N] [--force]";
-/** Each worker holds its own copy of the model, about 1 GB. */
+/** Each worker holds its own copy of the model, about 1.5 GB. */
 const DEFAULT_WORKERS = Math.min(4, Math.max(1, availableParallelism() - 1));
 const CLEAR_LINE = process.stdout.isTTY ? '\r\x1b[K' : '';
 

@@ -2,37 +2,31 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { AutoTokenizer, StyleTextToSpeech2Model, type Tensor } from '@huggingface/transformers';
 import { type GenerateOptions, KokoroTTS } from 'kokoro-js';
-import protobuf from 'protobufjs';
 import { writeAtomically } from './atomic-file';
+import { DURATIONS, rewriteModel } from './graph/rewrite-model';
 import type { Speech, Utterance } from './voice';
 
 const MODEL = 'onnx-community/Kokoro-82M-v1.0-ONNX';
-const TIMED_MODEL = 'model_timed';
-/** The node at which the model has decided how many frames each token lasts. */
-const DURATIONS = '/encoder/Clip_output_0';
+/** Change this name with `rewriteModel`, so that an older copy is not taken for the new one. */
+const REWRITTEN = 'model_tiled';
 const FRAME_MS = 25;
 
 export function loadTokenizer(cacheDir: string) {
   return AutoTokenizer.from_pretrained(MODEL, { cache_dir: cacheDir });
 }
 
-/** Downloads the model, once, and saves beside it a copy that also reports its durations. */
+/** Downloads the model, once, and saves beside it the rewritten copy that the workers load. */
 export async function prepareModel(cacheDir: string): Promise<void> {
   const modelFile = (name: string) => join(cacheDir, MODEL, 'onnx', `${name}.onnx`);
-  if (existsSync(modelFile(TIMED_MODEL))) return;
+  if (existsSync(modelFile(REWRITTEN))) return;
   console.log(`Fetching ${MODEL} (about 330 MB, once)`);
   await (await loadModel(cacheDir, 'model')).dispose();
-  // Protobuf messages merge when joined. This one is ModelProto.graph(7).output(12).name(1).
-  const field = (number: number) => (number << 3) | 2;
-  const graph = protobuf.Writer.create().uint32(field(7)).fork();
-  const output = graph.uint32(field(12)).fork().uint32(field(1)).string(DURATIONS);
-  const parts = [readFileSync(modelFile('model')), output.ldelim().ldelim().finish()];
-  writeAtomically(modelFile(TIMED_MODEL), Buffer.concat(parts));
+  writeAtomically(modelFile(REWRITTEN), rewriteModel(readFileSync(modelFile('model'))));
 }
 
 export async function loadKokoro(cacheDir: string) {
   const tokenizer = await loadTokenizer(cacheDir);
-  const model = await loadModel(cacheDir, TIMED_MODEL);
+  const model = await loadModel(cacheDir, REWRITTEN);
 
   return async ({ phonemes, speaker, speed }: Utterance): Promise<Speech> => {
     let frames: number[] = [];

@@ -61,6 +61,22 @@ test('the practice track leaves more time to repeat a phrase than it took to say
   });
 });
 
+test('the next chapter is spoken while one is mastered', async () => {
+  const { voice, encoder, narrate } = sampleStudio();
+  const spokenBy = [];
+  const master = encoder.master.getMockImplementation();
+  encoder.master.mockImplementation(async (samples) => {
+    await new Promise(setImmediate);
+    spokenBy.push(voice.speak.mock.calls.length);
+    return master(samples);
+  });
+  await narrate(['ship']);
+
+  const [first, second, last] = spokenBy;
+  expect(first).toBeLessThan(last);
+  expect(second).toBe(last);
+});
+
 describe('a second run builds', () => {
   test.each([
     ['nothing when nothing changed', () => {}, []],

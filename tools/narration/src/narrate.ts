@@ -1,5 +1,6 @@
 import { basename, join } from 'node:path';
 import {
+  type ChapterSource,
   type DuaNarration,
   type DuaSource,
   listFolders,
@@ -17,11 +18,14 @@ import { chapterTrack } from './chapter-track';
 import { STORY_DELIVERY } from './delivery';
 import { duaTracks } from './dua-tracks';
 import { countWords } from './pacing';
+import { type Job, runPipeline } from './pipeline';
 import { lengthMs } from './samples';
 import type { Studio } from './studio';
 import { isChapterUpToDate, isDuaUpToDate } from './up-to-date';
 
 const RECORD = 'narration.json';
+
+type ChapterTrack = Awaited<ReturnType<typeof chapterTrack>>;
 
 /** Builds the speech of the stories and du'as named, or of all when none is. */
 export async function narrate(ids: string[], studio: Studio): Promise<void> {
@@ -34,20 +38,20 @@ export async function narrate(ids: string[], studio: Studio): Promise<void> {
   const unknown = ids.find((id) => ![...stories, ...duas].some((item) => item.id === id));
   if (unknown) throw new Error(`"${unknown}" is not a folder in content/stories or content/duas`);
 
-  let built = 0;
-  for (const story of stories) built += await narrateStory(story, studio);
+  const jobs = stories.flatMap((story) => chapterJobs(story, studio));
+  await runPipeline(jobs);
+  let built = jobs.length;
   for (const dua of duas) built += await narrateDua(dua, studio);
   progress.done(built ? `Tracks built: ${built}` : 'All speech is up to date');
 }
 
-async function narrateStory(story: StorySource, studio: Studio): Promise<number> {
+function chapterJobs(story: StorySource, studio: Studio): Job[] {
   const stale = story.chapters.filter((each) => studio.force || !isChapterUpToDate(story, each));
   const kept = story.chapters.filter((each) => !stale.includes(each)).map(({ track }) => track);
   const narration = readEntries(story, kept);
 
-  for (const chapter of stale) {
+  const save = async (chapter: ChapterSource, { samples, segments, speaker }: ChapterTrack) => {
     const { id, track, fingerprint } = chapter;
-    const { samples, segments, speaker } = await chapterTrack(story, chapter, studio);
     const audio = await master(id, samples, studio);
     const durationMs = lengthMs(samples);
     // The record lacks this track while its files change, so a run cut off here builds it again.
@@ -61,8 +65,11 @@ async function narrateStory(story: StorySource, studio: Studio): Promise<number>
     const { min, max } = STORY_DELIVERY[story.layer].wordsAMinute;
     const warning = pace < min || pace > max ? `, outside this layer's ${min} to ${max}` : '';
     studio.progress.done(`${id}: ${seconds(durationMs)}, ${pace} words a minute${warning}`);
-  }
-  return stale.length;
+  };
+  return stale.map((chapter) => async () => {
+    const spoken = await chapterTrack(story, chapter, studio);
+    return () => save(chapter, spoken);
+  });
 }
 
 async function narrateDua(dua: DuaSource, studio: Studio): Promise<number> {
