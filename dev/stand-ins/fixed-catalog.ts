@@ -82,5 +82,6 @@ export function fixedCatalog(chapterSec = 30): Manifest {
     soundscapes: [soundscape('Rain', true), soundscape('Wind', true), soundscape('Ocean', false)],
     duas: [dua('lying-down', 'When I lie down', true), dua('last-words', 'Last words', false)],
     collections: [],
+    withdrawn: [],
   };
 }

@@ -7,6 +7,9 @@ import {
   storySchema,
 } from './records';
 
+/** Ids of the stories and du'as that phones must remove. A soundscape of the same id is not meant. */
+const withdrawnSchema = z._default(z.array(z.string()), []);
+
 /** What the server promises to send. */
 export const manifestSchema = z.object({
   version: z.int(),
@@ -16,6 +19,7 @@ export const manifestSchema = z.object({
   duas: z.array(duaSchema),
   // Older releases, and the copies that phones keep of them, have no such list.
   collections: z._default(z.array(collectionSchema), []),
+  withdrawn: withdrawnSchema,
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;
@@ -40,4 +44,5 @@ export const receivedManifestSchema = z.object({
   soundscapes: readableRecords(soundscapeSchema),
   duas: readableRecords(duaSchema),
   collections: z._default(readableRecords(collectionSchema), []),
+  withdrawn: withdrawnSchema,
 });

@@ -13,6 +13,16 @@ const positive = z.int().check(z.positive());
 /** Relative to `/media/`. No step starts with a dot, so it is also safe as a file name. */
 const mediaPathSchema = z.string().check(z.regex(/^\w[\w.-]*(\/\w[\w.-]*)*$/));
 
+/** Who stands behind a story or du'a. The notices that parents read follow these. */
+const creditsSchema = z.object({
+  /** Whether a person reads every track or only some. Absent when the voice is synthetic. */
+  voice: z.optional(z.enum(['human', 'mixed'])),
+  /** The person who reads it. Never given for a synthetic voice, and a reader may go unnamed. */
+  narrator: z.optional(text),
+  /** The scholar who has reviewed it. Absent when none has. */
+  reviewer: z.optional(text),
+});
+
 export const storySchema = z.object({
   id: text,
   title: text,
@@ -41,6 +51,7 @@ export const storySchema = z.object({
   addedOn: z.optional(z.iso.date()),
   /** What else the figure is called: "Noah", "Nooh". */
   otherNames: z.optional(z.array(text)),
+  ...creditsSchema.shape,
 });
 
 export const chapterSchema = z.object({
@@ -102,12 +113,14 @@ export const duaSchema = z.object({
     durationSec: positive,
     phrases: z.array(spanSchema),
   }),
+  ...creditsSchema.shape,
 });
 
 export type Category = (typeof categories)[number];
 export type AgeLayer = (typeof ageLayers)[number];
 export type ChapterKind = (typeof chapterKinds)[number];
 export type DuaOccasion = (typeof duaOccasions)[number];
+export type Credits = z.infer<typeof creditsSchema>;
 export type Span = z.infer<typeof spanSchema>;
 export type Story = z.infer<typeof storySchema>;
 export type Chapter = z.infer<typeof chapterSchema>;

@@ -20,6 +20,7 @@ export function toCatalog(library: BuiltLibrary, pathOf: PathOf): Catalog {
     soundscapes: library.soundscapes.map((soundscape) => toSoundscape(soundscape, pathOf)),
     duas: library.duas.map((dua) => toDua(dua, pathOf)),
     collections: library.collections.map((collection) => toCollection(collection, pathOf)),
+    withdrawn: [],
   };
 }
 
