@@ -1,3 +1,4 @@
+export { MAX_BYTES } from './limits';
 export * from './manifest';
 export * from './media-path';
 export * from './records';
