@@ -48,7 +48,7 @@ async function start() {
   process.on('SIGINT', stopAll).on('SIGTERM', stopAll).on('SIGHUP', stopAll);
 
   supervise(
-    spawn(process.execPath, ['--import', 'tsx', 'apps/api/src/main.ts'], {
+    spawn(process.execPath, ['--import', 'tsx', 'apps/api/src/main.ts', ...process.argv.slice(2)], {
       cwd: repoPath(),
       env: { ...process.env, PORT: String(API_PORT) },
       stdio: ['ignore', 'inherit', 'inherit'],

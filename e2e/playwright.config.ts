@@ -26,7 +26,8 @@ export default defineConfig({
   webServer: [
     {
       ...server,
-      command: 'npm run start:api',
+      // On its own, the server would answer with the last run's release while it published.
+      command: 'npm run publish:content && npm run start:api',
       url: `${API_URL}/health`,
       env: { PORT: String(API_PORT), DATA_DIR: repoPath('.cache/test-data') },
     },

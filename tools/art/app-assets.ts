@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { sha256 } from '@fanoos/content';
+import { readPicture, sha256 } from '@fanoos/content';
 import sharp from 'sharp';
 import type { Drawing } from './drawing';
 import { listPaths, readRecord, save, saveRecord } from './files';
@@ -8,15 +8,15 @@ import { listPaths, readRecord, save, saveRecord } from './files';
 const SOURCES = 'content/app';
 const ASSETS = 'apps/mobile/assets';
 
-async function renderIcon(svg: string): Promise<Buffer> {
-  const image = sharp(Buffer.from(svg));
+async function renderIcon(svg: Buffer): Promise<Buffer> {
+  const image = sharp(svg);
   // The App Store refuses an icon that has an alpha channel, even an unused one.
   if ((await image.stats()).isOpaque) image.removeAlpha();
   return image.png({ compressionLevel: 9, adaptiveFiltering: true }).toBuffer();
 }
 
-function renderImage(svg: string): Promise<Buffer> {
-  return sharp(Buffer.from(svg)).webp({ quality: 92, smartSubsample: true }).toBuffer();
+function renderImage(svg: Buffer): Promise<Buffer> {
+  return sharp(svg).webp({ quality: 92, smartSubsample: true }).toBuffer();
 }
 
 function appAsset(root: string, source: string): Drawing {
@@ -26,6 +26,7 @@ function appAsset(root: string, source: string): Drawing {
   return {
     path: `${SOURCES}/${source}`,
     ids: ['app', basename(source, '.svg')],
+    read: () => readPicture(join(root, SOURCES, source)),
     async isUpToDate(svg) {
       return existsSync(imageFile) && (await readRecord(recordFile))[source] === sha256(svg);
     },

@@ -1,9 +1,10 @@
-/** One SVG source and the files exported from it. */
+/** One source picture and the files exported from it. */
 export interface Drawing {
-  /** The SVG's path from the repository's root. */
+  /** The source's path from the repository's root. */
   path: string;
   /** The names that select it on the command line. */
   ids: string[];
-  isUpToDate(svg: string): Promise<boolean>;
-  export(svg: string): Promise<void>;
+  read(): Buffer;
+  isUpToDate(source: Buffer): Promise<boolean>;
+  export(source: Buffer): Promise<void>;
 }

@@ -20,7 +20,7 @@ const drawing = ({ sky = '#102050', width = 60, height = 60 } = {}) =>
 `;
 
 let root = '';
-const write = (path: string, text: string) => save(join(root, path), text);
+const write = (path: string, data) => save(join(root, path), data);
 const read = (path: string) => readFile(join(root, path));
 const describeImage = async (path: string) => sharp(await read(path)).metadata();
 
@@ -114,4 +114,42 @@ test("exports the app's art at its own size, and an opaque icon without alpha", 
   expect(await asset('scenes/banner.webp')).toMatchObject({ width: 120, height: 60 });
   expect(await asset('icon.png')).toMatchObject({ format: 'png', hasAlpha: false });
   expect(await asset('splash.png')).toMatchObject({ format: 'png', hasAlpha: true });
+});
+
+describe('a picture that is not an SVG', () => {
+  const painted = (format, height = 60) => sharp(Buffer.from(drawing({ height }))).toFormat(format);
+  beforeEach(() => rm(join(root, COVER)));
+
+  test.each([
+    ['cover.png', 'png'],
+    ['cover.jpeg', 'jpeg'],
+    ['Cover.JPG', 'jpeg'],
+  ])('%s is exported, once', async (name, format) => {
+    const path = `content/stories/ship/${name}`;
+    await write(path, await painted(format).toBuffer());
+    expect(await exportArt(root)).toEqual({ exported: [path], upToDate: [], problems: [] });
+    expect(await describeImage(COVER_IMAGE)).toMatchObject({ format: 'webp', width: 900 });
+    expect((await exportArt(root)).upToDate).toEqual([path]);
+  });
+
+  test('is turned the way up that its camera noted', async () => {
+    const upsideDown = await painted('png').rotate(180).toBuffer();
+    const photo = sharp(upsideDown).withMetadata({ orientation: 3 }).jpeg();
+    await write('content/stories/ship/cover.jpg', await photo.toBuffer());
+    await exportArt(root);
+    const [red, , blue] = await sharp(await read(COVER_IMAGE))
+      .raw()
+      .toBuffer();
+    expect(blue).toBeGreaterThan(red);
+  });
+
+  test.each([
+    [['cover.gif'], 60, 'cover.gif: save this cover as SVG, PNG or JPEG'],
+    [['cover.png', 'cover.svg'], 60, 'cover.svg: cover.png is the cover too; keep only one'],
+    [['cover.png'], 30, 'cover.png: this must be square, but is 60 by 30'],
+  ])('%j, %i high, is named and not passed over', async (names, height, complaint) => {
+    const image = await painted('png', height).toBuffer();
+    for (const name of names) await write(`content/stories/ship/${name}`, image);
+    expect((await exportArt(root)).problems).toEqual([`content/stories/ship/${complaint}`]);
+  });
 });

@@ -1,5 +1,5 @@
-import { join } from 'node:path';
-import { ContentError, readText } from '@fanoos/content';
+import { relative } from 'node:path';
+import { ContentError } from '@fanoos/content';
 import { findAppAssets } from './app-assets';
 import { findPictures } from './pictures';
 
@@ -9,11 +9,15 @@ export interface ArtReport {
   problems: string[];
 }
 
-function causeOf(error: unknown): string {
-  if (error instanceof ContentError) return error.problems.map(({ message }) => message).join('; ');
+function complaintOf(error: unknown, path: string, root: string): string {
+  if (error instanceof ContentError) {
+    return error.problems
+      .map(({ file, message }) => `${relative(root, file)}: ${message}`)
+      .join('\n');
+  }
   const message = error instanceof Error ? error.message : String(error);
   // An editor knows it as a file; sharp only ever saw its bytes.
-  return message.trim().replace(/^input buffer/i, 'this file');
+  return `${path}: ${message.trim().replace(/^input buffer/i, 'this file')}`;
 }
 
 /** Exports the drawings with these ids, or all of them. A broken one does not stop the rest. */
@@ -32,15 +36,15 @@ export async function exportArt(root: string, ids: string[] = []): Promise<ArtRe
 
   for (const drawing of chosen) {
     try {
-      const svg = readText(join(root, drawing.path));
-      if (await drawing.isUpToDate(svg)) {
+      const source = drawing.read();
+      if (await drawing.isUpToDate(source)) {
         report.upToDate.push(drawing.path);
       } else {
-        await drawing.export(svg);
+        await drawing.export(source);
         report.exported.push(drawing.path);
       }
     } catch (error) {
-      report.problems.push(`${drawing.path}: ${causeOf(error)}`);
+      report.problems.push(complaintOf(error, drawing.path, root));
     }
   }
   return report;

@@ -2,8 +2,8 @@ import { exportArt } from './export-art';
 
 const USAGE = `Usage: npm run art -- [ids]
 
-Exports the SVG drawings that changed. An id is the folder name of a story, du'a, soundscape or
-collection, or "app" for the art bundled with the app. With no ids, every drawing is checked.`;
+Exports the SVG, PNG and JPEG pictures that changed. An id is the folder name of a story, du'a,
+soundscape or collection, or "app" for the art bundled with the app. With no ids, all are checked.`;
 
 async function main(args: string[]): Promise<void> {
   if (args.includes('--help')) {

@@ -1,18 +1,19 @@
 import { Hono } from 'hono';
+import type { ReleaseFollower } from './follow-releases';
 import { preflight, READ_METHODS } from './http/cross-origin';
+import type { MediaReader } from './http/media-reader';
 import { refusal } from './http/refusal';
 import { type Log, reasonOf } from './log';
 import { healthRoute } from './routes/health';
 import { manifestRoute } from './routes/manifest';
 import { mediaRoute } from './routes/media';
-import type { CurrentRelease } from './served-release';
 
-export function createApp(current: CurrentRelease, mediaDir: string, log: Log): Hono {
+export function createApp(releases: ReleaseFollower, media: MediaReader, log: Log): Hono {
   return new Hono()
     .options('*', preflight)
-    .route('/health', healthRoute(current))
-    .route('/catalog/manifest', manifestRoute(current))
-    .route('/media', mediaRoute(current, mediaDir))
+    .route('/health', healthRoute(releases))
+    .route('/catalog/manifest', manifestRoute(releases.current))
+    .route('/media', mediaRoute(releases.current, media))
     .notFound((c) =>
       READ_METHODS.includes(c.req.method)
         ? refusal(404, 'Not found')

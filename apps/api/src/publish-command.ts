@@ -1,12 +1,7 @@
 import { runCommand } from './command';
-import { openDataFolder } from './db/data-folder';
-import { describePublication, publish } from './publish/publish';
+import { publish, rehearse } from './publish/publish';
 
-await runCommand(async (settings) => {
-  const data = await openDataFolder(settings);
-  try {
-    console.info(describePublication(await publish(settings.contentDir, data)));
-  } finally {
-    data.close();
-  }
+await runCommand(['--dry-run', '--drafts'], async (settings, flags) => {
+  const report = await (flags.includes('--dry-run') ? rehearse(settings) : publish(settings));
+  console.info(report.join('\n'));
 });

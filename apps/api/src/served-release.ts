@@ -1,9 +1,12 @@
 import { promisify } from 'node:util';
-import { brotliCompress, gzip } from 'node:zlib';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 import { sha256 } from '@fanoos/content';
 import type { LibSQLDatabase } from 'drizzle-orm/libsql';
 import { latestRelease, publishedMedia } from './db/releases';
 import type { MediaFile } from './db/schema';
+
+// The top quality saves a little more, but would delay a large library's start by seconds.
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 /** A release made ready to send, so that no request reads the database or compresses anything. */
 export interface ServedRelease {
@@ -21,7 +24,7 @@ export async function loadRelease(db: LibSQLDatabase): Promise<ServedRelease> {
   if (!release) throw new Error('No release has been published.');
   const identity = Buffer.from(JSON.stringify({ version: release.version, ...release.catalog }));
   const [br, gzipped, files] = await Promise.all([
-    promisify(brotliCompress)(identity),
+    promisify(brotliCompress)(identity, BROTLI),
     promisify(gzip)(identity, { level: 9 }),
     publishedMedia(db),
   ]);

@@ -6,6 +6,9 @@ export interface Settings {
   port: number;
   /** Undefined listens on every interface, so that a phone on the same network gets through. */
   listenAddress: string | undefined;
+  /** How long a connection may move no byte before it is closed. */
+  stallSeconds: number;
+  withDrafts: boolean;
   dataDir: string;
   contentDir: string;
   migrationsDir: string;
@@ -16,13 +19,15 @@ function setting<Schema extends z.ZodType<unknown, string>>(schema: Schema) {
   return z.preprocess(unsetWhenBlank, schema.optional()).optional();
 }
 
+function wholeNumber(least: number, most: number) {
+  const fits = (text: string) =>
+    /^\d+$/.test(text) && Number(text) >= least && Number(text) <= most;
+  return z.string().refine(fits, `a number from ${least} to ${most}`).transform(Number);
+}
+
 const environmentSchema = z.object({
-  PORT: setting(
-    z
-      .string()
-      .refine((port) => /^\d+$/.test(port) && Number(port) <= 65535, 'a number from 0 to 65535')
-      .transform(Number),
-  ),
+  PORT: setting(wholeNumber(0, 65535)),
+  STALL_SECONDS: setting(wholeNumber(1, 3600)),
   LISTEN_ADDRESS: setting(z.union([z.ipv4(), z.ipv6()], 'an IP address, such as 127.0.0.1')),
   DATA_DIR: setting(z.string()),
   CONTENT_DIR: setting(z.string()),
@@ -40,8 +45,15 @@ export function readSettings(env: Record<string, string | undefined>, repoRoot: 
   return {
     port: data.PORT ?? 8787,
     listenAddress: data.LISTEN_ADDRESS,
+    stallSeconds: data.STALL_SECONDS ?? 30,
+    withDrafts: false,
     dataDir: resolve(data.DATA_DIR ?? join(repoRoot, '.data')),
     contentDir: resolve(data.CONTENT_DIR ?? join(repoRoot, 'content')),
     migrationsDir: join(repoRoot, 'apps/api/migrations'),
   };
+}
+
+/** A preview has a data folder of its own, so that no draft can reach a real release. */
+export function forDrafts(settings: Settings): Settings {
+  return { ...settings, withDrafts: true, dataDir: join(settings.dataDir, 'drafts') };
 }

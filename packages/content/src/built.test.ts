@@ -33,7 +33,7 @@ test('one error names every unbuilt item, each with the command that builds it',
 test.each([
   [STORY_FILE, 'Down came', 'Down fell', 'story.md:24: "The Rain" has not been narrated'],
   [DUA_FILE, 'jjiban', 'jiban', 'dua.yaml: this du’a has not been narrated'],
-  ['stories/ship/cover.svg', '</svg>', '<g/></svg>', 'cover.svg: this picture has changed'],
+  ['stories/ship/cover.svg', '</svg>', '<g/></svg>', 'cover.svg has changed since'],
   [`${MEDIA}/art.json`, '#1B2440', 'navy', 'art.json: this file is damaged'],
   [`${MEDIA}/micro.json`, /]$/, '', 'micro.json: this file is damaged (it is not JSON)'],
   [`${MEDIA}/micro.json`, /,{.*}/, '', 'it has 1 segments for 2 sentences'],
@@ -67,4 +67,18 @@ test('audio of another length than its timings is refused', () => {
   expect(() => readBuiltLibrary(content.dir)).toThrow(
     'it lasts 9000 ms, but its timings are for 2500',
   );
+});
+
+test('a PNG cover is followed byte for byte, and never passed over for an SVG beside it', () => {
+  const content = sampleContent()
+    .build()
+    .write('stories/ship/cover.png', Buffer.of(0x89, 13, 10));
+  const read = () => readBuiltLibrary(content.dir);
+  expect(read).toThrow('cover.svg: cover.png is the cover too; keep only one');
+  content.remove('stories/ship/cover.svg');
+  expect(read).toThrow('cover.png has changed since it was exported; run `npm run art`');
+  content.build();
+  expect(read().stories[0].imageFile).toMatch(/cover\.webp$/);
+  content.write('stories/ship/cover.png', Buffer.of(0x89, 10));
+  expect(read).toThrow('cover.png has changed');
 });

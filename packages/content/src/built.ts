@@ -1,14 +1,15 @@
-import { join } from 'node:path';
+import { basename } from 'node:path';
 import { transcriptSchema } from '@fanoos/catalog';
 import { z } from 'zod';
 import { builtFiles } from './built-files';
 import type { CollectionSource } from './collection';
 import { ContentError, failOn, type Problem, readEach } from './content-error';
 import type { DuaSource } from './dua';
-import { readText, sha256 } from './files';
+import { sha256 } from './files';
 import type { ItemFolder } from './item-folder';
 import { type Library, readLibrary } from './library';
 import { duaNarrationSchema, storyNarrationSchema } from './narration';
+import { findPicture, type PictureName, readPicture } from './picture';
 import { sentencesOf } from './script';
 import type { SoundscapeSource } from './soundscape';
 import type { StorySource } from './story';
@@ -96,14 +97,12 @@ function narratedFiles({ id, mediaFolder }: ItemFolder) {
   return builtFiles(mediaFolder, `npm run narrate -- ${id}`);
 }
 
-function readArt({ folder, mediaFolder }: ItemFolder, name: 'cover' | 'picture') {
-  const drawing = join(folder, `${name}.svg`);
-  const drawingHash = sha256(readText(drawing));
+function readArt({ folder, mediaFolder }: ItemFolder, name: PictureName) {
+  const picture = findPicture(folder, name);
   const files = builtFiles(mediaFolder, 'npm run art');
   const { source, tint } = files.json('art.json', artSchema);
-  if (source !== drawingHash) {
-    const message = files.advise('this picture has changed since it was exported');
-    throw new ContentError({ file: drawing, message });
+  if (source !== sha256(readPicture(picture))) {
+    throw files.faulty(`${name}.webp`, `${basename(picture)} has changed since it was exported`);
   }
   return { imageFile: files.image(`${name}.webp`), tint };
 }

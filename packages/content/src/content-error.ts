@@ -1,3 +1,5 @@
+import { sep } from 'node:path';
+
 export interface Problem {
   file: string;
   /** Absent when the problem is with the file as a whole. */
@@ -5,19 +7,24 @@ export interface Problem {
   message: string;
 }
 
+/** A problem in a file that the caller knows. */
+export type Mistake = Omit<Problem, 'file'>;
+
 /** Mistakes in the content folder, worded for the editor who has to mend them. */
 export class ContentError extends Error {
   readonly problems: Problem[];
 
   constructor(...problems: Problem[]) {
-    super(problems.map(describe).join('\n'));
+    super(problems.map(describeProblem).join('\n'));
     this.name = 'ContentError';
     this.problems = problems;
   }
 }
 
-function describe({ file, line, message }: Problem): string {
-  return line === undefined ? `${file}: ${message}` : `${file}:${line}: ${message}`;
+export function describeProblem({ file, line, message }: Problem): string {
+  const here = process.cwd() + sep;
+  const path = file.startsWith(here) ? file.slice(here.length) : file;
+  return line === undefined ? `${path}: ${message}` : `${path}:${line}: ${message}`;
 }
 
 export function failOn(problems: Problem[]): void {

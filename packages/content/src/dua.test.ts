@@ -16,7 +16,7 @@ test('CRLF, a BOM, blank lines and decomposed accents change nothing', () => {
   const clean = duaOf(content);
   const decomposed = DUA.replace(/transliteration.*/g, (row) => row.normalize('NFD'));
   content.write(DUA_FILE, `\uFEFF${decomposed.replaceAll('\n', '\r\n\r\n')}`);
-  expect(duaOf(content)).toEqual(clean);
+  expect(duaOf(content)).toEqual({ ...clean, lineOf: expect.any(Function) });
 });
 
 test('the fingerprint follows the phonemes, not the meaning', () => {

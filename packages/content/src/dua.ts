@@ -16,7 +16,10 @@ import { readText } from './files';
 import { duaFingerprint } from './fingerprint';
 import { type ItemFolder, itemFolder } from './item-folder';
 import { type Recording, readRecordings } from './recording';
-import { parseYamlRecord } from './yaml-record';
+import { editorialKeys } from './standing';
+import { lineOfValue, parseYamlRecord } from './yaml-record';
+
+export const DUA_FILE_NAME = 'dua.yaml';
 
 // A du'a's Arabic is refused rather than tidied: normalising would reorder its marks.
 const arabic = exactText
@@ -42,6 +45,8 @@ const duaSchema = keysOf({
   source: displayText,
   meaning: displayText,
   phrases: listOf(phraseSchema),
+  checksum: orNull(exactText),
+  ...editorialKeys,
 }).superRefine((dua, context) => {
   const stray = firstStrayPhrase(dua.arabic, dua.phrases);
   if (stray === -1) return;
@@ -55,14 +60,18 @@ export interface DuaSource extends ItemFolder, z.output<typeof duaSchema> {
   recording: Recording | undefined;
   /** Shared by both of its tracks, which are built from the same source. */
   fingerprint: string;
+  /** Where a value stands: `lineOf('phrases', 0)`. */
+  lineOf(key: keyof z.output<typeof duaSchema>, ...within: number[]): number;
 }
 
 export function readDua(folder: string): DuaSource {
-  const item = itemFolder(folder, 'dua.yaml');
-  const dua = parseYamlRecord(duaSchema, readText(item.file), item.file);
+  const item = itemFolder(folder, DUA_FILE_NAME);
+  const text = readText(item.file);
+  const dua = parseYamlRecord(duaSchema, text, item.file);
   const phraseCounts = new Map([['dua', dua.phrases.length]]);
   const recording = readRecordings(folder, phraseCounts, 'phrase').get('dua');
-  return { ...item, ...dua, recording, fingerprint: duaFingerprint(dua.phrases, recording) };
+  const fingerprint = duaFingerprint(dua.phrases, recording);
+  return { ...item, ...dua, recording, fingerprint, lineOf: (...path) => lineOfValue(text, path) };
 }
 
 function firstStrayPhrase(whole: string, phrases: Phrase[]): number {

@@ -18,7 +18,7 @@ test('each row is an entry', () => {
 });
 
 test('the columns for notes and aliases may be left out', () => {
-  const entries = entriesOf(GLOSSARY.replace('\tnote\taliases', ''));
+  const entries = entriesOf(GLOSSARY.replace(/^((?:[^\t\n]*\t){3}[^\t\n]*).*/gm, '$1'));
   expect(entries[2]).toMatchObject({ english: 'Nuh', note: '', aliases: [] });
 });
 
@@ -36,6 +36,10 @@ test.each([
 
 test.each([
   [/\t/g, ',', ':1: the first row must name the columns'],
+  ['aliases', 'alias', ':1: the column "alias" would not be read'],
+  ['aliases', 'note', ':1: the column "note" would not be read'],
+  ['Noah, ', 'Noah\t', ':4: "Nooh" is in a column with no name'],
+  ['after a', '"after a', ':2: close the quote in "after a prophet'],
   ['ˈnuːh', '', ':4: phonemes is empty'],
   ['نُوح', 'Noah', ':4: arabic must be in Arabic script'],
   ['Anas\t', 'Nuh\t', ':5: "Nuh" is listed twice'],

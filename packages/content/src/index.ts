@@ -1,7 +1,8 @@
 export * from './built';
 export { checkContent } from './check/content';
 export type { CollectionSource } from './collection';
-export { ContentError, type Problem } from './content-error';
+export { ContentError, describeProblem, failOn, type Problem } from './content-error';
+export { creditsOf } from './credits';
 export { type DuaSource, type Phrase, readDua } from './dua';
 export { readText, sha256 } from './files';
 export { type Glossary, type GlossaryEntry, parseGlossary, readGlossary } from './glossary';
@@ -9,6 +10,7 @@ export type { ItemFolder } from './item-folder';
 export type { Label } from './labels';
 export { type Library, listFolders, readLibrary, type Shelf } from './library';
 export * from './narration';
+export { findPicture, type PictureName, readPicture } from './picture';
 export type { Recording } from './recording';
 export { type Paragraph, sentencesOf, wordsOf } from './script';
 export type { Sentence, Term, Word } from './sentences';

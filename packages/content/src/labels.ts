@@ -9,7 +9,7 @@ export interface Label {
 
 const TIMES = /^\s*(?<start>\d+(?:[.,]\d+)?)\s+(?<end>\d+(?:[.,]\d+)?)(?:\s|$)/;
 // Audacity adds a line that begins with a backslash under a label that has a frequency range.
-const NOT_A_LABEL = /^\s*(?:\\|$)/;
+const NOT_A_LABEL = /^\s*(?:\\\s[\s\d.,-]*)?$/;
 
 /** Reads Audacity's label export. Labels pair with the script by order, so their text is free. */
 export function parseLabels(text: string, file: string): Label[] {

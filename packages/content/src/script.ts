@@ -1,4 +1,4 @@
-import { failOn, type Problem } from './content-error';
+import { failOn, type Mistake } from './content-error';
 import type { Glossary } from './glossary';
 import { type Sentence, type SourceLine, sentenceReader, type Word } from './sentences';
 import { plain, typeset } from './typography';
@@ -16,15 +16,12 @@ export interface ChapterScript {
 }
 
 type Section = Omit<ChapterScript, 'paragraphs'> & { blocks: [SourceLine, ...SourceLine[]][] };
-type Mistake = Omit<Problem, 'file'>;
 
-const HEADING = /^##(?!#) ?(?<micro>micro ?(?::|$))?(?<title>.*?)(?: #+)?$/i;
-const UNSPEAKABLE: [RegExp, string][] = [
-  [/^#/, 'a chapter heading is written "## Title"'],
-  [/^[-+] |^[-=]{3,}$|[*_`[\]<>|\\]/, 'scripts are plain paragraphs; take out the Markdown'],
-  [/\p{Script=Arabic}/u, 'write Arabic words in English letters, as the glossary spells them'],
-  [/^[^\p{L}\p{N}]+$/u, 'this line has no words to say'],
-];
+const HEADING = /^##(?!#) ?(?<micro>micro ?(?::|$))?(?<title>.*)$/i;
+const INLINE_MARKUP = /[*_`~[\]<>|\\]|&#?\w+;|#$/;
+const LIST_OR_RULE = /^(?:[-+]|\d+[.)])(?: |$)|^[-=]{3,}$/;
+/** Anything but the letters, digits and punctuation of English prose. */
+const UNSAYABLE = /[^\p{Script=Latin}\p{Mn}\d .,;:!?…'"()–—-]/u;
 
 export function sentencesOf({ paragraphs }: Pick<ChapterScript, 'paragraphs'>): Sentence[] {
   return paragraphs.flatMap((paragraph) => paragraph.sentences);
@@ -68,11 +65,29 @@ function splitSections(lines: SourceLine[]): Section[] {
 
 function lineMistakes(lines: SourceLine[]): Mistake[] {
   return lines.flatMap(({ text, line }, index) => {
-    if (HEADING.test(text)) return [];
-    const reason = UNSPEAKABLE.find(([pattern]) => pattern.test(text))?.[1];
-    if (reason) return [{ line, message: reason }];
-    return index === 0 ? [{ line, message: 'this text needs a "## Title" above it' }] : [];
+    const title = HEADING.exec(text)?.groups?.title;
+    const message = title === undefined ? proseFault(text, index === 0) : titleFault(title);
+    return message ? [{ line, message }] : [];
   });
+}
+
+function titleFault(title: string): string | undefined {
+  const markup = INLINE_MARKUP.exec(title)?.[0];
+  return markup && `a chapter’s title is plain text; take out the "${markup}"`;
+}
+
+function proseFault(text: string, isFirstLine: boolean): string | undefined {
+  if (text.startsWith('#')) return 'a chapter heading is written "## Title"';
+  const markup = (LIST_OR_RULE.exec(text) ?? INLINE_MARKUP.exec(text))?.[0].trim();
+  if (markup)
+    return `scripts are plain paragraphs, with no lists or Markdown; take out the "${markup}"`;
+  if (/\p{Script=Arabic}/u.test(text)) {
+    return 'write Arabic words in English letters, as the glossary spells them';
+  }
+  const sign = UNSAYABLE.exec(text)?.[0];
+  if (sign) return `the voice can’t say "${sign}"; write it in words, or take it out`;
+  if (!/[\p{L}\p{N}]/u.test(text)) return 'this line has no words to say';
+  return isFirstLine ? 'this text needs a "## Title" above it' : undefined;
 }
 
 function outlineMistakes(sections: Section[]): Mistake[] {

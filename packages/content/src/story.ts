@@ -19,7 +19,10 @@ import type { Glossary } from './glossary';
 import { type ItemFolder, itemFolder } from './item-folder';
 import { type Recording, readRecordings } from './recording';
 import { type ChapterScript, parseScript, sentencesOf } from './script';
+import { editorialKeys } from './standing';
 import { lineOfValue, parseYamlRecord } from './yaml-record';
+
+export const STORY_FILE_NAME = 'story.md';
 
 export interface ChapterSource extends ChapterScript {
   /** "nuh-ship-full-1" */
@@ -45,7 +48,7 @@ type KnownIds = Record<'stories' | 'duas', string[]>;
 
 /** With `known` ids, a link to any other story or du'a is a mistake. */
 export function readStory(folder: string, glossary: Glossary, known?: KnownIds): StorySource {
-  const item = itemFolder(folder, 'story.md');
+  const item = itemFolder(folder, STORY_FILE_NAME);
   const { head, body } = splitFrontMatter(readText(item.file), item.file);
   const frontMatter = parseYamlRecord(frontMatterSchema(glossary, known), head, item.file);
   const scripts = numberTracks(parseScript(body, item.file, glossary));
@@ -85,6 +88,7 @@ function frontMatterSchema(glossary: Glossary, known: KnownIds | undefined) {
     dua: orNull(folderIn('duas', known?.duas)),
     added: orNull(calendarDay),
     sources: listOf(displayText),
+    ...editorialKeys,
   });
 }
 

@@ -1,16 +1,12 @@
-import { type Document, type ErrorCode, isNode, LineCounter, parseDocument } from 'yaml';
+import { type Document, isCollection, isNode, LineCounter, parseDocument } from 'yaml';
 import type { z } from 'zod';
-import { ContentError } from './content-error';
+import { ContentError, failOn } from './content-error';
+import { misreadings, quotingAdvice } from './yaml-as-typed';
+import { OUT_OF_LINE } from './yaml-entries';
 
 const VALUE_START = String.raw`(?<=^\s*(?:- +|\w+: +)+)`;
-const CURLED_STRING = new RegExp(`${VALUE_START}“([^“”"\n]*)”(?= *(?:#.*)?$)`, 'gm');
+const CURLED_STRING = new RegExp(`${VALUE_START}“([^“”"\n]*)”(?= *$)`, 'gm');
 const LEADING_AYN = new RegExp(`${VALUE_START}'(?=[a-z-]+ *$)`, 'gm');
-
-const SYNTAX_ADVICE: Partial<Record<ErrorCode, string>> = {
-  BLOCK_AS_IMPLICIT_KEY: 'a value with a colon in it needs "double quotes", and keys must line up',
-  MULTILINE_IMPLICIT_KEY: 'this line must read "key: value", with a space after the colon',
-  DUPLICATE_KEY: 'this key is given twice',
-};
 
 /** Reads YAML that starts on the file's first line, and gives each mistake its line. */
 export function parseYamlRecord<Schema extends z.ZodType>(
@@ -18,23 +14,19 @@ export function parseYamlRecord<Schema extends z.ZodType>(
   text: string,
   file: string,
 ): z.output<Schema> {
-  const { document, lineAt } = parseYaml(text);
+  const { document, source, lineAt } = parseYaml(text);
+  failOn(misreadings(source).map((mistake) => ({ file, ...mistake })));
   const [syntaxError] = document.errors;
   if (syntaxError) {
-    throw new ContentError({
-      file,
-      line: lineAt(syntaxError.pos[0]),
-      message: SYNTAX_ADVICE[syntaxError.code] ?? syntaxError.message,
-    });
+    const message = syntaxError.code === 'DUPLICATE_KEY' ? 'this key is given twice' : OUT_OF_LINE;
+    throw new ContentError({ file, line: lineAt(syntaxError.pos[0]), message });
   }
 
   const result = schema.safeParse(document.toJS() ?? {});
   if (result.success) return result.data;
-  const problems = result.error.issues.flatMap(splitUnknownKeys).map(({ path, message }) => ({
-    file,
-    line: lineAt(offsetOf(document, path)),
-    message: `${path.filter((key) => typeof key === 'string').at(-1) ?? 'this file'} ${message}`,
-  }));
+  const problems = result.error.issues
+    .flatMap((issue) => explain(issue, document, source))
+    .map(({ path, message }) => ({ file, line: lineAt(offsetOf(document, path)), message }));
   throw new ContentError(...problems);
 }
 
@@ -45,13 +37,14 @@ export function lineOfValue(text: string, path: PropertyKey[]): number {
 
 function parseYaml(text: string) {
   const lines = new LineCounter();
-  const document = parseDocument(mendTyping(text), {
+  const source = mendTyping(text);
+  const document = parseDocument(source, {
     lineCounter: lines,
     prettyErrors: false,
     // Every value stays text, so that the field decides what "1001" or "yes" means.
     schema: 'failsafe',
   });
-  return { document, lineAt: (offset: number) => lines.linePos(offset).line || 1 };
+  return { document, source, lineAt: (offset: number) => lines.linePos(offset).line || 1 };
 }
 
 /** Word processors restyle YAML's spaces and quotes, and YAML takes a bare 'alayhi for a quote. */
@@ -62,9 +55,24 @@ function mendTyping(text: string): string {
     .replace(LEADING_AYN, '‘');
 }
 
-function splitUnknownKeys(issue: z.core.$ZodIssue): { path: PropertyKey[]; message: string }[] {
-  if (issue.code !== 'unrecognized_keys') return [issue];
-  return issue.keys.map((key) => ({ path: [...issue.path, key], message: 'is not a known key' }));
+function explain(issue: z.core.$ZodIssue, document: Document, source: string) {
+  const { path } = issue;
+  if (issue.code === 'unrecognized_keys') {
+    return issue.keys.map((key) => ({
+      path: [...path, key],
+      message: `${key} is not a known key`,
+    }));
+  }
+  const node = document.getIn(path, true);
+  const wantsText = issue.code === 'invalid_type' && issue.expected === 'string';
+  if (wantsText && isCollection(node) && node.range) {
+    const label = source.slice(0, node.range[0]).split('\n').at(-1) ?? '';
+    const typed = source.slice(node.range[0], node.range[1]);
+    // Brackets or a colon made a list or a record of what was meant as text.
+    if (label.trim()) return [{ path, message: quotingAdvice(label, typed) }];
+  }
+  const subject = path.findLast((key) => typeof key === 'string') ?? 'this file';
+  return [{ path, message: `${subject} ${issue.message}` }];
 }
 
 /** Where a value stands or, when it is missing, where the record that lacks it begins. */

@@ -7,27 +7,40 @@ import { migrate } from 'drizzle-orm/libsql/migrator';
 import { reasonOf } from '../log';
 import type { Settings } from '../settings';
 
-// The server and a publish share the database file; each waits out the other's brief lock.
-const LOCK_WAIT_MS = 5000;
+// A reader waits out the moment in which a publish commits; a writer, the whole of a publish.
+const READER_WAIT_MS = 5000;
+const WRITER_WAIT_MS = 300_000;
 
-/** All that the server keeps: its database and the published media. */
-export interface DataFolder {
-  db: LibSQLDatabase;
-  mediaDir: string;
-  close(): void;
+type Use<Result> = (db: LibSQLDatabase) => Promise<Result>;
+
+export const databaseFileOf = ({ dataDir }: Settings) => join(dataDir, 'catalog.db');
+export const mediaDirOf = ({ dataDir }: Settings) => join(dataDir, 'media');
+
+/** Opens the database as it is, for as long as `use` takes. */
+export async function withDatabase<Result>(
+  settings: Settings,
+  use: Use<Result>,
+  timeout = READER_WAIT_MS,
+): Promise<Result> {
+  const client = createClient({ url: pathToFileURL(databaseFileOf(settings)).href, timeout });
+  try {
+    return await use(drizzle(client));
+  } finally {
+    client.close();
+  }
 }
 
-/** Creates the folder if need be, and migrates its database. */
-export async function openDataFolder({ dataDir, migrationsDir }: Settings): Promise<DataFolder> {
-  const mediaDir = join(dataDir, 'media');
-  const url = pathToFileURL(join(dataDir, 'catalog.db')).href;
+/** First creates the data folder if need be, and migrates its database. */
+export async function withMigratedDatabase<Result>(
+  settings: Settings,
+  use: Use<Result>,
+): Promise<Result> {
+  const migrations = { migrationsFolder: settings.migrationsDir };
   try {
-    mkdirSync(mediaDir, { recursive: true });
-    const client = createClient({ url, timeout: LOCK_WAIT_MS });
-    const db = drizzle(client);
-    await migrate(db, { migrationsFolder: migrationsDir });
-    return { db, mediaDir, close: () => client.close() };
+    mkdirSync(mediaDirOf(settings), { recursive: true });
+    await withDatabase(settings, (db) => migrate(db, migrations), WRITER_WAIT_MS);
   } catch (error) {
-    throw new Error(`DATA_DIR (${dataDir}) cannot be used: ${reasonOf(error)}`);
+    throw new Error(`DATA_DIR (${settings.dataDir}) cannot be used: ${reasonOf(error)}`);
   }
+  return withDatabase(settings, use, WRITER_WAIT_MS);
 }

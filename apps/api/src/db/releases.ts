@@ -1,13 +1,17 @@
-import { desc, max } from 'drizzle-orm';
-import type { LibSQLDatabase } from 'drizzle-orm/libsql';
-import { type Catalog, type MediaFile, mediaFiles, releases } from './schema';
+import type { ResultSet } from '@libsql/client';
+import { desc, max, sql } from 'drizzle-orm';
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+import { type Catalog, EMPTY_CATALOG, type MediaFile, mediaFiles, releases } from './schema';
 
-export interface Publication {
+/** The database, or a transaction in it. */
+export type Database = BaseSQLiteDatabase<'async', ResultSet>;
+
+interface Publication {
   version: number;
   isNew: boolean;
 }
 
-export async function latestVersion(db: LibSQLDatabase): Promise<number | null> {
+export async function latestVersion(db: Database): Promise<number | null> {
   const row = await db
     .select({ version: max(releases.version) })
     .from(releases)
@@ -15,17 +19,26 @@ export async function latestVersion(db: LibSQLDatabase): Promise<number | null> 
   return row?.version ?? null;
 }
 
-export function latestRelease(db: Pick<LibSQLDatabase, 'select'>) {
+export function latestRelease(db: Database) {
   return db.select().from(releases).orderBy(desc(releases.version)).limit(1).get();
 }
 
-export function publishedMedia(db: LibSQLDatabase): Promise<MediaFile[]> {
+/** A list that is newer than the release, as collections may be, reads as empty. */
+export async function latestCatalog(db: Database): Promise<Catalog> {
+  return { ...EMPTY_CATALOG, ...(await latestRelease(db))?.catalog };
+}
+
+export async function forgetMedia(db: Database, folder: string): Promise<void> {
+  await db.delete(mediaFiles).where(sql`instr(${mediaFiles.path}, ${`${folder}/`}) = 1`);
+}
+
+export function publishedMedia(db: Database): Promise<MediaFile[]> {
   return db.select().from(mediaFiles).all();
 }
 
 /** Media paths hold their files' hashes, so an equal catalog means that nothing has changed. */
 export function commitRelease(
-  db: LibSQLDatabase,
+  db: Database,
   catalog: Catalog,
   media: MediaFile[],
 ): Promise<Publication> {

@@ -3,6 +3,15 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 export type Catalog = Omit<Manifest, 'version'>;
 
+export const EMPTY_CATALOG: Catalog = {
+  stories: [],
+  chapters: [],
+  soundscapes: [],
+  duas: [],
+  collections: [],
+  withdrawn: [],
+};
+
 /** A release is only ever read whole and never edited, so its catalog is one document. */
 export const releases = sqliteTable('releases', {
   version: integer('version').primaryKey({ autoIncrement: true }),
@@ -10,7 +19,7 @@ export const releases = sqliteTable('releases', {
   publishedAt: integer('published_at', { mode: 'timestamp' }).notNull(),
 });
 
-/** Every file of every release, since a phone may still hold an old manifest. */
+/** Every file of every release until it is withdrawn, since a phone may hold an old manifest. */
 export const mediaFiles = sqliteTable('media_files', {
   path: text('path').primaryKey(),
   contentType: text('content_type').notNull(),

@@ -5,7 +5,7 @@ import { getRequestListener } from '@hono/node-server';
 import type { Hono } from 'hono';
 import type { Settings } from '../settings';
 
-// A paused player can hold its stream open for hours, and picks it up again by range if it is cut.
+// A paused player holds its stream open, and picks it up again by range if it is cut.
 const GRACE_MS = 2000;
 
 export interface Listener {
@@ -16,6 +16,7 @@ export interface Listener {
 
 export async function listen(app: Hono, settings: Settings): Promise<Listener> {
   const server = createServer(getRequestListener(app.fetch));
+  server.setTimeout(settings.stallSeconds * 1000);
   server.listen(settings.port, settings.listenAddress);
   await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
     throw new Error(explain(error, settings));

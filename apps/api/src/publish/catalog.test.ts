@@ -1,5 +1,5 @@
 import { manifestSchema, receivedManifestSchema } from '@fanoos/catalog';
-import { COLLECTION_FILE, sampleContent } from '@fanoos/content/src/test/sample-content';
+import { COLLECTION_FILE, publishableContent } from '@fanoos/content/src/test/sample-content';
 import { STORY } from '@fanoos/content/src/test/samples';
 import { sampleServer } from '../test/sample-server';
 
@@ -16,9 +16,9 @@ let server: Awaited<ReturnType<typeof sampleServer>>;
 const published = async (id) => (await server.manifest()).stories.find((story) => story.id === id);
 
 beforeAll(async () => {
-  const content = sampleContent()
-    .addStory('planks', RETELLING)
-    .addStory('plain', PLAIN)
+  const content = publishableContent()
+    .addFullStory('planks', RETELLING)
+    .addFullStory('plain', PLAIN)
     .addCollection()
     .edit(COLLECTION_FILE, '- ship', '- ship\n  - planks\nseries: true');
   server = await sampleServer(content.build());
@@ -60,9 +60,9 @@ test.each([
   ['a stored copy', manifestSchema],
 ])('the app reads %s whole, and one from before collections as having none', async (_, schema) => {
   const manifest = await server.manifest();
-  const { collections: _collections, ...older } = manifest;
+  const { collections: _collections, withdrawn: _withdrawn, ...older } = manifest;
   expect(schema.parse(manifest)).toEqual(manifest);
-  expect(schema.parse(older)).toEqual({ ...older, collections: [] });
+  expect(schema.parse(older)).toEqual({ ...older, collections: [], withdrawn: [] });
 });
 
 test('the app skips a collection that it cannot read', async () => {

@@ -6,6 +6,7 @@ import {
   type BuiltLibrary,
   type BuiltSoundscape,
   type BuiltStory,
+  creditsOf,
   typeset,
 } from '@fanoos/content';
 import type { Catalog } from '../db/schema';
@@ -13,15 +14,22 @@ import type { Catalog } from '../db/schema';
 /** Gives a built file its path under `/media/`, inside the named folder. */
 export type PathOf = (folder: string, file: string) => string;
 
-export function toCatalog(library: BuiltLibrary, pathOf: PathOf): Catalog {
+/** An id among `withdrawn` that is back in the library is withdrawn no more. */
+export function toCatalog(library: BuiltLibrary, withdrawn: string[], pathOf: PathOf): Catalog {
+  const listed = new Set([...library.stories, ...library.duas].map(({ id }) => id));
   return {
     stories: library.stories.map((story) => toStory(story, pathOf)),
     chapters: library.stories.flatMap((story) => toChapters(story, pathOf)),
     soundscapes: library.soundscapes.map((soundscape) => toSoundscape(soundscape, pathOf)),
     duas: library.duas.map((dua) => toDua(dua, pathOf)),
     collections: library.collections.map((collection) => toCollection(collection, pathOf)),
-    withdrawn: [],
+    withdrawn: [...new Set(withdrawn)].filter((id) => !listed.has(id)).sort(),
   };
+}
+
+/** Where any release may have put the media of what is withdrawn. */
+export function withdrawnFolders({ withdrawn }: Catalog): string[] {
+  return withdrawn.flatMap((id) => [`stories/${id}`, `duas/${id}`]);
 }
 
 function toStory(story: BuiltStory, pathOf: PathOf): Story {
@@ -47,6 +55,7 @@ function toStory(story: BuiltStory, pathOf: PathOf): Story {
     note: story.note ?? undefined,
     addedOn: story.added ?? undefined,
     otherNames: figure.aliases.length > 0 ? figure.aliases : undefined,
+    ...creditsOf(story),
   };
 }
 
@@ -99,6 +108,7 @@ function toDua(dua: BuiltDua, pathOf: PathOf): Dua {
       durationSec: toSeconds(practice.durationMs),
       phrases: practice.phrases.map(({ startMs, endMs }) => ({ startMs, endMs })),
     },
+    ...creditsOf(dua),
   };
 }
 

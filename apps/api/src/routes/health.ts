@@ -1,8 +1,11 @@
 import { Hono } from 'hono';
+import type { ReleaseFollower } from '../follow-releases';
 import { ANY_ORIGIN } from '../http/cross-origin';
-import type { CurrentRelease } from '../served-release';
 
-export function healthRoute(current: CurrentRelease) {
+export function healthRoute({ current, isFollowing }: ReleaseFollower) {
   const headers = { ...ANY_ORIGIN, 'Cache-Control': 'no-store' };
-  return new Hono().get('/', (c) => c.json({ ok: true, version: current().version }, 200, headers));
+  return new Hono().get('/', (c) => {
+    const ok = isFollowing();
+    return c.json({ ok, version: current().version }, ok ? 200 : 503, headers);
+  });
 }

@@ -2,7 +2,7 @@ import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fitsPath } from '@fanoos/catalog';
 import { sha256 } from '@fanoos/content';
-import { sampleContent } from '@fanoos/content/src/test/sample-content';
+import { publishableContent } from '@fanoos/content/src/test/sample-content';
 import fc from 'fast-check';
 import { sampleServer } from '../test/sample-server';
 
@@ -10,7 +10,7 @@ let server: Awaited<ReturnType<typeof sampleServer>>;
 let audio: Buffer;
 let path: string;
 beforeAll(async () => {
-  server = await sampleServer(sampleContent().build(300_000));
+  server = await sampleServer(publishableContent().build(300_000));
   audio = server.content.read('stories/ship/media/full-1.m4a');
   path = `/media/${(await server.manifest()).chapters[0].audioPath}`;
 });

@@ -1,14 +1,13 @@
-import { join } from 'node:path';
 import { Hono } from 'hono';
 import { resolveRange } from '../http/byte-range';
 import { alreadyHas, wantedRange } from '../http/conditions';
 import { ANY_ORIGIN } from '../http/cross-origin';
-import { fileBody } from '../http/file-body';
+import type { MediaReader } from '../http/media-reader';
 import { refusal } from '../http/refusal';
 import type { CurrentRelease } from '../served-release';
 
-export function mediaRoute(current: CurrentRelease, mediaDir: string) {
-  return new Hono().get('/:path{.+}', async (c) => {
+export function mediaRoute(current: CurrentRelease, media: MediaReader) {
+  return new Hono().get('/:path{.+}', (c): Response | Promise<Response> => {
     // The request's path is only ever a key: the disk is reached by published paths alone.
     const file = current().media.get(c.req.param('path'));
     if (!file) return c.notFound();
@@ -31,7 +30,11 @@ export function mediaRoute(current: CurrentRelease, mediaDir: string) {
     headers['Content-Length'] = String(part.end - part.start + 1);
     if (range) headers['Content-Range'] = `bytes ${range.start}-${range.end}/${file.bytes}`;
 
-    const body = c.req.method === 'HEAD' ? null : await fileBody(join(mediaDir, file.path), part);
-    return new Response(body, { status: range ? 206 : 200, headers });
+    const init = { status: range ? 206 : 200, headers };
+    const body = c.req.method === 'HEAD' ? null : media.read(file, part);
+    // A reply that is not a promise takes the Node adapter's quickest way out.
+    return body === null || Buffer.isBuffer(body)
+      ? new Response(body, init)
+      : body.then((stream) => new Response(stream, init));
   });
 }

@@ -2,7 +2,7 @@ import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'nod
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { buildMedia } from './sample-media';
-import { COLLECTION, DUA, GLOSSARY, SOUNDSCAPE, STORY } from './samples';
+import { atFullLength, COLLECTION, DUA, GLOSSARY, SOUNDSCAPE, STORY } from './samples';
 
 export const STORY_FILE = 'stories/ship/story.md';
 export const DUA_FILE = 'duas/rain/dua.yaml';
@@ -41,6 +41,8 @@ export function sampleContent() {
     },
     addStory: (id, text) =>
       content.write(`stories/${id}/story.md`, text).write(`stories/${id}/cover.svg`, SVG),
+    addFullStory: (id, text = STORY) =>
+      content.addStory(id, atFullLength(text, id).replace(/title: .*/, `title: The ${id}`)),
     addCollection: () =>
       content.write(COLLECTION_FILE, COLLECTION).write('collections/sea/picture.svg', SVG),
     build(audioBytes?) {
@@ -51,3 +53,6 @@ export function sampleContent() {
   for (const [path, text] of Object.entries(FILES)) content.write(path, text);
   return content;
 }
+
+/** The same, with a story that keeps the content check's rules. */
+export const publishableContent = () => sampleContent().addFullStory('ship');

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { readLibrary, readText, sentencesOf, sha256 } from '..';
+import { findPicture, readLibrary, readPicture, sentencesOf, sha256 } from '..';
 
 /** Stands in for the narration, art and soundscape tools: well-formed files of noise. */
 export function buildMedia(contentDir, audioBytes = 1000) {
@@ -58,7 +58,7 @@ function toSegment({ text, words }, index) {
 }
 
 function exportArt(item, name) {
-  const source = sha256(readText(join(item.folder, `${name}.svg`)));
+  const source = sha256(readPicture(findPicture(item.folder, name)));
   const image = Buffer.from(`RIFFsizeWEBP${source}`);
   image.writeUInt32LE(image.length - 8, 4);
   save(item, `${name}.webp`, image);

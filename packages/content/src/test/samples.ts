@@ -1,3 +1,5 @@
+import { checksumOf } from '../check/duas';
+
 export const GLOSSARY = [
   'english\tarabic\tphonemes\tkind\tnote\taliases',
   "'alayhis-salam\tعَلَيْهِ السَّلَام\tʔəˈleɪhɪs səˈlɑːm\thonorific\tafter a prophet",
@@ -46,6 +48,14 @@ Can you hear the hammer?
 The ship came to rest. All was still.
 `;
 
+/** With its own opening and ending, and as long as the rules ask when a sentence takes a second. */
+export function atFullLength(story, id) {
+  return story.replace(/^(## .*)\n\n([^#]+)/gm, (_, heading, text) => {
+    const filler = 'Hush now. '.repeat(heading.includes('Micro') ? 70 : 130);
+    return `${heading}\n\nHello ${id}. ${text.trim()}\n\n${filler}Goodnight ${id}.\n\n`;
+  });
+}
+
 export const DUA_ARABIC = 'الل\u0651\u064Eهُم\u0651\u064E صَي\u0651\u0650بًا نَافِعًا';
 const [calling, ...asking] = DUA_ARABIC.split(' ');
 
@@ -64,6 +74,7 @@ phrases:
   - arabic: ${asking.join(' ')}
     transliteration: ṣayyiban nāfi‘ā
     phonemes: sˈɑjjiban nˈaːfiʔaː
+checksum: ${checksumOf(DUA_ARABIC)}
 `;
 
 export const SOUNDSCAPE = 'name: Wind\norder: 1\nfree: false\n';
