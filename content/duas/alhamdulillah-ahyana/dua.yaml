@@ -1,5 +1,5 @@
 title: When I wake up
-order: 12
+order: 20
 free: true
 occasion: waking
 when: On waking
@@ -9,12 +9,9 @@ meaning: >-
   All praise and thanks are for Allah, who gave us back our life after He took it in sleep. To
   Him we will all rise and return.
 phrases:
-  - arabic: الْحَمْدُ لِلَّهِ
-    transliteration: Alḥamdu lillāh
-    phonemes: ʌlhˈʌmdʊ lɪllˈaːh
-  - arabic: الَّذِي أَحْيَانَا
-    transliteration: alladhī aḥyānā
-    phonemes: ʌllˈʌðiː ʌhjˈaːnaː
+  - arabic: الْحَمْدُ لِلَّهِ الَّذِي أَحْيَانَا
+    transliteration: Alḥamdu lillāhil-ladhī aḥyānā
+    phonemes: ʌlhˈʌmdʊ lɪllˈaːhɪllˈʌðiː ʌhhjˈaːnaː
   - arabic: بَعْدَ مَا أَمَاتَنَا،
     transliteration: ba‘da mā amātanā,
     phonemes: bˈɑɑdʌmaː ʌmˈaːtʌnˌaː

@@ -1,10 +1,10 @@
-title: My last words tonight
-order: 6
+title: In Allah's care
+order: 7
 free: false
 occasion: sleep
-when: Last words before sleep, lying on the right side
+when: Just before sleep, lying on the right side
 arabic: اللَّهُمَّ أَسْلَمْتُ نَفْسِي إِلَيْكَ، وَفَوَّضْتُ أَمْرِي إِلَيْكَ، وَوَجَّهْتُ وَجْهِي إِلَيْكَ، وَأَلْجَأْتُ ظَهْرِي إِلَيْكَ، رَغْبَةً وَرَهْبَةً إِلَيْكَ، لَا مَلْجَأَ وَلَا مَنْجَا مِنْكَ إِلَّا إِلَيْكَ، آمَنْتُ بِكِتَابِكَ الَّذِي أَنْزَلْتَ، وَبِنَبِيِّكَ الَّذِي أَرْسَلْتَ
-source: Sahih al-Bukhari 6313
+source: Sahih al-Bukhari 6313, with the occasion from 6311
 meaning: >-
   O Allah, I give myself to You. I leave everything in Your care. I turn my face to You, and I
   lean on You, hoping in You and in awe of You. There is no shelter and no safe place from You,

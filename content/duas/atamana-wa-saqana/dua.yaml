@@ -1,5 +1,5 @@
 title: Thank You for my home
-order: 4
+order: 5
 free: false
 occasion: sleep
 when: On getting into bed
@@ -9,12 +9,12 @@ meaning: >-
   All praise and thanks are for Allah, who gave us food and drink, gave us enough, and gave us a
   home. So many have no one to give them enough, and no one to give them a home.
 phrases:
-  - arabic: الْحَمْدُ لِلَّهِ
-    transliteration: Alḥamdu lillāh
-    phonemes: ʌlhˈʌmdʊ lɪllˈaːh
-  - arabic: الَّذِي أَطْعَمَنَا وَسَقَانَا،
-    transliteration: alladhī aṭ‘amanā wa saqānā,
-    phonemes: ʌllˈʌðiː ɑtˈɑmʌnˌaː wʌsʌqˈɑːnaː
+  - arabic: الْحَمْدُ لِلَّهِ الَّذِي
+    transliteration: Alḥamdu lillāhil-ladhī
+    phonemes: ʌlhˈʌmdʊ lɪllˈaːhɪllˈʌðiː
+  - arabic: أَطْعَمَنَا وَسَقَانَا،
+    transliteration: aṭ‘amanā wa saqānā,
+    phonemes: ɑtˈɑmʌnˌaː wʌsʌqˈɑːnaː
   - arabic: وَكَفَانَا، وَآوَانَا،
     transliteration: wa kafānā, wa āwānā,
     phonemes: wʌkʌfˈaːnaː wʌ aːwˈaːnaː
@@ -22,8 +22,8 @@ phrases:
     transliteration: fakam mimman
     phonemes: fˈʌkʌm mˈɪmmʌn
   - arabic: لَا كَافِيَ لَهُ
-    transliteration: lā kāfiya lah
-    phonemes: laː kˈaːfɪjʌlˈʌh
+    transliteration: lā kāfiya lahu
+    phonemes: laː kˈaːfɪjʌlˈʌhuː
   - arabic: وَلَا مُؤْوِيَ
     transliteration: wa lā mu’wī
     phonemes: wʌlaː mˈʊwiː

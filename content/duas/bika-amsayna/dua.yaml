@@ -1,5 +1,5 @@
 title: When evening comes
-order: 9
+order: 10
 free: true
 occasion: evening
 when: In the evening

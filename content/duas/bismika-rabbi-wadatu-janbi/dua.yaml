@@ -1,5 +1,5 @@
 title: Look after me tonight
-order: 5
+order: 6
 free: false
 occasion: sleep
 when: On lying down, after dusting off the bed
@@ -8,6 +8,7 @@ source: Sahih al-Bukhari 6320
 meaning: >-
   In Your name, my Lord, I lie down on my side, and with Your help I get up. If You keep my soul,
   be merciful to it. If You send it back, look after it as You look after Your good servants.
+  Allah looks after every sleeping soul, so this means that wherever I am, I am in His kind care.
 phrases:
   - arabic: بِاسْمِكَ رَبِّ
     transliteration: Bismika rabbi
@@ -25,8 +26,8 @@ phrases:
     transliteration: wa in arsaltahā faḥfaẓhā
     phonemes: wʌ ɪn ʌɾsˈʌltʌhˌaː fʌhfˈʌðhˈaː
   - arabic: بِمَا تَحْفَظُ بِهِ
-    transliteration: bimā taḥfaẓu bih
-    phonemes: bˈɪmaː tˈʌhfʌðʊbˌɪh
+    transliteration: bimā taḥfaẓu bihi
+    phonemes: bˈɪmaː tˈʌhfʌðʊbˈɪhiː
   - arabic: عِبَادَكَ الصَّالِحِينَ
     transliteration: ‘ibādakaṣ-ṣāliḥīn
     phonemes: ɪbˈaːdʌkʌssɑːlɪhˈiːn

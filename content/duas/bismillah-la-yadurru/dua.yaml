@@ -1,5 +1,5 @@
 title: Safe with Allah's name
-order: 10
+order: 13
 free: false
 occasion: evening
 when: Evening and morning
@@ -14,14 +14,14 @@ phrases:
     transliteration: Bismillāhil-ladhī
     phonemes: bɪsmɪllˈaːhɪllˈʌðiː
   - arabic: لَا يَضُرُّ مَعَ اسْمِهِ
-    transliteration: lā yaḍurru ma‘asmih
-    phonemes: laː jʌdˈʊrʊmˌʌ ˈʌsmɪh
+    transliteration: lā yaḍurru ma‘asmihi
+    phonemes: laː jʌdˈʊrʊmˌʌ ˈʌsmɪhˌiː
   - arabic: شَيْءٌ فِي الْأَرْضِ
-    transliteration: shay’un fil-arḍ
-    phonemes: ʃˈejʊnfɪl ˈʌɾd
+    transliteration: shay’un fil-arḍi
+    phonemes: ʃˈejʊnfɪl ˈʌɾdɪ
   - arabic: وَلَا فِي السَّمَاءِ
-    transliteration: wa lā fis-samā’
+    transliteration: wa lā fis-samā’,
     phonemes: wʌlaː fɪssʌmˈaː
   - arabic: وَهُوَ السَّمِيعُ الْعَلِيمُ
     transliteration: wa huwas-samī‘ul-‘alīm
-    phonemes: wʌhˈʊwʌssʌmˈiːʊl ʌlˈiːm
+    phonemes: wʌhˈʊwʌssʌmˈiː ʊl ˈɑʌlˈiːm

@@ -1,5 +1,5 @@
 title: Keep me safe
-order: 7
+order: 8
 free: true
 occasion: evening
 when: In the evening
@@ -8,8 +8,8 @@ source: Sahih Muslim 2709
 meaning: I ask to be kept safe by Allah's perfect words from the harm of anything He has made.
 phrases:
   - arabic: أَعُوذُ بِكَلِمَاتِ اللَّهِ التَّامَّاتِ
-    transliteration: A‘ūdhu bikalimātillāhit-tāmmāt
-    phonemes: ʌˈuːðʊbɪkˌʌlɪmˈaːtɪllˈaːhɪtːaːmmˈaːt
+    transliteration: A‘ūdhu bikalimātillāhit-tāmmāti
+    phonemes: ʌˈuːðʊbɪkˌʌlɪmˈaːtɪllˈaːhɪtːaːmmˈaːtɪ
   - arabic: مِنْ شَرِّ مَا خَلَقَ
     transliteration: min sharri mā khalaq
     phonemes: mɪn ʃˈʌrɪmaː xˈʌlʌq

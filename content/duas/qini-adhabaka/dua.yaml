@@ -4,15 +4,14 @@ free: true
 occasion: sleep
 when: On lying down, right hand under the cheek
 arabic: اللَّهُمَّ قِنِي عَذَابَكَ يَوْمَ تَبْعَثُ عِبَادَكَ
-count: 3
-source: Sunan Abi Dawud 5045
+source: Sunan Abi Dawud 5045 and Jami' at-Tirmidhi 3398
 meaning: >-
   O Allah, keep me safe from Your punishment on the day when You bring Your servants back to
-  life.
+  life. This is asking Allah, who loves to forgive, to forgive me and always look after me.
 phrases:
   - arabic: اللَّهُمَّ قِنِي عَذَابَكَ
-    transliteration: Allāhumma qinī ‘adhābak
-    phonemes: ʌllaːhˈʊmma qˈəniː ɑðˈaːbʌk
+    transliteration: Allāhumma qinī ‘adhābaka
+    phonemes: ʌllaːhˈʊmma qˈəniː ɑðˈaːbʌka
   - arabic: يَوْمَ تَبْعَثُ عِبَادَكَ
     transliteration: yawma tab‘athu ‘ibādak
     phonemes: jˈʌwmatˈʌbəθʊ ɪbˈaːdʌk

@@ -1,5 +1,5 @@
 title: I am happy with Allah
-order: 8
+order: 9
 free: true
 occasion: evening
 when: Any time; often said evening and morning
@@ -10,11 +10,11 @@ meaning: >-
   'alayhi wa sallam, as the Messenger.
 phrases:
   - arabic: رَضِيتُ بِاللَّهِ رَبًّا
-    transliteration: Raḍītu billāhi rabbā
-    phonemes: ɾʌdˈiːtʊ bɪllˈaːhɪ ɾˈʌbbaː
+    transliteration: Raḍītu billāhi rabban
+    phonemes: ɾɔðˈiːtʊ bɪllˈaːhɪ ɾˈʌbbʌn
   - arabic: وَبِالْإِسْلَامِ دِينًا
-    transliteration: wa bil-islāmi dīnā
-    phonemes: wʌ bɪl ɪslˈaːmɪ dˈiːnaː
+    transliteration: wa bil-islāmi dīnan
+    phonemes: wʌ bɪl ɪslˈaːmɪ dˈiːnʌn
   - arabic: وَبِمُحَمَّدٍ رَسُولًا
     transliteration: wa bi-Muḥammadin rasūlā
     phonemes: wʌ bɪmʊhˈʌmmʌdɪn ɾʌsˈuːlaː

@@ -1,10 +1,10 @@
 title: When it rains
-order: 13
+order: 23
 free: true
 occasion: weather
 when: On seeing rain
 arabic: اللَّهُمَّ صَيِّبًا نَافِعًا
-source: Sahih al-Bukhari 1032
+source: Sahih al-Bukhari 1032 and al-Adab al-Mufrad 686
 meaning: O Allah, make it a good and helpful rain.
 phrases:
   - arabic: اللَّهُمَّ صَيِّبًا نَافِعًا

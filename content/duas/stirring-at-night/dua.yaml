@@ -1,6 +1,6 @@
 title: If I wake in the night
-order: 11
-free: false
+order: 15
+free: true
 occasion: night
 when: On stirring or waking in the night
 arabic: لَا إِلَهَ إِلَّا اللَّهُ وَحْدَهُ لَا شَرِيكَ لَهُ، لَهُ الْمُلْكُ، وَلَهُ الْحَمْدُ، وَهُوَ عَلَى كُلِّ شَيْءٍ قَدِيرٌ، الْحَمْدُ لِلَّهِ، وَسُبْحَانَ اللَّهِ، وَلَا إِلَهَ إِلَّا اللَّهُ، وَاللَّهُ أَكْبَرُ، وَلَا حَوْلَ وَلَا قُوَّةَ إِلَّا بِاللَّهِ
@@ -12,7 +12,7 @@ meaning: >-
   Allah's help.
 phrases:
   - arabic: لَا إِلَهَ إِلَّا اللَّهُ
-    transliteration: Lā ilāha illallāh
+    transliteration: Lā ilāha illallāh,
     phonemes: laː ɪlˈaːhʌ ˈɪllʌl lˈaːh
   - arabic: وَحْدَهُ لَا شَرِيكَ لَهُ،
     transliteration: waḥdahu lā sharīka lah,
@@ -23,12 +23,12 @@ phrases:
   - arabic: وَلَهُ الْحَمْدُ،
     transliteration: wa lahul-ḥamd,
     phonemes: wʌlˈʌhʊlhˈʌmd
-  - arabic: وَهُوَ عَلَى
-    transliteration: wa huwa ‘alā
-    phonemes: wʌhˈʊwʌ ˈɑlaː
-  - arabic: كُلِّ شَيْءٍ قَدِيرٌ،
-    transliteration: kulli shay’in qadīr,
-    phonemes: kˈʊllɪʃˈejɪn qʌdˈiːɾ
+  - arabic: وَهُوَ عَلَى كُلِّ شَيْءٍ
+    transliteration: wa huwa ‘alā kulli shay’in
+    phonemes: wʌhˈʊwʌ ˈɑlaː kˈʊllɪʃˈejɪn
+  - arabic: قَدِيرٌ،
+    transliteration: qadīr,
+    phonemes: qʌdˈiːɾ
   - arabic: الْحَمْدُ لِلَّهِ،
     transliteration: alḥamdu lillāh,
     phonemes: ʌlhˈʌmdʊ lɪllˈaːh
@@ -42,8 +42,8 @@ phrases:
     transliteration: wallāhu akbar,
     phonemes: wʌllˈaːhʊ ˈʌkbʌɾ
   - arabic: وَلَا حَوْلَ وَلَا قُوَّةَ
-    transliteration: wa lā ḥawla wa lā quwwah
-    phonemes: wʌ laː hˈʌwlʌ wʌ laː qˈʊwwʌh
+    transliteration: wa lā ḥawla wa lā quwwata
+    phonemes: wʌ laː hˈʌwlʌ wʌ laː qˈʊwwʌta
   - arabic: إِلَّا بِاللَّهِ
     transliteration: illā billāh
     phonemes: ˈɪllaː bɪllˈaːh

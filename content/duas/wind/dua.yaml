@@ -1,5 +1,5 @@
 title: When the wind blows
-order: 14
+order: 24
 free: false
 occasion: weather
 when: When the wind blows hard
@@ -17,8 +17,8 @@ phrases:
     transliteration: wa khayra mā fīhā
     phonemes: wʌxˈʌjɾʌmaː fˈiːhˌaː
   - arabic: وَخَيْرَ مَا أُرْسِلَتْ بِهِ
-    transliteration: wa khayra mā ursilat bih
-    phonemes: wʌxˈʌjɾʌmaː ˈʊɾsɪlʌtbˈɪh
+    transliteration: wa khayra mā ursilat bihi
+    phonemes: wʌxˈʌjɾʌmaː ˈʊɾsɪlʌtbˈɪhiː
   - arabic: وَأَعُوذُ بِكَ مِنْ شَرِّهَا
     transliteration: wa a‘ūdhu bika min sharrihā
     phonemes: wʌ ʌˈuːðʊbˌɪka mɪnʃˈʌrɪhˈaː

@@ -1,0 +1,23 @@
+title: Thank You for waking me
+order: 22
+free: false
+occasion: waking
+when: On waking
+arabic: الْحَمْدُ لِلَّهِ الَّذِي عَافَانِي فِي جَسَدِي وَرَدَّ عَلَيَّ رُوحِي وَأَذِنَ لِي بِذِكْرِهِ
+source: Jami' at-Tirmidhi 3401
+meaning: >-
+  All praise and thanks are for Allah, who kept my body well, gave me back my soul, and let me
+  remember Him. Giving back my soul means that He woke me up.
+phrases:
+  - arabic: الْحَمْدُ لِلَّهِ الَّذِي عَافَانِي
+    transliteration: Alḥamdu lillāhil-ladhī ‘āfānī
+    phonemes: ʌlhˈʌmdʊ lɪllˈaːhɪllˈʌðiː ˈɑʌfˈaːniː
+  - arabic: فِي جَسَدِي
+    transliteration: fī jasadī,
+    phonemes: fiːɟˈəsədiː
+  - arabic: وَرَدَّ عَلَيَّ رُوحِي
+    transliteration: wa radda ‘alayya rūḥī,
+    phonemes: wʌɾˈʌddʌ ɑlˈʌjjʌɾˈuːhhiː
+  - arabic: وَأَذِنَ لِي بِذِكْرِهِ
+    transliteration: wa adhina lī bidhikrih
+    phonemes: wʌ ˈʌðɪna liː bɪðˈɪkɾɪh

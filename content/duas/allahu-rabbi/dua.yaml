@@ -1,0 +1,15 @@
+title: When I feel worried
+order: 16
+free: true
+occasion: night
+when: When worried or upset, day or night
+arabic: اللَّهُ اللَّهُ رَبِّي لَا أُشْرِكُ بِهِ شَيْئًا
+source: Sunan Abi Dawud 1525
+meaning: Allah, Allah is my Lord. I worship nothing else beside Him.
+phrases:
+  - arabic: اللَّهُ اللَّهُ رَبِّي
+    transliteration: Allāhu Allāhu rabbī,
+    phonemes: ʌllˈaːhʊ, ʌllˈaːhʊ ɾˈʌbbiː
+  - arabic: لَا أُشْرِكُ بِهِ شَيْئًا
+    transliteration: lā ushriku bihi shay’ā
+    phonemes: laː ˈʊʃɾɪkʊbˈɪhiː ʃˈej ˌaː

@@ -1,0 +1,12 @@
+title: After the toilet
+order: 17
+free: true
+occasion: night
+when: On leaving the toilet, day or night
+arabic: غُفْرَانَكَ
+source: Sunan Abi Dawud 30
+meaning: O Allah, I ask You to forgive me.
+phrases:
+  - arabic: غُفْرَانَكَ
+    transliteration: Ghufrānak
+    phonemes: ɣʊfɾˈaːnʌk
