@@ -1,9 +1,10 @@
 title: When evening comes
-order: 9
+order: 10
 free: true
 occasion: evening
 when: In the evening
 arabic: اللَّهُمَّ بِكَ أَمْسَيْنَا، وَبِكَ أَصْبَحْنَا، وَبِكَ نَحْيَا، وَبِكَ نَمُوتُ، وَإِلَيْكَ الْمَصِيرُ
+checksum: d405bde621fc79598c998054fb3efcea
 source: Sunan Ibn Majah 3868
 meaning: >-
   O Allah, because of You we reach the evening, and because of You we reach the morning. By You

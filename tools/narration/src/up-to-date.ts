@@ -10,7 +10,7 @@ import {
 
 // A track is up to date when publishing would accept it, so a damaged one is built again too.
 
-const ART_FILE = /^(?:art\.json|.*\.(?:svg|webp))$/;
+const ART_FILE = /^(?:art\.json|(?:cover|picture)\.\w+)$/i;
 
 export function isChapterUpToDate(story: StorySource, chapter: ChapterSource): boolean {
   return acceptsSpeech(() => readBuiltStory({ ...story, chapters: [chapter] }));
