@@ -50,7 +50,9 @@ test('check 5: a 5-minute timer ramps the real volume down, pauses, and the plac
 test('check 7: each child has their own Continue row', async ({ app }) => {
   const row = app.role('group', 'Continue');
   await app.start({ children: [{}, YUSUF] });
-  await app.playStory('Nuh and the Great Ship');
+  await app.page.goto('/story/nuh-ship');
+  await app.tap('Play');
+  await app.expectSound();
   await app.tap('Pause');
   await app.scrubTo(0.48);
   await app.tap('Play');
@@ -111,11 +113,13 @@ test('rain plays under the story at its own volume, and pauses with it', async (
   await expect.poll(volumes).toEqual([0.3, 1]);
 });
 
-test('a missing transcript never stops the audio', async ({ app }) => {
+test('a missing transcript never stops the audio, and comes back by itself', async ({ app }) => {
   await app.start({ children: [YUSUF] });
   await app.breakHost('media/**/*.json', 404);
   await app.playStory('Nuh and the Great Ship');
   await expect(app.heading('The words can’t load')).toBeVisible();
+  await app.page.unrouteAll();
+  await expect(app.role('region', 'Story text')).toBeVisible();
 });
 
 test('the screen stays awake only while text shows and sound plays', async ({ app, page }) => {
@@ -139,4 +143,19 @@ test('the screen stays awake only while text shows and sound plays', async ({ ap
   await expectLocks(1);
   await app.tap('Close player');
   await expectLocks(0);
+});
+
+test('a scrubber held through the chapter’s end lands in that chapter', async ({ app, page }) => {
+  await app.start();
+  await app.playStory('Sulayman and the Little Ant');
+  await app.scrubTo(0.94);
+  const { x, y, width, height } = await app.role('slider', 'Position').boundingBox();
+  await page.mouse.move(x + width * 0.9, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width * 0.5, y + height / 2, { steps: 4 });
+  await app.expectSilence();
+  await page.mouse.up();
+  await app.expectSound();
+  await expect(app.text('Chapter 1 of 2')).toBeVisible();
+  expect((await app.sounds())[0].currentTime).toBeGreaterThan(60);
 });

@@ -1,24 +1,33 @@
 import { registerRootComponent } from 'expo';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Linking, Platform } from 'react-native';
 import { Root } from '@/Root';
 import { createAudioOutput } from '@/services/audio';
 import { deviceClock } from '@/services/clock';
 import { createContentHost } from '@/services/content';
 import { deviceCryptography } from '@/services/cryptography';
-import { deviceFiles } from '@/services/files';
+import { deviceFiles, keepOutOfBackups } from '@/services/files';
 import { deviceLifecycle } from '@/services/lifecycle';
 import { createDeviceNetwork } from '@/services/network';
 import { deviceSecrets } from '@/services/secrets';
 import type { Services } from '@/services/services';
 import { deviceStorage } from '@/services/storage';
 import { createStorePurchases } from '@/services/store-purchases';
+import { backupExclusion } from './modules/backup-exclusion';
 import { storeBilling } from './modules/store-billing';
+
+if (backupExclusion) keepOutOfBackups(backupExclusion);
 
 const network = createDeviceNetwork();
 
 const services: Services = {
-  audio: createAudioOutput({ createAudioPlayer, setAudioModeAsync }),
+  audio: createAudioOutput({ createAudioPlayer, setAudioModeAsync }, Platform.OS),
   clock: deviceClock,
+  contact: {
+    email: process.env.EXPO_PUBLIC_CONTACT_EMAIL,
+    privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL,
+    open: (url) => Linking.openURL(url),
+  },
   // app.config.ts refuses to build without it.
   content: createContentHost(String(process.env.EXPO_PUBLIC_API_URL)),
   cryptography: deviceCryptography,
@@ -27,7 +36,7 @@ const services: Services = {
   network,
   purchases: createStorePurchases(storeBilling, {
     isOnline: network.isConnected,
-    now: deviceClock.now,
+    clock: deviceClock,
   }),
   secrets: deviceSecrets,
   storage: deviceStorage,

@@ -3,7 +3,10 @@ import { API_URL } from '../hosts';
 
 export const PIN = '1234';
 export const WEDNESDAY_NOON = '2027-01-06T12:00:00Z';
+export const PREMIUM_STORY = 'Adam and the First Salam';
 export const YUSUF = { name: 'Yusuf', avatar: 'whale', age: 9, bedtime: '20:30' };
+
+const headers = { 'Access-Control-Allow-Origin': '*' };
 
 /** The app as a person uses it, plus the dev entry's switches. */
 export class Fanoos {
@@ -64,9 +67,19 @@ export class Fanoos {
     await this.page.context().setOffline(isOffline);
   }
 
+  async manifest() {
+    return (await this.page.request.get(`${API_URL}/catalog/manifest`)).json();
+  }
+
+  /** For this page alone. */
+  publish(json) {
+    return this.page.route(`${API_URL}/catalog/manifest`, (route) =>
+      route.fulfill({ json, headers }),
+    );
+  }
+
   async breakHost(pattern = '**', status = 500) {
     this.hasBrokenNetwork = true;
-    const headers = { 'Access-Control-Allow-Origin': '*' };
     await this.page.route(`${API_URL}/${pattern}`, (route) => route.fulfill({ status, headers }));
   }
 
@@ -112,9 +125,31 @@ export class Fanoos {
     await expect(this.heading('Parent Zone')).toBeVisible();
   }
 
+  async isBedtime() {
+    await expect(this.button(/ min(, .*)?$/).first()).toBeVisible();
+    return this.heading('It’s bedtime').isVisible();
+  }
+
+  /** By its link, since what Home shows depends on the library, the child and the hour. */
+  async openStory(title: string) {
+    const { stories } = await this.manifest();
+    // A link is lost on an app that is still starting.
+    await expect(this.role('heading').first()).toBeVisible();
+    await this.followLink(`/story/${stories.find((story) => story.title === title).id}`);
+    await expect(this.heading(title)).toBeVisible();
+  }
+
   async playStory(title: string) {
-    await this.tap(new RegExp(`^${title},`), 'Play');
+    await this.openStory(title);
+    await this.button('Play').first().click();
     await this.expectSound();
+  }
+
+  /** Ends on the paywall, with the story's page behind it. */
+  async askForLockedStory() {
+    await this.openStory(PREMIUM_STORY);
+    await this.button('Play').first().click();
+    await this.enterPin();
   }
 
   /** The real audio elements that are playing. */

@@ -1,21 +1,35 @@
 import { createStore } from 'zustand/vanilla';
-import { createCatalog } from '@/features/catalog/catalog';
-import { buildLibrary } from '@/features/catalog/library';
-import { createDownloads } from '@/features/downloads/downloads';
-import { createHistory } from '@/features/listening/history';
-import { createMeter } from '@/features/listening/meter';
-import { createProgress } from '@/features/listening/progress';
-import { openMedia } from '@/features/media/media';
-import { createGate } from '@/features/pin/gate';
-import { isRunning } from '@/features/player/engine/playback';
-import { createPlayer } from '@/features/player/engine/player';
-import { createPremium } from '@/features/premium/premium';
-import { createProfiles } from '@/features/profiles/profiles';
+import { shallow } from 'zustand/vanilla/shallow';
+import { createAdmission } from '@/domain/access/admission';
+import type { Circumstances } from '@/domain/access/refusal';
+import { openCatalog } from '@/domain/catalog/catalog';
+import { buildLibrary, picturesOf } from '@/domain/catalog/library';
+import { createDownloads } from '@/domain/downloads/downloads';
+import { createProfiles } from '@/domain/family/profiles';
+import { createBookkeeper } from '@/domain/listening/bookkeeper';
+import { createHistory } from '@/domain/listening/history';
+import { createLearning } from '@/domain/listening/learning';
+import { createDailyLimit } from '@/domain/listening/limit';
+import { createMeter } from '@/domain/listening/meter';
+import { createProgress } from '@/domain/listening/progress';
+import { openMedia } from '@/domain/media/media';
+import { createSupply } from '@/domain/media/supply';
+import { createTranscriptLoader } from '@/domain/media/transcripts';
+import { createGate } from '@/domain/pin/gate';
+import { isRunning } from '@/domain/playback/playback';
+import { createPlayer } from '@/domain/playback/player';
+import { createPremium } from '@/domain/premium/premium';
+import { createStoreVisits } from '@/domain/premium/store-visits';
+import { createPreview } from '@/domain/preview/preview';
 import { SECOND } from '@/lib/numbers';
 import { derive } from '@/lib/watchable';
 import type { Services } from '@/services/services';
 import { openRecords } from '@/storage/records';
+import { createBedtime } from './bedtime';
 import { finishInterruptedErasure } from './erase';
+import { createFinding } from './finding';
+import { watchListener } from './listener';
+import { createScreens } from './screens';
 
 export type App = Awaited<ReturnType<typeof openApp>>;
 
@@ -26,15 +40,17 @@ export type Stage = 'welcome' | 'first-child' | 'choosing' | 'listening' | 'good
 export async function openApp(services: Services) {
   const { clock, lifecycle, network, purchases } = services;
   await finishInterruptedErasure(services);
-  const [records, media] = await Promise.all([openRecords(services.storage), openMedia(services)]);
-  const gate = await createGate(services, records);
+  const [records, media] = await Promise.all([openRecords(services), openMedia(services)]);
+  const [gate, catalog] = await Promise.all([
+    createGate(services, records),
+    openCatalog(services, records),
+  ]);
 
   const now = createStore(() => clock.now());
-  const catalog = createCatalog(services, records);
   const profiles = createProfiles(services, records);
   const progress = createProgress(services, records);
   const history = createHistory(services, records);
-  const meter = createMeter(services, records, history);
+  const meter = createMeter(services, history);
   const premium = createPremium(services, records, now);
   const hasPremium = premium.isActive;
   const downloads = createDownloads(services, records, { catalog, media, premium: hasPremium });
@@ -44,21 +60,65 @@ export async function openApp(services: Services) {
       downloads.all.getState().filter(({ state }) => state === 'done'),
     ),
   );
-  const around = { catalog, hasPremium, library, media, meter, profiles, progress };
-  const player = createPlayer(services, records, around);
+  for (const { id } of profiles.all.getState()) {
+    progress.recover(id);
+    void history.recover(id);
+  }
+  const limit = createDailyLimit(clock, records, { children: profiles.all, history, meter, now });
+  const circumstances = derive(
+    [hasPremium, catalog.online, limit.reached, profiles.active, media.held],
+    (): Circumstances => ({
+      hasPremium: hasPremium.getState(),
+      isOnline: catalog.online.getState(),
+      isAtLimit: limit.reached.getState().some((id) => id === profiles.active.getState()?.id),
+      held: media.held.getState(),
+    }),
+    shallow,
+  );
+  const player = createPlayer(services, records, {
+    listener: watchListener(clock, profiles, library),
+    admission: createAdmission(circumstances, limit.recheck),
+    supply: createSupply(catalog, media),
+    books: createBookkeeper(meter, progress),
+  });
+
+  const preview = createPreview(services, { circumstances, gate, media, player });
+  const learning = createLearning(services, records);
+  const finding = createFinding(records, {
+    circumstances,
+    library,
+    now,
+    player,
+    profiles,
+    progress,
+  });
+  const bedtime = createBedtime(clock, records, {
+    circumstances,
+    favouritesOf: finding.favourites.of,
+    gate,
+    learning,
+    libraryOf: finding.hiding.libraryOf,
+    limit,
+    now,
+    player,
+    profiles,
+    progress,
+  });
 
   const stage = derive(
-    [profiles.all, profiles.active, gate.state, player.state, meter.extensionsGiven, now],
+    [profiles.all, profiles.active, gate.state, player.state, circumstances],
     (): Stage => {
-      const child = profiles.active.getState();
-      if (child) {
-        const isDone = !isRunning(player.state.getState()) && meter.isAtLimit(child);
+      if (profiles.active.getState()) {
+        const isDone = circumstances.getState().isAtLimit && !isRunning(player.state.getState());
         return isDone ? 'goodnight' : 'listening';
       }
       if (profiles.all.getState().length > 0) return 'choosing';
       return gate.state.getState().hasPin ? 'first-child' : 'welcome';
     },
   );
+
+  // What was last drawn shows for a moment on return, and that must never be the Parent Zone.
+  const screens = createScreens(lifecycle, { neverHeld: gate.state });
 
   let stopTicking = () => {};
   function tick() {
@@ -77,44 +137,65 @@ export async function openApp(services: Services) {
   const subscriptions = [
     lifecycle.onForeground(() => {
       player.dropStaleTimer();
+      bedtime.onForeground();
+      void gate.onForeground();
       void media.rescan();
       catchUp();
     }),
-    lifecycle.onBackground(gate.onBackground),
+    lifecycle.onBackground(() => {
+      gate.onBackground();
+      player.setScrubbing(false);
+    }),
+    now.subscribe(player.dropExpired),
     network.onChange(catchUp),
     purchases.onChange(() => void premium.recheck()),
-    // Sounds that a new release has replaced would otherwise stay cached for good.
+    // Files that a new release has replaced would otherwise stay cached for good.
     catalog.cached.subscribe(() =>
       media.prune('cache', () => [
+        ...picturesOf(library.getState()),
         ...library.getState().soundscapes.map(({ loopPath }) => loopPath),
         ...library.getState().duas.flatMap((dua) => [dua.audioPath, dua.practice.audioPath]),
       ]),
     ),
   ];
 
-  for (const { id } of profiles.all.getState()) {
-    progress.recover(id);
-    void history.recover(id);
-  }
   catchUp();
   downloads.resumeQueue();
 
   return {
-    ...around,
+    bedtime,
+    catalog,
+    circumstances,
+    contact: services.contact,
     downloads,
+    finding,
     gate,
+    hasPremium,
     history,
+    learning,
+    library,
+    limit,
+    loadTranscript: createTranscriptLoader(clock, media),
+    media,
     now,
     player,
     premium,
+    preview,
+    profiles,
+    progress,
+    screens,
     stage,
+    storeVisits: createStoreVisits(premium, gate.holdOpenDuring),
     storageHealth: records.health,
+    losses: records.losses,
+    dismissLosses: records.dismissLosses,
 
     /** After this, nothing of this app writes to the device. */
     async close() {
-      for (const stop of [...subscriptions, stopTicking, catalog.stop, gate.stop]) stop();
+      for (const stop of [...subscriptions, stopTicking, gate.stop, screens.stop]) stop();
       player.close();
-      await Promise.all([downloads.stop(), media.stop()]);
+      preview.close();
+      await Promise.all([catalog.close(), downloads.stop(), media.stop()]);
       await records.close();
     },
   };

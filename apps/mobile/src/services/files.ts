@@ -1,24 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
-
-/** Files are known by name alone, because iOS moves the app's container on update. */
-export interface Folder {
-  /** Each file's size in bytes, by name. */
-  list(): Promise<Record<string, number>>;
-  uri(name: string): string;
-  read(name: string): Promise<Uint8Array<ArrayBuffer>>;
-  append(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
-  rename(from: string, to: string): Promise<void>;
-  remove(name: string): Promise<void>;
-}
-
-export interface Files {
-  downloads: Folder;
-  /** The system may empty it. */
-  cache: Folder;
-  freeBytes(): Promise<number | null>;
-  clearImageCaches(): Promise<void>;
-}
+import type { BackupExclusion } from '../../modules/backup-exclusion';
+import type { Files, Folder } from './folders';
 
 function deviceFolder(directory: () => Directory): Folder {
   const file = (name: string) => new File(directory(), name);
@@ -29,6 +12,7 @@ function deviceFolder(directory: () => Directory): Folder {
     },
     uri: (name) => file(name).uri,
     read: (name) => file(name).bytes(),
+    readText: (name) => file(name).text(),
     async append(name, bytes) {
       const target = file(name);
       if (!target.exists) target.create({ intermediates: true });
@@ -42,9 +26,25 @@ function deviceFolder(directory: () => Directory): Folder {
   };
 }
 
+const directories = {
+  catalog: () => new Directory(Paths.document, 'catalog'),
+  downloads: () => new Directory(Paths.document, 'downloads'),
+  cache: () => new Directory(Paths.cache, 'sounds'),
+  recordings: () => new Directory(Paths.document, 'recordings'),
+};
+
+/** For every launch: that covers the folders of earlier releases, and a try that failed. */
+export function keepOutOfBackups(backups: BackupExclusion) {
+  void Promise.allSettled(
+    Object.values(directories).map((directory) => backups.excludeFolder(directory().uri)),
+  );
+}
+
 export const deviceFiles: Files = {
-  downloads: deviceFolder(() => new Directory(Paths.document, 'downloads')),
-  cache: deviceFolder(() => new Directory(Paths.cache, 'sounds')),
+  catalog: deviceFolder(directories.catalog),
+  downloads: deviceFolder(directories.downloads),
+  cache: deviceFolder(directories.cache),
+  recordings: deviceFolder(directories.recordings),
   freeBytes: async () => Paths.availableDiskSpace ?? null,
   async clearImageCaches() {
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);

@@ -1,18 +1,20 @@
 import { createStore } from 'zustand/vanilla';
 import { type App, openApp } from '@/core/open-app';
-import { duaTrack, queueOf, soundscapeTrack } from '@/features/player/engine/track';
+import { duaPlaylist, soundscapePlaylist, storyPlaylist } from '@/domain/playlist/playlist';
 import { createAudioOutput, STATUS_INTERVAL_MS } from '@/services/audio';
 import { createContentHost } from '@/services/content';
+import { folderNames } from '@/services/folders';
+import { createStorePurchases } from '@/services/store-purchases';
 import { amina } from '../../../../dev/sample-family';
 import { createFakeHost } from '../../../../dev/stand-ins/fake-host';
 import { fixedCatalog } from '../../../../dev/stand-ins/fixed-catalog';
-import { createLocalStore } from '../../../../dev/stand-ins/local-store';
 import { switchedNetwork, withHostSwitches } from '../../../../dev/stand-ins/switched-host';
+import { createTestStore } from '../../../../dev/stand-ins/test-store';
 import { defaultSwitches } from '../../../../dev/switches';
 import { createManualClock } from './manual-clock';
 import { createMemoryFiles, createMemoryStorage, createSignal } from './memory-devices';
 import { nodeCryptography } from './node-cryptography';
-import { SimulatedPlayer } from './simulated-player';
+import { SimulatedAudio } from './simulated-audio';
 
 const { setImmediate: nextTurn } = require('node:timers/promises');
 
@@ -30,8 +32,12 @@ export class Phone {
   /** What came out of the speaker, a step at a time. */
   sounded = [];
   isStalled = false;
-  isInCall = false;
+  isInForeground = true;
+  /** Says which streams the host fails, while it answers for everything else. */
+  failsToStream = (_uri) => false;
+  /** A promise keeps the store's sheet open. */
   confirmsPurchase = true;
+  contact = {};
 
   constructor({ platform = 'android', time = '2027-01-06T12:00:00', chapterSec = 300 } = {}) {
     this.platform = platform;
@@ -53,7 +59,7 @@ export class Phone {
 
   supplyOf(uri) {
     if (uri.startsWith('file:')) return this.files.exists(uri) ? 'flowing' : 'none';
-    if (this.switches.getState().host === 'offline') return 'none';
+    if (this.switches.getState().host === 'offline' || this.failsToStream(uri)) return 'none';
     return this.isStalled ? 'stalled' : 'flowing';
   }
 
@@ -68,30 +74,45 @@ export class Phone {
     const { getState, setState } = this.switches;
     const subscribe = (hear) => this.switches.subscribe((...s) => this.life === life && hear(...s));
     const switches = { getState, setState, subscribe };
-    this.players = [new SimulatedPlayer(this), new SimulatedPlayer(this)];
-    [this.main, this.layer] = this.players;
+    this.audio = new SimulatedAudio(this.platform, (uri) => this.supplyOf(uri));
+    const audio = createAudioOutput(this.audio, this.platform);
+    this.players = this.audio.players;
+    [this.main, this.ambience] = this.players;
     this.foreground = createSignal();
     this.background = createSignal();
-    const unclaimed = [...this.players];
+    this.foreground.on(() => Object.assign(this, { isInForeground: true }));
+    this.background.on(() => Object.assign(this, { isInForeground: false }));
     const send = (url, init) => {
       this.requests.push({ url, ...init.headers });
       return this.host(url, init);
     };
     this.services = {
-      audio: createAudioOutput({
-        createAudioPlayer: () => unclaimed.shift(),
-        setAudioModeAsync() {},
-      }),
+      audio,
       clock: {
         ...this.clock,
         after: (ms, run) => this.clock.after(ms, () => this.life === life && run()),
       },
+      contact: this.contact,
       content: createContentHost('https://content.invalid', withHostSwitches(send, switches)),
       cryptography: nodeCryptography,
-      files: { ...this.files, downloads: whileAlive(this.files.downloads) },
-      lifecycle: { onForeground: this.foreground.on, onBackground: this.background.on },
+      files: {
+        ...this.files,
+        ...Object.fromEntries(folderNames.map((name) => [name, whileAlive(this.files[name])])),
+      },
+      lifecycle: {
+        isInForeground: () => this.isInForeground,
+        onForeground: this.foreground.on,
+        onBackground: this.background.on,
+      },
       network: switchedNetwork({ isConnected: () => true, onChange: () => () => {} }, switches),
-      purchases: createLocalStore(switches, this.clock.now, async () => this.confirmsPurchase),
+      purchases: createStorePurchases(
+        createTestStore(switches, {
+          now: this.clock.now,
+          showSheet: async () => this.confirmsPurchase,
+          listsPending: this.platform === 'android',
+        }),
+        { isOnline: () => getState().store !== 'unreachable', clock: this.clock },
+      ),
       secrets: whileAlive(this.secrets),
       storage: whileAlive(this.storage),
     };
@@ -110,13 +131,14 @@ export class Phone {
 
   async pass(seconds) {
     for (let step = 0; step < Math.round((seconds * 1000) / STATUS_INTERVAL_MS); step++) {
-      const [main, layer] = this.players.map((player) => {
+      const [main, ambience] = this.players.map((player) => {
         const { uri, volume } = player;
         return player.advance(STATUS_INTERVAL_MS) > 0 ? { uri, volume } : null;
       });
       this.clock.advance(STATUS_INTERVAL_MS);
       const childId = this.app.profiles.active.getState()?.id;
-      if (main || layer) this.sounded.push({ at: this.clock.monotonic(), childId, main, layer });
+      if (main || ambience)
+        this.sounded.push({ at: this.clock.monotonic(), childId, main, ambience });
       await this.settle();
     }
   }
@@ -127,29 +149,31 @@ export class Phone {
   }
 
   async startCall() {
-    this.isInCall = true;
-    this.interrupted = this.players.filter((player) => player.isSounding);
-    for (const player of this.interrupted) player.setPlaying(false);
+    this.audio.startCall();
     await this.settle();
   }
 
   async endCall() {
-    this.isInCall = false;
-    for (const player of this.interrupted) player.setPlaying(true);
+    this.audio.endCall();
     await this.settle();
   }
 
   story(id = 'ship', kind = 'full') {
     const story = this.app.library.getState().storyById.get(id);
-    return queueOf(story, kind);
+    return storyPlaylist(story, kind);
   }
 
-  soundscape = (id) => [soundscapeTrack(this.manifest.soundscapes.find((item) => item.id === id))];
-  dua = (id) => [duaTrack(this.manifest.duas.find((item) => item.id === id))];
+  soundscape = (id) => soundscapePlaylist(this.manifest.soundscapes.find((item) => item.id === id));
+  dua = (id) => duaPlaylist(this.manifest.duas.find((item) => item.id === id));
+
+  async download({ steps } = this.story()) {
+    for (const { track } of steps) this.app.downloads.add(track.story, [track.chapter]);
+    await this.settle();
+  }
 
   /** Returns once the first sound is about to play. */
-  async play(queue = this.story(), index = 0) {
-    const refusal = this.app.player.play(queue, index);
+  async play(playlist = this.story(), index = 0) {
+    const refusal = this.app.player.play(playlist, index);
     await this.pass(0.2);
     return refusal;
   }
@@ -165,6 +189,7 @@ export class Phone {
   sessions(child = 0) {
     return [...this.storage.data]
       .filter(([key]) => key.startsWith(`child/${this.childId(child)}/sessions/`))
+      .filter(([key]) => !key.includes('#damaged'))
       .flatMap(([, text]) => JSON.parse(text).data);
   }
 

@@ -25,7 +25,7 @@ test.each([
   expect(problemsOf(sampleContent().edit(DUA_FILE, from, to))).toContain(problem);
 });
 
-test('the wind-down needs a du’a for sleep that is free', () => {
+test('a routine needs a du’a for sleep that is free', () => {
   const content = sampleContent();
   const count = () => checkFreeDuas(duasOf(content), content.dir).length;
   expect(count()).toBe(1);

@@ -39,5 +39,5 @@ export function checksumOf(arabic: string): string {
 
 export function checkFreeDuas(duas: DuaSource[], contentDir: string): Problem[] {
   if (duas.some(({ free, occasion }) => free && occasion === 'sleep')) return [];
-  return [{ file: contentDir, message: 'no du’a for sleep is free, and the wind-down needs one' }];
+  return [{ file: contentDir, message: 'no du’a for sleep is free, and a routine needs one' }];
 }

@@ -2,11 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, type BadgeProps } from '@/components/Badge';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
+import { NEEDS_INTERNET, type Refusal } from '@/domain/access/refusal';
 import { Picture } from '@/features/media/Picture';
-import { night } from '@/theme/palettes';
 import { radius, space } from '@/theme/scale';
-import { NEEDS_INTERNET, type Refusal } from './refusal';
+import { themedStyles } from '@/theme/styles';
 import { refusalMarks } from './useAccess';
+
+export const PLAYING = { icon: 'volume-high', label: 'Playing', tone: 'action' } as const;
 
 interface TileProps {
   title: string;
@@ -15,18 +17,29 @@ interface TileProps {
   width: number;
   refusal: Refusal | null;
   badge?: BadgeProps;
+  /** Stands at the picture's foot. */
+  flag?: BadgeProps;
   /** Its label is spoken, not shown. */
   mark?: Required<BadgeProps> | false;
   isLit?: boolean;
+  isCentred?: boolean;
   onPress: () => void;
 }
 
 /** A picture to tap, marked with whatever stands in its way. */
 export function Tile(props: TileProps) {
+  const styles = useStyles();
   const { title, detail, picturePath, width, refusal, badge, mark, isLit, onPress } = props;
   const obstacle = refusal && refusalMarks[refusal];
   const caption = refusal === 'offline' ? NEEDS_INTERNET : detail;
-  const spoken = [title, badge?.label, detail, mark ? mark.label : null, obstacle?.label];
+  const spoken = [
+    title,
+    props.flag?.label,
+    badge?.label,
+    detail,
+    mark ? mark.label : null,
+    obstacle?.label,
+  ];
   return (
     <Touch aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={{ width }}>
       <View style={styles.frame}>
@@ -40,8 +53,15 @@ export function Tile(props: TileProps) {
             mark && <Badge icon={mark.icon} tone={mark.tone} />
           )}
         </View>
+        <View style={styles.foot}>{props.flag && <Badge {...props.flag} />}</View>
       </View>
-      <Type variant="strong" tone={isLit ? 'action' : 'text'} numberOfLines={3}>
+      <Type
+        variant="strong"
+        tone={isLit ? 'action' : 'text'}
+        centred={props.isCentred}
+        numberOfLines={3}
+        maxFontSizeMultiplier={width < 100 ? 1.2 : 2}
+      >
         {title}
       </Type>
       {caption && (
@@ -53,10 +73,11 @@ export function Tile(props: TileProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   frame: { marginBottom: space.sm },
   dimmed: { opacity: 0.45 },
-  ring: { borderWidth: 3, borderColor: night.action, borderRadius: radius.card },
+  ring: { borderWidth: 3, borderColor: palette.action, borderRadius: radius.card },
+  foot: { position: 'absolute', bottom: space.sm, left: space.sm },
   corners: {
     position: 'absolute',
     top: space.sm,
@@ -65,4 +86,4 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'space-between',
   },
-});
+}));

@@ -6,29 +6,30 @@ import { RoundButton } from '@/components/RoundButton';
 import { Screen } from '@/components/Screen';
 import { TopBar } from '@/components/TopBar';
 import { useApp } from '@/core/app-context';
+import { isLearned } from '@/domain/listening/learning';
+import { duaPlaylist } from '@/domain/playlist/playlist';
 import { refusalMarks, useRefusal } from '@/features/access/useAccess';
 import { NotFoundScreen } from '@/features/catalog/NotFoundScreen';
 import { useLibrary } from '@/features/catalog/useLibrary';
 import { useLearned } from '@/features/listening/useListening';
 import { Picture } from '@/features/media/Picture';
 import { Chip } from '@/features/player/Chip';
-import { duaTrack } from '@/features/player/engine/track';
 import { NowPlayingBar } from '@/features/player/NowPlayingBar';
 import { PlayButton } from '@/features/player/PlayButton';
 import { ProblemBanner } from '@/features/player/ProblemBanner';
 import { useControls, usePlayback } from '@/features/player/usePlayback';
 import { useChild } from '@/features/profiles/useChild';
 import { AwakeWhileSounding } from '@/features/read-along/AwakeWhileSounding';
+import { recitalOf } from '@/features/read-along/recital';
 import { layout, SHORT_HEIGHT, space } from '@/theme/scale';
 import { DuaText } from './DuaText';
-import { recitalOf } from './recital';
 
 function DuaView({ dua }: { dua: Dua }) {
-  const { player, progress } = useApp();
+  const { learning, player } = useApp();
   const child = useChild();
   const { play } = useControls();
   const refusal = useRefusal()(dua, dua.audioPath);
-  const isLearned = dua.id in useLearned(child.id);
+  const hasStar = isLearned(useLearned(child.id), dua.id);
   const { mode, phrase, isChildsTurn } = usePlayback(useShallow((now) => recitalOf(dua, now)));
   const phase = usePlayback((playback) => playback.phase);
   const isUnderWay = mode !== null && phase !== 'ended';
@@ -58,7 +59,7 @@ function DuaView({ dua }: { dua: Dua }) {
               icon={refusal ? refusalMarks[refusal].icon : 'play'}
               ground="action"
               size={size}
-              onPress={() => play([duaTrack(dua)])}
+              onPress={() => play(duaPlaylist(dua))}
             />
           )}
         </View>
@@ -71,18 +72,20 @@ function DuaView({ dua }: { dua: Dua }) {
               icon={isChildsTurn ? 'happy' : 'chatbubbles-outline'}
               text={isChildsTurn ? 'Your turn' : 'Say it with me'}
               state={isPractising ? 'set' : 'off'}
-              onPress={() => (isPractising ? player.stop() : play([duaTrack(dua, 'practice')]))}
+              onPress={() =>
+                isPractising ? player.leaveStep() : play(duaPlaylist(dua, 'practice'))
+              }
             />
           </View>
           <View style={layout.fill}>
             <Chip
               role="switch"
               aria-label="Learned"
-              aria-checked={isLearned}
-              icon={isLearned ? 'star' : 'star-outline'}
+              aria-checked={hasStar}
+              icon={hasStar ? 'star' : 'star-outline'}
               text="Learned"
-              state={isLearned ? 'done' : 'off'}
-              onPress={() => progress.setLearned(child.id, dua.id, !isLearned)}
+              state={hasStar ? 'done' : 'off'}
+              onPress={() => learning.mark(child.id, dua.id, !hasStar)}
             />
           </View>
         </View>

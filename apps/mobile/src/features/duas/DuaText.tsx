@@ -1,12 +1,13 @@
 import type { Dua } from '@fanoos/catalog';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Divider } from '@/components/Card';
 import { Type } from '@/components/Type';
 import { useFollowScroll } from '@/components/useFollowScroll';
 import { Picture } from '@/features/media/Picture';
+import { DuaPhrase } from '@/features/read-along/DuaPhrase';
 import { dotted } from '@/lib/wording';
-import { night } from '@/theme/palettes';
 import { layout, radius, space } from '@/theme/scale';
+import { themedStyles } from '@/theme/styles';
 
 interface DuaTextProps {
   dua: Dua;
@@ -16,6 +17,7 @@ interface DuaTextProps {
 
 /** Each phrase has its transliteration beneath it, so both are in sight however long the du'a. */
 export function DuaText({ dua, litPhrase, hasPicture }: DuaTextProps) {
+  const styles = useStyles();
   const { scrollProps, placeRow } = useFollowScroll(litPhrase);
   return (
     <ScrollView
@@ -27,31 +29,14 @@ export function DuaText({ dua, litPhrase, hasPicture }: DuaTextProps) {
     >
       {hasPicture && <Picture path={dua.picturePath} style={styles.picture} />}
       <View style={[styles.paper, styles.head]} />
-      {dua.phrases.map(({ arabic, transliteration, count, startMs }, index) => (
-        <View
-          key={startMs}
-          aria-current={index === litPhrase}
+      {dua.phrases.map((phrase, index) => (
+        <DuaPhrase
+          key={phrase.startMs}
+          phrase={phrase}
+          isLit={index === litPhrase}
           onLayout={(event) => placeRow(index, event.nativeEvent.layout)}
-          style={[styles.paper, styles.phrase]}
-        >
-          <Type
-            accessibilityLanguage="ar"
-            variant="arabic"
-            tone={index === litPhrase ? 'action' : 'text'}
-            centred
-            style={styles.arabic}
-          >
-            {arabic}
-          </Type>
-          <Type variant="lead" tone={index === litPhrase ? 'action' : 'quiet'} centred>
-            {transliteration}
-          </Type>
-          {count && (
-            <Type variant="label" tone="done" centred>
-              {count} times
-            </Type>
-          )}
-        </View>
+          style={styles.paper}
+        />
       ))}
       <View style={[styles.paper, styles.foot]}>
         {dua.count && (
@@ -69,20 +54,18 @@ export function DuaText({ dua, litPhrase, hasPicture }: DuaTextProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   picture: { aspectRatio: 2.1, borderRadius: radius.card, marginBottom: space.md },
-  paper: { backgroundColor: night.card, paddingHorizontal: space.lg },
+  paper: { backgroundColor: palette.card, paddingHorizontal: space.lg },
   head: {
     height: radius.card,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
-  phrase: { paddingBottom: space.md },
-  arabic: { writingDirection: 'rtl' },
   foot: {
     gap: space.md,
     paddingBottom: space.lg,
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
-});
+}));

@@ -1,15 +1,18 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
+import { BackToSleep } from '@/features/bedtime/BackToSleep';
 import { WhenLibraryLoaded } from '@/features/catalog/WhenLibraryLoaded';
+import { useIsStillNight } from '@/features/listening/useNight';
 import { NowPlayingBar } from '@/features/player/NowPlayingBar';
-import { night } from '@/theme/palettes';
+import { dim, night, PaletteContext } from '@/theme/palettes';
 import { layout, target } from '@/theme/scale';
+import { themedStyles } from '@/theme/styles';
 import { Greeting } from './Greeting';
 
 const tabs = [
@@ -19,6 +22,7 @@ const tabs = [
 ] as const;
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
   return (
     <>
       <NowPlayingBar isAboveTabs />
@@ -51,6 +55,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 /** The tabs share one sky, so a tab that isn't shown can't hide behind an opaque one. */
 function TabScene({ name, children }: { name: string; children: ReactNode }) {
+  const styles = useStyles();
   const isShown = useNavigationState((state) => state.routes[state.index]?.name === name);
   return (
     <View style={isShown ? layout.fill : styles.hidden}>
@@ -60,26 +65,35 @@ function TabScene({ name, children }: { name: string; children: ReactNode }) {
 }
 
 export function HomeTabs() {
+  const styles = useStyles();
+  const isStillNight = useIsStillNight();
   return (
-    <Screen bleeds={['bottom']}>
-      <Greeting />
-      <Tabs
-        tabBar={(props) => <TabBar {...props} />}
-        screenLayout={({ children, route }) => <TabScene name={route.name}>{children}</TabScene>}
-        screenOptions={{ headerShown: false, sceneStyle: styles.scene }}
-      >
-        {tabs.map(({ name }) => (
-          <Tabs.Screen key={name} name={name} />
-        ))}
-      </Tabs>
-    </Screen>
+    <PaletteContext value={isStillNight ? dim : night}>
+      <Screen bleeds={isStillNight ? [] : ['bottom']}>
+        <Greeting isStillNight={isStillNight} />
+        {isStillNight && <BackToSleep />}
+        <View style={isStillNight ? styles.hidden : layout.fill}>
+          <Tabs
+            tabBar={(props) => <TabBar {...props} />}
+            screenLayout={({ children, route }) => (
+              <TabScene name={route.name}>{children}</TabScene>
+            )}
+            screenOptions={{ headerShown: false, sceneStyle: styles.scene }}
+          >
+            {tabs.map(({ name }) => (
+              <Tabs.Screen key={name} name={name} />
+            ))}
+          </Tabs>
+        </View>
+      </Screen>
+    </PaletteContext>
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { backgroundColor: night.ground, borderTopWidth: 1, borderTopColor: night.line },
+const useStyles = themedStyles((palette) => ({
+  bar: { backgroundColor: palette.ground, borderTopWidth: 1, borderTopColor: palette.line },
   tabs: { flexDirection: 'row' },
   tab: { flex: 1, minHeight: target.large },
   scene: { backgroundColor: 'transparent' },
   hidden: { display: 'none' },
-});
+}));

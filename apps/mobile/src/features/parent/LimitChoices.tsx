@@ -1,8 +1,8 @@
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Type } from '@/components/Type';
-import { useApp } from '@/core/app-context';
-import type { Profile } from '@/features/profiles/profile';
+import { useApp, useNow } from '@/core/app-context';
+import type { Profile } from '@/domain/family/profile';
 import { useChildren } from '@/features/profiles/useChild';
 import { useHandOver } from '@/features/profiles/useHandOver';
 import { isolated } from '@/lib/wording';
@@ -10,7 +10,8 @@ import { editChild } from './ChildrenSection';
 
 /** The ways on from Limit Reached. */
 export function LimitChoices({ child }: { child: Profile }) {
-  const { meter } = useApp();
+  const { bedtime, limit } = useApp();
+  const bedtimeMinutes = useNow(() => bedtime.minutesToGrant(child));
   const siblings = useChildren().filter(({ id }) => id !== child.id);
   const handOver = useHandOver();
   return (
@@ -19,10 +20,21 @@ export function LimitChoices({ child }: { child: Profile }) {
       <Button
         label="Ten more minutes today"
         onPress={() => {
-          meter.giveMoreToday(child);
+          limit.giveMoreToday(child);
           handOver(child.id);
         }}
       />
+      {bedtimeMinutes !== null && (
+        <Button
+          kind="raised"
+          size="small"
+          label={`Play bedtime once · adds ${bedtimeMinutes} min`}
+          onPress={() => {
+            bedtime.grant(child);
+            handOver(child.id, 'player');
+          }}
+        />
+      )}
       <Button
         kind="raised"
         size="small"

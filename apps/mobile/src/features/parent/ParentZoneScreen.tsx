@@ -1,26 +1,28 @@
-import { type Href, router } from 'expo-router';
+import { type Href, router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Divider, RowCard, Section } from '@/components/Card';
 import { useGoBack } from '@/components/navigation';
 import { Page } from '@/components/Page';
 import { Row } from '@/components/Row';
-import { useApp } from '@/core/app-context';
+import { useApp, useStore } from '@/core/app-context';
 import { useStorageUsed } from '@/features/downloads/useDownloads';
-import { planNames } from '@/features/premium/plan-words';
+import { summaryText } from '@/features/premium/plan-words';
+import { useAccount } from '@/features/premium/useAccount';
+import { useChildren } from '@/features/profiles/useChild';
 import { useReportView } from '@/features/report/useReportView';
 import { WeekCard } from '@/features/report/WeekCard';
+import { BedtimeSection } from '@/features/routine/BedtimeSection';
 import { sizeText } from '@/lib/wording';
 import { space } from '@/theme/scale';
 import { ChildrenSection } from './ChildrenSection';
 import { LimitChoices } from './LimitChoices';
+import { StorageNotices } from './StorageNotices';
 
 const opens = (href: Href) => () => router.navigate(href);
 
-function ThisWeek() {
-  const view = useReportView();
+function ThisWeek({ childId }: { childId?: string }) {
+  const view = useReportView({ child: childId });
   if (!view) return null;
   const params = { child: view.child.id, week: view.week };
   return (
@@ -37,13 +39,18 @@ function ThisWeek() {
   );
 }
 
+/** The child whose limit brought the parent here: the one tapped in the picker, or the listener. */
+function useRestingChild() {
+  const { limit, profiles } = useApp();
+  const listener = useStore(profiles.active);
+  const { resting = listener?.id } = useLocalSearchParams<{ resting?: string }>();
+  const reached = useStore(limit.reached);
+  return useChildren().find(({ id }) => id === resting && reached.includes(id));
+}
+
 export function ParentZoneScreen() {
-  const app = useApp();
-  const listener = useStore(app.profiles.active);
-  const isAtLimit = useStore(app.stage) === 'goodnight';
-  const { failing } = useStore(app.storageHealth);
-  const { plan } = useStore(app.premium.entitlement);
-  const hasPremium = useStore(app.hasPremium);
+  const account = useAccount();
+  const restingChild = useRestingChild();
   const usedBytes = useStorageUsed();
   const leave = useGoBack();
   return (
@@ -54,16 +61,21 @@ export function ParentZoneScreen() {
         <Button size="small" label="Done" onPress={leave} style={{ paddingHorizontal: space.xl }} />
       }
     >
-      {failing && (
-        <Banner
-          icon="alert-circle"
-          tone="danger"
-          message="Fanoos can’t save on this device just now. Check that it has free space."
-        />
-      )}
-      {isAtLimit && listener && <LimitChoices child={listener} />}
-      <ThisWeek />
+      <StorageNotices />
+      {restingChild && <LimitChoices child={restingChild} />}
+      <ThisWeek childId={restingChild?.id} />
       <ChildrenSection />
+      <BedtimeSection />
+      <Section title="Stories">
+        <RowCard>
+          <Row
+            icon="library-outline"
+            title="Library"
+            detail="Hear, read or hide any story"
+            onPress={opens('/parent/library')}
+          />
+        </RowCard>
+      </Section>
       <Section title="This device">
         <RowCard>
           <Row
@@ -77,7 +89,7 @@ export function ParentZoneScreen() {
             icon="star-outline"
             title="Subscription"
             detail="Buy, restore or cancel"
-            value={hasPremium || plan === 'none' ? planNames[plan] : 'Not active'}
+            value={summaryText(account)}
             onPress={opens('/parent/subscription')}
           />
           <Row

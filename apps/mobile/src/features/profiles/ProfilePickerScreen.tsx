@@ -1,24 +1,30 @@
 import { router } from 'expo-router';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
 import { TILE_GAP, useGrid } from '@/components/Shelf';
 import { TopBar } from '@/components/TopBar';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
-import { useApp } from '@/core/app-context';
-import { night } from '@/theme/palettes';
+import { useApp, useStore } from '@/core/app-context';
+import { MAX_PROFILES } from '@/domain/family/profile';
 import { layout, maxWidth, radius, space } from '@/theme/scale';
+import { themedStyles } from '@/theme/styles';
 import { Avatar } from './Avatar';
 import { ParentZoneButton } from './ParentZoneButton';
-import { MAX_PROFILES } from './profile';
+import { RestingSheet } from './RestingSheet';
 import { useChildren } from './useChild';
 import { useHandOver } from './useHandOver';
 
 export function ProfilePickerScreen() {
+  const styles = useStyles();
   const children = useChildren();
   const { activeProfileId, pinToSwitch } = useStore(useApp().profiles.family);
+  const resting = useStore(useApp().limit.reached);
+  const [tappedId, setTappedId] = useState<string>();
+  const tapped = children.find(({ id }) => id === tappedId && resting.includes(id));
   const handOver = useHandOver();
   const { tileWidth } = useGrid(children.length > 3 ? 104 : 136, maxWidth.form);
   const size = Math.min(132, tileWidth - space.xl);
@@ -26,6 +32,7 @@ export function ProfilePickerScreen() {
   const tile = [styles.tile, { width: tileWidth }];
 
   const pick = (id: string) => {
+    if (resting.includes(id)) return setTappedId(id);
     const needsPin = pinToSwitch && children.length > 1 && id !== activeProfileId;
     if (needsPin) router.navigate({ pathname: '/parent/switch/[id]', params: { id } });
     else handOver(id);
@@ -47,8 +54,22 @@ export function ProfilePickerScreen() {
         </View>
         <View style={styles.tiles}>
           {children.map(({ id, name, avatar }) => (
-            <Touch key={id} aria-label={name} onPress={() => pick(id)} style={[tile, styles.child]}>
-              <Avatar name={avatar} size={size} />
+            <Touch
+              key={id}
+              aria-label={resting.includes(id) ? `${name}, resting` : name}
+              onPress={() => pick(id)}
+              style={[tile, styles.child]}
+            >
+              <View style={layout.centre}>
+                <View style={resting.includes(id) && styles.faded}>
+                  <Avatar name={avatar} size={size} />
+                </View>
+                {resting.includes(id) && (
+                  <View style={styles.mark}>
+                    <Badge icon="moon" label="Resting" />
+                  </View>
+                )}
+              </View>
               <Type variant={nameVariant} centred numberOfLines={2} style={styles.name}>
                 {name}
               </Type>
@@ -70,11 +91,12 @@ export function ProfilePickerScreen() {
           )}
         </View>
       </ScrollView>
+      {tapped && <RestingSheet child={tapped} onClose={() => setTappedId(undefined)} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   content: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -90,7 +112,9 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     paddingVertical: space.lg,
   },
-  child: { backgroundColor: night.card, borderColor: night.card },
-  add: { borderColor: night.line, borderStyle: 'dashed' },
+  child: { backgroundColor: palette.card, borderColor: palette.card },
+  add: { borderColor: palette.line, borderStyle: 'dashed' },
+  faded: { opacity: 0.4 },
+  mark: { position: 'absolute', bottom: 0 },
   name: { alignSelf: 'stretch', paddingHorizontal: space.xs },
-});
+}));

@@ -1,6 +1,5 @@
-import { useStore } from 'zustand';
-import { useApp } from '@/core/app-context';
-import { layerOf, type Profile } from './profile';
+import { useApp, useStore } from '@/core/app-context';
+import { layerOf, type Profile } from '@/domain/family/profile';
 
 /** For a child's screens, whose routes exist only while a child is chosen. */
 export function useChild(): Profile {
@@ -13,4 +12,4 @@ export const useLayer = () => layerOf(useChild());
 
 export const useChildren = () => useStore(useApp().profiles.all);
 
-export const usePreferences = () => useStore(useApp().profiles.preferences(useChild().id));
+export const usePreferences = () => useStore(useApp().profiles.activePreferences);

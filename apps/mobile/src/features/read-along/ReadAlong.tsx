@@ -1,12 +1,11 @@
 import type { Segment } from '@fanoos/catalog';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
-import { useStore } from 'zustand';
 import { StateView } from '@/components/StateView';
 import { useFollowScroll } from '@/components/useFollowScroll';
-import { useApp } from '@/core/app-context';
-import type { TextSize } from '@/features/profiles/preferences';
+import { useApp, useStore } from '@/core/app-context';
+import type { TextSize } from '@/domain/family/preferences';
 import { usePreferences } from '@/features/profiles/useChild';
-import { night } from '@/theme/palettes';
+import { usePalette } from '@/theme/palettes';
 import { layout } from '@/theme/scale';
 import { AwakeWhileSounding } from './AwakeWhileSounding';
 import { Sentence } from './Sentence';
@@ -53,10 +52,11 @@ export function ReadAlong({
   path,
   onPlayFrom,
 }: { path: string } & Pick<SentencesProps, 'onPlayFrom'>) {
+  const palette = usePalette();
   const transcript = useTranscript(path);
   if (transcript === 'loading') {
     return (
-      <ActivityIndicator aria-label="Loading the words" color={night.quiet} style={layout.fill} />
+      <ActivityIndicator aria-label="Loading the words" color={palette.quiet} style={layout.fill} />
     );
   }
   if (transcript === 'missing') {

@@ -1,22 +1,20 @@
 import type { Soundscape } from '@fanoos/catalog';
 import { useApp } from '@/core/app-context';
-import { playableFirst } from '@/features/access/refusal';
-import { Tile } from '@/features/access/Tile';
+import { playableFirst } from '@/domain/access/refusal';
+import { soundscapePlaylist } from '@/domain/playlist/playlist';
+import { PLAYING, Tile } from '@/features/access/Tile';
 import { useRefusal } from '@/features/access/useAccess';
 import { useLibrary } from '@/features/catalog/useLibrary';
-import { soundscapeTrack } from '@/features/player/engine/track';
 import { useControls, useIsPlaying } from '@/features/player/usePlayback';
 
-const PLAYING = { icon: 'volume-high', label: 'Playing', tone: 'action' } as const;
-
 function SoundscapeTile({ soundscape, width }: { soundscape: Soundscape; width: number }) {
-  const { player } = useApp();
+  const { player, profiles } = useApp();
   const { play } = useControls();
-  const isPlaying = useIsPlaying(soundscape.loopPath);
+  const isPlaying = useIsPlaying('soundscape', soundscape.id);
 
   const toggle = () => {
     if (isPlaying) player.pause();
-    else if (play([soundscapeTrack(soundscape)])) player.prefer({ soundscapeId: soundscape.id });
+    else if (play(soundscapePlaylist(soundscape))) profiles.prefer({ soundscapeId: soundscape.id });
   };
 
   return (
@@ -32,9 +30,11 @@ function SoundscapeTile({ soundscape, width }: { soundscape: Soundscape; width: 
   );
 }
 
-export function SoundscapeTiles({ width }: { width: number }) {
+export function SoundscapeTiles({ width, hidesLocked }: { width: number; hidesLocked?: boolean }) {
   const refusalOf = useRefusal();
-  const { soundscapes } = useLibrary();
+  const soundscapes = useLibrary().soundscapes.filter(
+    (item) => !hidesLocked || refusalOf(item) !== 'premium',
+  );
   return playableFirst(soundscapes, (item) => refusalOf(item, item.loopPath)).map((soundscape) => (
     <SoundscapeTile key={soundscape.id} soundscape={soundscape} width={width} />
   ));
