@@ -3,7 +3,6 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { createAdmission } from '@/domain/access/admission';
 import type { Circumstances } from '@/domain/access/refusal';
 import { openCatalog } from '@/domain/catalog/catalog';
-import { buildLibrary, picturesOf } from '@/domain/catalog/library';
 import { createDownloads } from '@/domain/downloads/downloads';
 import { createProfiles } from '@/domain/family/profiles';
 import { createBookkeeper } from '@/domain/listening/bookkeeper';
@@ -13,6 +12,7 @@ import { createDailyLimit } from '@/domain/listening/limit';
 import { createMeter } from '@/domain/listening/meter';
 import { createProgress } from '@/domain/listening/progress';
 import { openMedia } from '@/domain/media/media';
+import { createPictureRetries } from '@/domain/media/picture-retries';
 import { createSupply } from '@/domain/media/supply';
 import { createTranscriptLoader } from '@/domain/media/transcripts';
 import { createGate } from '@/domain/pin/gate';
@@ -28,6 +28,7 @@ import { openRecords } from '@/storage/records';
 import { createBedtime } from './bedtime';
 import { finishInterruptedErasure } from './erase';
 import { createFinding } from './finding';
+import { startKeeping } from './keeping';
 import { watchListener } from './listener';
 import { createScreens } from './screens';
 
@@ -54,12 +55,7 @@ export async function openApp(services: Services) {
   const premium = createPremium(services, records, now);
   const hasPremium = premium.isActive;
   const downloads = createDownloads(services, records, { catalog, media, premium: hasPremium });
-  const library = derive([catalog.cached, downloads.all], () =>
-    buildLibrary(
-      catalog.cached.getState()?.manifest,
-      downloads.all.getState().filter(({ state }) => state === 'done'),
-    ),
-  );
+  const { library } = downloads;
   for (const { id } of profiles.all.getState()) {
     progress.recover(id);
     void history.recover(id);
@@ -83,6 +79,7 @@ export async function openApp(services: Services) {
   });
 
   const preview = createPreview(services, { circumstances, gate, media, player });
+  const pictureRetries = createPictureRetries(clock, catalog);
   const learning = createLearning(services, records);
   const finding = createFinding(records, {
     circumstances,
@@ -139,7 +136,7 @@ export async function openApp(services: Services) {
       player.dropStaleTimer();
       bedtime.onForeground();
       void gate.onForeground();
-      void media.rescan();
+      void media.onForeground();
       catchUp();
     }),
     lifecycle.onBackground(() => {
@@ -149,18 +146,10 @@ export async function openApp(services: Services) {
     now.subscribe(player.dropExpired),
     network.onChange(catchUp),
     purchases.onChange(() => void premium.recheck()),
-    // Files that a new release has replaced would otherwise stay cached for good.
-    catalog.cached.subscribe(() =>
-      media.prune('cache', () => [
-        ...picturesOf(library.getState()),
-        ...library.getState().soundscapes.map(({ loopPath }) => loopPath),
-        ...library.getState().duas.flatMap((dua) => [dua.audioPath, dua.practice.audioPath]),
-      ]),
-    ),
   ];
 
   catchUp();
-  downloads.resumeQueue();
+  startKeeping(downloads, player);
 
   return {
     bedtime,
@@ -176,8 +165,10 @@ export async function openApp(services: Services) {
     library,
     limit,
     loadTranscript: createTranscriptLoader(clock, media),
+    locale: services.locale,
     media,
     now,
+    pictureRetries,
     player,
     premium,
     preview,
@@ -193,6 +184,7 @@ export async function openApp(services: Services) {
     /** After this, nothing of this app writes to the device. */
     async close() {
       for (const stop of [...subscriptions, stopTicking, gate.stop, screens.stop]) stop();
+      pictureRetries.stop();
       player.close();
       preview.close();
       await Promise.all([catalog.close(), downloads.stop(), media.stop()]);

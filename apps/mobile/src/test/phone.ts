@@ -38,6 +38,7 @@ export class Phone {
   /** A promise keeps the store's sheet open. */
   confirmsPurchase = true;
   contact = {};
+  uses24Hours = false;
 
   constructor({ platform = 'android', time = '2027-01-06T12:00:00', chapterSec = 300 } = {}) {
     this.platform = platform;
@@ -104,7 +105,11 @@ export class Phone {
         onForeground: this.foreground.on,
         onBackground: this.background.on,
       },
-      network: switchedNetwork({ isConnected: () => true, onChange: () => () => {} }, switches),
+      locale: { uses24Hours: () => this.uses24Hours },
+      network: switchedNetwork(
+        { isConnected: () => true, isMetered: () => false, onChange: () => () => {} },
+        switches,
+      ),
       purchases: createStorePurchases(
         createTestStore(switches, {
           now: this.clock.now,
@@ -167,7 +172,7 @@ export class Phone {
   dua = (id) => duaPlaylist(this.manifest.duas.find((item) => item.id === id));
 
   async download({ steps } = this.story()) {
-    for (const { track } of steps) this.app.downloads.add(track.story, [track.chapter]);
+    this.app.downloads.add(steps.map(({ track }) => track.id));
     await this.settle();
   }
 

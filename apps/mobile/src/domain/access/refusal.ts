@@ -1,6 +1,6 @@
-import type { ChapterKind } from '@fanoos/catalog';
-import type { LibraryStory } from '@/domain/catalog/library';
-import { type HeldFiles, isOnDevice, type Source } from '@/domain/media/media';
+import { chaptersOf, type LibraryStory } from '@/domain/catalog/library';
+import type { HeldFiles } from '@/domain/media/file-index';
+import { isOnDevice, type Source } from '@/domain/media/media';
 
 export type Refusal = 'limit' | 'premium' | 'offline';
 
@@ -26,15 +26,12 @@ export function refusalOf(
   return isOnline || sources.some((source) => isOnDevice(held, source)) ? null : 'offline';
 }
 
-export const storyRefusal = (
-  circumstances: Circumstances,
-  story: LibraryStory,
-  kind: ChapterKind,
-) =>
+/** Null when any chapter of either kind plays. */
+export const storyRefusal = (circumstances: Circumstances, story: LibraryStory) =>
   refusalOf(
     circumstances,
     story,
-    ...story.chapters[kind].map(({ audioPath }) => ({ host: audioPath })),
+    ...chaptersOf(story).map(({ audioPath }) => ({ host: audioPath })),
   );
 
 export const NEEDS_INTERNET = 'Needs internet';

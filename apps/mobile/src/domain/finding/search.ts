@@ -9,7 +9,6 @@ import {
 } from '@/domain/access/refusal';
 import type { Library, LibraryStory } from '@/domain/catalog/library';
 import { plainWords, soundOf } from './spelling';
-import { fullestKind } from './viewpoint';
 
 export const MAX_QUERY_LENGTH = 80;
 const FILLERS = new Set(['a', 'about', 'and', 'for', 'of', 'stories', 'story', 'the']);
@@ -80,7 +79,7 @@ export function search(library: Library, typed: string): Findings {
 export function inChildsOrder(found: Findings, layer: AgeLayer, circumstances: Circumstances) {
   const refusalFor = (item: Item) =>
     isStory(item)
-      ? storyRefusal(circumstances, item, fullestKind(item))
+      ? storyRefusal(circumstances, item)
       : refusalOf(circumstances, item, { host: item.audioPath });
   const stories = ownLayerFirst(found.stories, layer, refusalFor);
   return playableFirst([...stories, ...found.duas], refusalFor);
