@@ -1,5 +1,5 @@
 import { sampleServer } from '@fanoos/api/src/test/sample-server';
-import { sampleContent } from '@fanoos/content/src/test/sample-content';
+import { publishableContent, sampleContent } from '@fanoos/content/src/test/sample-content';
 import { levelAt, sampleAudio, sampleStudio } from './test/sample-studio';
 
 const LABELS = '2.0\t4.0\tfirst\r\n5.0\t7.5\tsecond\r\n';
@@ -12,7 +12,10 @@ function recorded(track, labels = LABELS) {
 }
 
 test('a recording with its labels takes the voice’s place and is published', async () => {
-  const studio = recorded('stories/ship/recordings/micro');
+  const labels = Array.from({ length: 74 }, (_, at) => `${at + 2}\t${at + 2.9}`).join('\n');
+  const content = publishableContent().build();
+  content.write('stories/ship/recordings/micro.wav', sampleAudio(80_000, READER_LEVEL));
+  const studio = sampleStudio(content.write('stories/ship/recordings/micro.txt', labels));
   await studio.narrate();
 
   const server = await sampleServer(studio.content);
@@ -21,9 +24,11 @@ test('a recording with its labels takes the voice’s place and is published', a
   const transcript = await server.send(`/media/${chapter.transcriptPath}`);
 
   expect(levelAt(audio.body, 1000)).toBe(READER_LEVEL);
-  expect(JSON.parse(transcript.body.toString())).toEqual([
-    { startMs: 120, endMs: 2120, text: 'The ship came to rest.', arabic: null },
-    { startMs: 3120, endMs: 5620, text: 'All was still.', arabic: null },
+  const segments = JSON.parse(transcript.body.toString());
+  expect(segments).toHaveLength(74);
+  expect(segments.slice(1, 3)).toEqual([
+    { startMs: 1120, endMs: 2020, text: 'The ship came to rest.', arabic: null },
+    { startMs: 2120, endMs: 3020, text: 'All was still.', arabic: null },
   ]);
   expect(studio.voice.symbols).not.toHaveBeenCalled();
   expect(studio.voice.speak).not.toHaveBeenCalled();
