@@ -1,3 +1,4 @@
+import { withFirstMentions } from './first-mentions';
 import { piecesOf } from './pieces';
 import { indexAt } from './timing';
 
@@ -26,4 +27,16 @@ test('the mark stays on a sentence through the pause after it', () => {
     { startMs: 2000, endMs: 3000 },
   ];
   expect([0, 100, 1500, 2000, 9000].map((ms) => indexAt(spans, ms))).toEqual([-1, 0, 0, 1, 1]);
+});
+
+test('a term’s Arabic shows at its first mention only', () => {
+  const nuh = { text: 'Nuh', arabic: 'نُوح' };
+  const chapter = [
+    { words: [nuh, { ...nuh, text: 'Nuh.' }] },
+    { text: 'Nuh, Musa.', arabic: 'نُوح، مُوسَى' },
+  ];
+  expect(withFirstMentions(chapter).map(shown)).toEqual([
+    ['Nuh', 'نُوح', 'Nuh.'],
+    ['Nuh,', 'Musa.', 'مُوسَى'],
+  ]);
 });

@@ -1,6 +1,7 @@
 import type { Segment } from '@fanoos/catalog';
 import { startTransition, useEffect, useState } from 'react';
 import { useApp } from '@/core/app-context';
+import { withFirstMentions } from './first-mentions';
 
 type Transcript = Segment[] | 'loading' | 'missing';
 
@@ -11,7 +12,10 @@ export function useTranscript(path: string): Transcript {
 
   useEffect(() => {
     let cancel: (() => void) | undefined;
-    const show = (transcript: Transcript) => startTransition(() => setLoaded({ path, transcript }));
+    const show = (found: Segment[] | 'missing') => {
+      const transcript = found === 'missing' ? found : withFirstMentions(found);
+      startTransition(() => setLoaded({ path, transcript }));
+    };
     const load = () => {
       if (player.state.getState().phase !== 'loading') cancel ??= loadTranscript(path, show);
     };
