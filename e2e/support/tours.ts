@@ -60,7 +60,7 @@ export const tours: Record<
     await app.choose('15 min');
     await app.tap(/^Sounds/);
     await app.choose('Rain');
-    await see('sound-layer');
+    await see('ambience');
     await app.tap('Close');
     await see('player');
     await app.tap('Chapters');
@@ -87,7 +87,7 @@ export const tours: Record<
     await app.role('switch', 'Say it with me').click();
     await app.expectSound();
     await see('dua');
-    await app.tap('Back', 'My last words tonight');
+    await app.tap('Back', 'In Allah’s care');
     await see('dua-longest');
   },
 
