@@ -1,6 +1,8 @@
 title: Thank You for waking me
 order: 22
 free: false
+# The voice says āfānī (harmed me) for ‘āfānī (kept me well), so this waits for a person's recording.
+draft: true
 occasion: waking
 when: On waking
 arabic: الْحَمْدُ لِلَّهِ الَّذِي عَافَانِي فِي جَسَدِي وَرَدَّ عَلَيَّ رُوحِي وَأَذِنَ لِي بِذِكْرِهِ
