@@ -1,14 +1,21 @@
 export * from './built';
 export { checkContent } from './check/content';
 export type { CollectionSource } from './collection';
-export { ContentError, describeProblem, failOn, type Problem } from './content-error';
+export { ContentError, describeProblem, failOn, type Problem, readEach } from './content-error';
 export { creditsOf } from './credits';
 export { type DuaSource, type Phrase, readDua } from './dua';
 export { readText, sha256 } from './files';
 export { type Glossary, type GlossaryEntry, parseGlossary, readGlossary } from './glossary';
 export type { ItemFolder } from './item-folder';
 export type { Label } from './labels';
-export { type Library, listFolders, readLibrary, type Shelf } from './library';
+export {
+  type Library,
+  type Listing,
+  listFolders,
+  listItems,
+  readLibrary,
+  type Shelf,
+} from './library';
 export * from './narration';
 export { findPicture, type PictureName, readPicture } from './picture';
 export type { Recording } from './recording';

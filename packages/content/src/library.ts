@@ -46,8 +46,7 @@ export function readSources(contentDir: string, wanted: Standing[], problems: Pr
     listings.filter(({ standing }) => wanted.includes(standing)).map(({ folder }) => folder);
 
   const glossary = readGlossary(contentDir);
-  const stories = listingsIn(listFolders(contentDir, 'stories'), STORY_FILE_NAME);
-  const duas = listingsIn(listFolders(contentDir, 'duas'), DUA_FILE_NAME);
+  const { stories, duas } = listItems(contentDir);
   const known = { stories: stories.map(({ id }) => id), duas: duas.map(({ id }) => id) };
   const tellings = readAll(chosen(stories), (folder) => readStory(folder, glossary, known));
   return {
@@ -59,6 +58,13 @@ export function readSources(contentDir: string, wanted: Standing[], problems: Pr
       readCollection(folder, known.stories),
     ),
     listings: [...stories, ...duas],
+  };
+}
+
+export function listItems(contentDir: string): Record<'stories' | 'duas', Listing[]> {
+  return {
+    stories: listingsIn(listFolders(contentDir, 'stories'), STORY_FILE_NAME),
+    duas: listingsIn(listFolders(contentDir, 'duas'), DUA_FILE_NAME),
   };
 }
 

@@ -35,10 +35,19 @@ test('a du’a takes a recording with a label for each phrase', () => {
   expect(readLibrary(content.dir).duas[0].recording.audioFile).toMatch(/Dua\.MP3$/);
 });
 
+test('a chapter needs no labels, but a du’a does', () => {
+  const content = sampleContent().write(`${FOLDER}/micro.wav`, 'take one');
+  expect(chaptersOf(content).map(timesOf)).toEqual([undefined, undefined, []]);
+
+  content.write('duas/rain/recordings/dua.wav', 'take one');
+  expect(() => chaptersOf(content)).toThrow('dua.txt: dua.wav needs its labels exported');
+});
+
 test('the fingerprint follows the audio and the times, not the labels’ text', () => {
   const fingerprintOf = (content) => chaptersOf(content)[2].fingerprint;
   const takes = [
     sampleContent(),
+    sampleContent().write(`${FOLDER}/micro.wav`, 'take one'),
     recorded(),
     recorded().write(`${FOLDER}/micro.wav`, 'take two'),
     recorded(LABELS.replace('2.5', '2.6')),
@@ -59,7 +68,7 @@ test.each([
 
 test.each([
   ['full-3.wav', 'full-3.wav: a recording is named after its track: full-1, full-2, micro'],
-  ['full-1.wav', 'full-1.txt: full-1.wav needs its labels exported to this file'],
+  ['micro.txt', 'micro.txt:1: each sentence needs one label: 2 wanted, 0 found'],
   ['full-1.txt', 'full-1.txt: these labels have no audio beside them'],
   ['micro.flac', 'micro.wav: micro.flac records this track too'],
 ])('a stray %s is never passed over in silence', (name, complaint) => {

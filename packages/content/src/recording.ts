@@ -9,14 +9,14 @@ export interface Recording {
   audioFile: string;
   audioHash: string;
   labelFile: string;
-  /** One for each sentence of the chapter, or each phrase of the du'a, in order. */
+  /** One for each sentence of the chapter, or each phrase of the du'a. A chapter may have none. */
   labels: Label[];
 }
 
 // What file browsers and Audacity leave beside the exported files.
 const CLUTTER = /^\.|^thumbs\.db$|^desktop\.ini$|\.aup3(?:-\w+)?$/i;
 
-/** The recordings in an item's folder, by track. `parts` is how many labels each track needs. */
+/** The recordings in an item's folder, by track. `parts` is how many labels each track takes. */
 export function readRecordings(
   itemFolder: string,
   parts: ReadonlyMap<string, number>,
@@ -35,7 +35,9 @@ export function readRecordings(
   const recordings = readEach(recorded, problems, ([track, partCount]) => {
     const trackFiles = files.filter((file) => trackOf(file) === track);
     const recording = readRecording(trackFiles, join(folder, `${track}.txt`));
-    checkLabelCount(recording, partCount, partName);
+    // Narration can find English sentences by itself, but not Arabic phrases.
+    if (existsSync(recording.labelFile)) checkLabelCount(recording, partCount, partName);
+    else if (partName === 'phrase') throw lacksLabels(recording);
     return [track, recording] as const;
   });
   failOn(problems);
@@ -56,9 +58,13 @@ function readRecording(files: string[], expectedLabelFile: string): Recording {
     const message = `${basename(audioFile)} records this track too; keep only one`;
     throw new ContentError({ file: rival, message });
   }
-  const text = readText(labelFile, `${basename(audioFile)} needs its labels exported to this file`);
-  const labels = parseLabels(text, labelFile);
+  const labels = existsSync(labelFile) ? parseLabels(readText(labelFile), labelFile) : [];
   return { audioFile, audioHash: sha256(readBytes(audioFile)), labelFile, labels };
+}
+
+function lacksLabels({ audioFile, labelFile }: Recording): ContentError {
+  const message = `${basename(audioFile)} needs its labels exported to this file`;
+  return new ContentError({ file: labelFile, message });
 }
 
 function checkLabelCount({ labels, labelFile }: Recording, wanted: number, partName: string): void {

@@ -7,10 +7,11 @@ import {
   sentencesOf,
   wordsOf,
 } from '@fanoos/content';
+import { alignedRecording } from './aligned-recording';
 import { LEAD_IN_MS, STORY_DELIVERY, STORY_SPEAKER } from './delivery';
 import { fitPauses } from './pacing';
 import { pronounce } from './pronunciation';
-import { loadRecording } from './recorded';
+import { labelledRecording } from './recorded';
 import { arrange, lengthMs, shifted } from './samples';
 import { sentenceClip } from './sentence-clip';
 import { checkSpeakable } from './speakable';
@@ -19,10 +20,16 @@ import { zip } from './zip';
 
 /** A chapter's sound and transcript: from its recording if it has one, or else from the voice. */
 export async function chapterTrack(story: StorySource, chapter: ChapterSource, studio: Studio) {
-  if (!chapter.recording) return spokenChapter(story, chapter, studio);
-  const { spans, ...track } = await loadRecording(chapter.recording, studio.encoder);
-  // Labels time whole sentences, and word times are never guessed.
-  return { ...track, segments: zip(sentencesOf(chapter), spans, toSegment) };
+  const { recording } = chapter;
+  if (!recording) return spokenChapter(story, chapter, studio);
+  const sentences = sentencesOf(chapter);
+  if (recording.labels.length > 0) {
+    const { spans, ...track } = await labelledRecording(recording, studio.encoder);
+    // Labels time whole sentences, and word times are never guessed.
+    return { ...track, segments: zip(sentences, spans, toSegment) };
+  }
+  const { times, ...track } = await alignedRecording(recording.audioFile, story, chapter, studio);
+  return { ...track, segments: zip(sentences, times, toSegmentWithWords) };
 }
 
 async function spokenChapter(story: StorySource, chapter: ChapterSource, studio: Studio) {
@@ -56,15 +63,20 @@ async function spokenChapter(story: StorySource, chapter: ChapterSource, studio:
   );
   const parts = zip(clips, pauses, ({ samples }, pauseMs) => ({ samples, pauseMs }));
   const { samples, spans } = arrange(parts, LEAD_IN_MS);
-  const segments = zip(clips, spans, (clip, span) => ({
-    ...toSegment(clip.sentence, span),
-    words: zip(clip.sentence.words, clip.words, ({ text, term }, time) => ({
-      text,
-      ...shifted(time, span.startMs),
-      arabic: term?.entry.arabic,
-    })),
-  }));
+  const segments = zip(clips, spans, (clip, span) => {
+    const words = clip.words.map((time) => shifted(time, span.startMs));
+    return toSegmentWithWords(clip.sentence, { span, words });
+  });
   return { samples, segments, speaker: { voice: STORY_SPEAKER } };
+}
+
+function toSegmentWithWords(sentence: Sentence, times: { span: Span; words: Span[] }): Segment {
+  const words = zip(sentence.words, times.words, ({ text, term }, time) => ({
+    text,
+    ...time,
+    arabic: term?.entry.arabic,
+  }));
+  return { ...toSegment(sentence, times.span), words };
 }
 
 function toSegment({ text, words }: Sentence, span: Span): Segment {

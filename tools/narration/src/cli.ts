@@ -1,8 +1,10 @@
 import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
+import { describeProblem } from '@fanoos/content';
 import { cachedVoice } from './cached-voice';
 import { ffmpegEncoder } from './ffmpeg-encoder';
+import { modelsOnDemand } from './models';
 import { narrate } from './narrate';
 import type { Progress } from './studio';
 
@@ -14,6 +16,7 @@ const CLEAR_LINE = process.stdout.isTTY ? '\r\x1b[K' : '';
 const progress: Progress = {
   working: (message) => CLEAR_LINE && process.stdout.write(CLEAR_LINE + message),
   done: (message) => console.log(CLEAR_LINE + message),
+  warn: (problem) => console.warn(`${CLEAR_LINE}Warning: ${describeProblem(problem)}`),
 };
 
 function pathTo(relative: string): string {
@@ -33,21 +36,18 @@ async function main(): Promise<void> {
   if (!/^[1-9]\d*$/.test(values.workers)) throw new Error('--workers takes a whole number from 1');
 
   const encoder = await ffmpegEncoder();
-  const { kokoroVoice } = await import('./kokoro-voice').catch((error) => {
-    if (error.code !== 'ERR_MODULE_NOT_FOUND') throw error;
-    throw new Error('The voice is not installed. Run `npm ci --prefix tools/narration`.');
+  const modelDir = pathTo('../.cache/models');
+  const pool = { workerFile: pathTo('kokoro-worker.ts'), workers: Number(values.workers) };
+  const { listener, ...models } = modelsOnDemand({
+    voice: async () => (await import('./kokoro-voice')).kokoroVoice({ modelDir, ...pool }),
+    listener: async () => (await import('./wav2vec2-listener')).wav2vec2Listener(modelDir),
   });
-  const kokoro = kokoroVoice({
-    modelDir: pathTo('../.cache/models'),
-    workerFile: pathTo('kokoro-worker.ts'),
-    workers: Number(values.workers),
-  });
-  const voice = cachedVoice(kokoro, pathTo('../.cache/speech'));
-  const contentDir = pathTo('../../../content');
+  const voice = cachedVoice(models.voice, pathTo('../.cache/speech'));
+  const studio = { contentDir: pathTo('../../../content'), voice, listener, encoder, progress };
   try {
-    await narrate(positionals, { contentDir, voice, encoder, progress, force: values.force });
+    await narrate(positionals, { ...studio, force: values.force });
   } finally {
-    await kokoro.close();
+    await models.close();
   }
 }
 

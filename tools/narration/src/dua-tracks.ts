@@ -1,6 +1,6 @@
 import { type DuaSource, type Phrase, readText } from '@fanoos/content';
 import { DUA_DELIVERY, LEAD_IN_MS, TAIL_MS } from './delivery';
-import { loadRecording } from './recorded';
+import { labelledRecording } from './recorded';
 import { arrange, excerpt, lengthMs } from './samples';
 import { checkSpeakable } from './speakable';
 import type { Studio } from './studio';
@@ -13,7 +13,7 @@ const REPEAT = { startMs: 1500, slowness: 1.5 };
 /** The du'a said through, and again with room after each phrase for a child to repeat it. */
 export async function duaTracks(source: DuaSource, studio: Studio) {
   const { speaker, ...dua } = source.recording
-    ? await loadRecording(source.recording, studio.encoder)
+    ? await labelledRecording(source.recording, studio.encoder)
     : await spokenDua(source, studio);
   const turns = dua.spans.map((span) => {
     const samples = excerpt(dua.samples, span);

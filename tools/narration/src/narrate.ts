@@ -1,12 +1,12 @@
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import {
   type ChapterSource,
+  ContentError,
   type DuaNarration,
   type DuaSource,
-  listFolders,
-  readDua,
-  readGlossary,
-  readStory,
+  describeProblem,
+  failOn,
+  type Problem,
   readText,
   type StoryNarration,
   type StorySource,
@@ -15,6 +15,7 @@ import {
 } from '@fanoos/content';
 import { writeAtomically } from './atomic-file';
 import { chapterTrack } from './chapter-track';
+import { chosenItems } from './chosen-items';
 import { STORY_DELIVERY } from './delivery';
 import { duaTracks } from './dua-tracks';
 import { countWords } from './pacing';
@@ -27,22 +28,35 @@ const RECORD = 'narration.json';
 
 type ChapterTrack = Awaited<ReturnType<typeof chapterTrack>>;
 
-/** Builds the speech of the stories and du'as named, or of all when none is. */
+/**
+ * Builds the speech of the stories and du'as named, or of all when none is. A mistake costs only
+ * its own track, and in a draft that wasn't named it is only a warning.
+ */
 export async function narrate(ids: string[], studio: Studio): Promise<void> {
-  const { contentDir, progress } = studio;
-  const chosen = (shelf: 'stories' | 'duas') =>
-    listFolders(contentDir, shelf).filter((path) => !ids.length || ids.includes(basename(path)));
-  const glossary = readGlossary(contentDir);
-  const stories = chosen('stories').map((folder) => readStory(folder, glossary));
-  const duas = chosen('duas').map(readDua);
-  const unknown = ids.find((id) => ![...stories, ...duas].some((item) => item.id === id));
-  if (unknown) throw new Error(`"${unknown}" is not a folder in content/stories or content/duas`);
+  const { stories, duas } = chosenItems(ids, studio);
+  // Keyed by their wording, as every chapter that uses a faulty glossary entry finds the same fault.
+  const faults = new Map<string, Problem>();
+  const noteFaults = (item: StorySource | DuaSource) => (error: unknown) => {
+    if (!(error instanceof ContentError)) throw error;
+    for (const problem of error.problems) {
+      if (item.draft && !ids.length) studio.progress.warn(problem);
+      else faults.set(describeProblem(problem), problem);
+    }
+    return undefined;
+  };
 
-  const jobs = stories.flatMap((story) => chapterJobs(story, studio));
+  let built = 0;
+  const jobs = stories.flatMap((story) =>
+    chapterJobs(story, studio).map((job) => async () => {
+      const save = await job().catch(noteFaults(story));
+      if (save) built++;
+      return async () => save?.();
+    }),
+  );
   await runPipeline(jobs);
-  let built = jobs.length;
-  for (const dua of duas) built += await narrateDua(dua, studio);
-  progress.done(built ? `Tracks built: ${built}` : 'All speech is up to date');
+  for (const dua of duas) built += (await narrateDua(dua, studio).catch(noteFaults(dua))) ?? 0;
+  failOn([...faults.values()]);
+  studio.progress.done(built ? `Tracks built: ${built}` : 'All speech is up to date');
 }
 
 function chapterJobs(story: StorySource, studio: Studio): Job[] {

@@ -1,14 +1,16 @@
 import { basename } from 'node:path';
+import type { Span } from '@fanoos/catalog';
 import { ContentError, type Recording } from '@fanoos/content';
 import { LEAD_IN_MS, TAIL_MS } from './delivery';
 import type { Encoder } from './encoder';
 import { arrange, excerpt, lengthMs, shifted } from './samples';
 
-/** Kept after the last label, for the room to fall quiet. */
+/** Kept after the last word, for the room to fall quiet. */
 const DECAY_MS = 300;
 
-/** A person's reading with its own pauses, cut to its labels, and where each label now lies. */
-export async function loadRecording({ audioFile, labelFile, labels }: Recording, encoder: Encoder) {
+/** A person's reading, timed by its labels. */
+export async function labelledRecording(recording: Recording, encoder: Encoder) {
+  const { audioFile, labelFile, labels } = recording;
   const whole = await encoder.decode(audioFile);
   const late = labels.find(({ endMs }) => endMs > lengthMs(whole));
   if (late) {
@@ -16,13 +18,18 @@ export async function loadRecording({ audioFile, labelFile, labels }: Recording,
     const message = `this label ends after ${basename(audioFile)} does, at ${seconds} s`;
     throw new ContentError({ file: labelFile, line: late.line, message });
   }
+  return cutToSpeech(whole, labels, basename(audioFile));
+}
 
-  const startMs = Math.max(0, Math.min(...labels.map((label) => label.startMs)) - LEAD_IN_MS);
-  const endMs = Math.max(...labels.map((label) => label.endMs)) + DECAY_MS;
-  const reading = excerpt(whole, { startMs, endMs });
+/** From the first span to the last, with the reader's own pauses, and where each span now lies. */
+export function cutToSpeech(whole: Float32Array, spans: Span[], name: string) {
+  const cutMs = Math.max(0, Math.min(...spans.map((span) => span.startMs)) - LEAD_IN_MS);
+  const endMs = Math.max(...spans.map((span) => span.endMs)) + DECAY_MS;
+  const reading = excerpt(whole, { startMs: cutMs, endMs });
   return {
     samples: arrange([{ samples: reading, pauseMs: TAIL_MS - DECAY_MS }]).samples,
-    spans: labels.map((label) => shifted(label, -startMs)),
-    speaker: { recording: basename(audioFile) },
+    spans: spans.map((span) => shifted(span, -cutMs)),
+    speaker: { recording: name },
+    cutMs,
   };
 }

@@ -22,7 +22,7 @@ export function prepareRelease(
   withdrawnBefore: string[] = [],
 ): PreparedRelease {
   if (!existsSync(contentDir)) throw new Error(`CONTENT_DIR (${contentDir}) does not exist.`);
-  const { library, drafts, withdrawn, warnings } = checkContent(contentDir, { withDrafts });
+  const { library, drafts, withdrawn, warnings, advice } = checkContent(contentDir, { withDrafts });
   const media: SourcedMedia[] = [];
   const pathOf = (folder: string, source: string) => {
     const file = describeMedia(folder, source);
@@ -35,7 +35,7 @@ export function prepareRelease(
   );
   failOn(checkAppLimits(catalog, media, contentDir));
 
-  const notes = warnings.map((warning) => `Warning: ${describeProblem(warning)}`);
+  const notes = [...warnings, ...advice].map((each) => `Warning: ${describeProblem(each)}`);
   if (drafts.length > 0 && !withDrafts) notes.push(`Drafts left out: ${drafts.join(', ')}`);
   return { catalog, media, notes };
 }

@@ -9,7 +9,7 @@ import { checkDua, checkFreeDuas } from './duas';
 import { checkDuaLinks, checkFreeStories, checkSources } from './front-matter';
 import { checkHonorifics } from './honorifics';
 import { checkIds, checkNarrator } from './items';
-import { checkChapterCount, checkLengths } from './lengths';
+import { checkChapterCount, checkLengths, checkNarratorsPace } from './lengths';
 import { checkMediaSize } from './media-size';
 import { checkOpeningsAndEndings, checkTitles } from './repeats';
 import { checkSharedRuns } from './shared-runs';
@@ -20,6 +20,8 @@ export interface CheckedContent {
   withdrawn: string[];
   /** What should be mended, but holds up no release. */
   warnings: Problem[];
+  /** What an editor should know, and may leave as it is. */
+  advice: Problem[];
 }
 
 /**
@@ -47,6 +49,7 @@ export function checkContent(contentDir: string, { withDrafts = false } = {}): C
     drafts: listed('draft').map(({ id }) => id),
     withdrawn: listed('withdrawn').map(({ id }) => id),
     warnings: [...unfit, ...broken, ...checkBalance(library, contentDir)],
+    advice: library.stories.flatMap(checkNarratorsPace),
   };
 }
 

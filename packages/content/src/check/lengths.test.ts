@@ -1,12 +1,13 @@
 import { briefly, sampleStories } from '../test/sample-stories';
-import { checkChapterCount, checkLengths } from './lengths';
+import { checkChapterCount, checkLengths, checkNarratorsPace } from './lengths';
 
 /** A story whose chapters, the micro one last, were spoken in these minutes at this pace. */
-function spoken(layer, minutes, wordsAMinute) {
+function spoken(layer, minutes, wordsAMinute, recording?) {
   const texts = minutes.map((length) => 'Hush. '.repeat(length * wordsAMinute));
   const [story] = sampleStories({ a: { layer, full: texts.slice(0, -1), micro: texts.at(-1) } });
   const chapters = story.chapters.map((each, at) => ({
     ...each,
+    recording,
     durationMs: minutes[at] * 60_000,
   }));
   return { ...story, chapters };
@@ -59,5 +60,17 @@ test('a reader’s pace is too quick for a little story', () => {
   expect(briefly(checkLengths(spoken('little', [2, 2, 1], 136)))).toEqual([
     'a:18: the full version runs to 136.00 words a minute, but a little story needs 105 to 125',
     'a:26: the micro version runs to 136.00 words a minute, but a little story needs 105 to 125',
+  ]);
+});
+
+test('a person’s pace is only advised on, as is a length that comes of it', () => {
+  const story = spoken('little', [4, 4, 3], 100, { audioFile: 'take.wav' });
+  expect(briefly(checkNarratorsPace(story))).toEqual([
+    'a:18: the full version runs to 8.00 minutes, but a little story is best at 4 to 7',
+    'a:18: the full version runs to 100.00 words a minute, but a little story is best at 105 to 125',
+    'a:26: the micro version runs to 100.00 words a minute, but a little story is best at 105 to 125',
+  ]);
+  expect(briefly(checkLengths(story))).toEqual([
+    'a:26: the micro version runs to 3.00 minutes, but a little story needs 1 to 2',
   ]);
 });

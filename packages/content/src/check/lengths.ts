@@ -47,22 +47,39 @@ export function checkChapterCount(story: StorySource): Problem[] {
 }
 
 export function checkLengths(story: BuiltStory): Problem[] {
+  return findMisfits(story).flatMap(({ problem, isAdvice }) => (isAdvice ? [] : problem));
+}
+
+/** A person reads at a pace of their own, which no command can mend. */
+export function checkNarratorsPace(story: BuiltStory): Problem[] {
+  return findMisfits(story).flatMap(({ problem, isAdvice }) => (isAdvice ? problem : []));
+}
+
+function findMisfits(story: BuiltStory) {
   const form = formOf(story);
   return groupsOf(story.chapters, ({ kind }) => kind).flatMap((chapters) => {
     const [{ kind, line }] = chapters;
     const minutes = sum(chapters, ({ durationMs }) => durationMs) / 60_000;
     const words = sum(chapters.flatMap(sentencesOf), ({ text }) => text.split(' ').length);
+    const [[slowest, quickest], [shortest, longest]] = [form.wordsAMinute, form.minutes[kind]];
+    const scriptFits = isWithin(words, [slowest * shortest, quickest * longest]);
     const measures = [
-      { value: minutes, unit: 'minutes', range: form.minutes[kind] },
-      { value: words / minutes, unit: 'words a minute', range: form.wordsAMinute },
+      { value: minutes, unit: 'minutes', range: form.minutes[kind], isFromPace: scriptFits },
+      {
+        value: words / minutes,
+        unit: 'words a minute',
+        range: form.wordsAMinute,
+        isFromPace: true,
+      },
     ];
     return measures
       .filter(({ value, range }) => !isWithin(value, range))
-      .map(({ value, unit, range }) => ({
-        file: story.file,
-        line,
-        message: `the ${kind} version runs to ${value.toFixed(2)} ${unit}, but ${form.name} needs ${describe(range)}`,
-      }));
+      .map(({ value, unit, range, isFromPace }) => {
+        const isAdvice = isFromPace && chapters.some(({ recording }) => recording);
+        const rule = `${form.name} ${isAdvice ? 'is best at' : 'needs'} ${describe(range)}`;
+        const message = `the ${kind} version runs to ${value.toFixed(2)} ${unit}, but ${rule}`;
+        return { problem: { file: story.file, line, message }, isAdvice };
+      });
   });
 }
 

@@ -9,10 +9,12 @@ import {
   TensorProtoSchema,
 } from 'onnx-buf';
 
+/** A list of integers, one integer, or one float. */
+type Attribute = number[] | bigint | number;
+
 /** Each function adds a value to the graph and returns its name. */
 export interface Builder {
-  /** An attribute is a list of integers, or one float. */
-  op(opType: string, inputs: string[], attributes?: Record<string, number[] | number>): string;
+  op(opType: string, inputs: string[], attributes?: Record<string, Attribute>): string;
   floats(values: ArrayLike<number>, dims: number[]): string;
   ints(values: number[], dims?: number[]): string;
 }
@@ -30,11 +32,7 @@ export function replaceNode(graph: GraphProto, old: NodeProto, build: (add: Buil
 
   build({
     op(opType, input, attributes = {}) {
-      const attribute = Object.entries(attributes).map(([name, value]) =>
-        Array.isArray(value)
-          ? { name, type: AttributeType.INTS, ints: value.map(BigInt) }
-          : { name, type: AttributeType.FLOAT, f: value },
-      );
+      const attribute = Object.entries(attributes).map(toAttribute);
       const name = newName();
       nodes.push(create(NodeProtoSchema, { name, opType, input, attribute, output: [name] }));
       return name;
@@ -45,6 +43,12 @@ export function replaceNode(graph: GraphProto, old: NodeProto, build: (add: Buil
   });
   for (const last of nodes.slice(-1)) last.output = old.output;
   graph.node = graph.node.flatMap((node) => (node === old ? nodes : node));
+}
+
+function toAttribute([name, value]: [string, Attribute]) {
+  if (Array.isArray(value)) return { name, type: AttributeType.INTS, ints: value.map(BigInt) };
+  if (typeof value === 'bigint') return { name, type: AttributeType.INT, i: value };
+  return { name, type: AttributeType.FLOAT, f: value };
 }
 
 /** Drops the nodes and weights that no output needs any more. */

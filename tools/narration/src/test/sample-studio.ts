@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs';
+import { describeProblem } from '@fanoos/content';
 import { sampleContent } from '@fanoos/content/src/test/sample-content';
 import { m4a } from '@fanoos/content/src/test/sample-media';
 import { narrate } from '../narrate';
 import { lengthMs, sampleCount } from '../samples';
+import { atRate, sampleListener } from './sample-hearing';
 
 export const SYMBOL_MS = 80;
 export const COMMA_MS = 300;
@@ -44,19 +46,27 @@ export function levelAt(track, ms) {
 
 export function sampleStudio(content = sampleContent()) {
   const reports = [];
+  const warnings = [];
   const studio = {
     contentDir: content.dir,
     voice: sampleVoice(),
+    listener: sampleListener(),
     encoder: {
-      decode: async (file) => new Float32Array(new Uint8Array(readFileSync(file)).buffer),
+      decode: async (file, rate) =>
+        atRate(new Float32Array(new Uint8Array(readFileSync(file)).buffer), rate),
       master: jest.fn(async (samples) => m4a(lengthMs(samples), Buffer.from(samples.buffer))),
     },
-    progress: { working: (line) => reports.push(line), done: (line) => reports.push(line) },
+    progress: {
+      working: (line) => reports.push(line),
+      done: (line) => reports.push(line),
+      warn: (problem) => warnings.push(describeProblem(problem)),
+    },
   };
   return {
     ...studio,
     content,
     reports,
+    warnings,
     narrate: (ids = [], options = {}) => narrate(ids, { ...studio, ...options }),
     json: (path) => JSON.parse(content.read(path).toString()),
   };
