@@ -16,8 +16,13 @@ const CLEAR_LINE = process.stdout.isTTY ? '\r\x1b[K' : '';
 const progress: Progress = {
   working: (message) => CLEAR_LINE && process.stdout.write(CLEAR_LINE + message),
   done: (message) => console.log(CLEAR_LINE + message),
-  warn: (problem) => console.warn(`${CLEAR_LINE}Warning: ${describeProblem(problem)}`),
+  warn: (problem) => complain(`Warning: ${describeProblem(problem)}`),
 };
+
+/** npm runs this tool in its own folder, but an editor knows files by their path from the root. */
+function complain(message: string): void {
+  console.error(CLEAR_LINE + message.replaceAll(pathTo('../../../'), ''));
+}
 
 function pathTo(relative: string): string {
   return fileURLToPath(new URL(relative, import.meta.url));
@@ -52,6 +57,6 @@ async function main(): Promise<void> {
 }
 
 main().catch((error: Error) => {
-  console.error(CLEAR_LINE + error.message);
+  complain(error.message);
   process.exitCode = 1;
 });
