@@ -21,6 +21,16 @@ test('the encoded track reaches its loudness, though limiting dulls it and AAC o
   await fc.assert(converges, { seed: 1 });
 });
 
+test('a large overshoot in two encodings is not answered by crushing the speech', async () => {
+  const overshoots = [3.4, 6.8];
+  const encode = jest.fn(async ({ gainDb, ceilingDb }) => ({
+    lufs: gainDb - 22,
+    truePeakDb: ceilingDb + (overshoots.shift() ?? 1),
+  }));
+  await reachLoudness({ lufs: -22, truePeakDb: 0 }, encode);
+  expect(encode.mock.lastCall[0].ceilingDb).toBeGreaterThan(-6);
+});
+
 test.each([
   [-70, 'is silent'],
   [-30, 'cannot reach -20 LUFS'],

@@ -4,7 +4,9 @@ const MAX_TRUE_PEAK_DB = -3;
 const HEADROOM_DB = 1.5;
 /** What a loudness meter reads when it hears nothing. */
 const SILENT_LUFS = -70;
-const MAX_ATTEMPTS = 6;
+/** Small, since a large overshoot is a quirk of one encoding, and following it crushes the speech. */
+const CEILING_STEP_DB = 0.5;
+const MAX_ATTEMPTS = 12;
 
 export interface Levels {
   lufs: number;
@@ -30,7 +32,7 @@ export async function reachLoudness(
     const peaksFit = truePeakDb < MAX_TRUE_PEAK_DB;
     if (peaksFit && Math.abs(lufs - TARGET_LUFS) < TOLERANCE_LU) return;
     gainDb += TARGET_LUFS - lufs;
-    if (!peaksFit) ceilingDb -= truePeakDb - MAX_TRUE_PEAK_DB + HEADROOM_DB / 2;
+    if (!peaksFit) ceilingDb -= CEILING_STEP_DB;
   }
   throw new Error(`The audio cannot reach ${TARGET_LUFS} LUFS under ${MAX_TRUE_PEAK_DB} dB`);
 }
