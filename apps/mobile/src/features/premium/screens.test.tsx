@@ -129,9 +129,9 @@ test('offline past the paid time, the date shown is when Premium really ends', a
 });
 
 describe.each([
-  ['the paywall', PaywallScreen],
-  ['About', AboutScreen],
-])('%s', (_, Page) => {
+  ['the paywall', PaywallScreen, 0],
+  ['About', AboutScreen, 1],
+])('%s', (_, Page, creditLinks) => {
   test('opens the build’s privacy policy and contact address, or says that it can’t', async () => {
     const launch = jest.fn().mockResolvedValueOnce(true).mockRejectedValueOnce(new Error());
     const privacyPolicyUrl = 'https://example.org/privacy';
@@ -144,6 +144,7 @@ describe.each([
 
   test('has no dead link in a build without them', async () => {
     await open(<Page />);
-    expect(screen.queryAllByRole('link')).toEqual([]);
+    expect(screen.queryAllByRole('link').length).toBe(creditLinks);
+    expect(screen.queryAllByRole('link', { name: /Tanzil/ }).length).toBe(creditLinks);
   });
 });
