@@ -50,6 +50,7 @@ export const createBrowserFiles = (): Files => ({
   catalog: browserFolder('catalog'),
   downloads: browserFolder('downloads'),
   cache: browserFolder('sounds'),
+  ready: browserFolder('ready'),
   recordings: browserFolder('recordings'),
   freeBytes: async () => null,
   // expo-image keeps no cache of its own in a browser.

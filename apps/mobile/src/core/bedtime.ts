@@ -17,6 +17,8 @@ interface Sources extends SituationSources {
   player: Player;
 }
 
+export type Bedtime = ReturnType<typeof createBedtime>;
+
 /** Puts together a child's night, from the routine to the morning. */
 export function createBedtime(clock: Clock, records: Records, sources: Sources) {
   const { gate, limit, now, player, profiles } = sources;

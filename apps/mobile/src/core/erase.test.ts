@@ -8,12 +8,13 @@ async function livedIn() {
   await phone.play(phone.soundscape('rain'));
   await phone.pass(20);
   expect([phone.files.downloads.data.size, phone.files.cache.data.size]).toEqual([3, 1]);
+  expect(phone.files.ready.data.size).toBeGreaterThan(0);
   await phone.app.close();
   return phone;
 }
 
 const leftovers = ({ secrets, files }) =>
-  [secrets, files.downloads, files.cache].flatMap(({ data }) => [...data.keys()]);
+  [secrets, files.downloads, files.cache, files.ready].flatMap(({ data }) => [...data.keys()]);
 
 test('Delete all data leaves nothing, and Premium comes back from the store', async () => {
   const phone = await livedIn();

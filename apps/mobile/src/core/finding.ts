@@ -23,6 +23,8 @@ interface Sources {
   progress: Progress;
 }
 
+export type Finding = ReturnType<typeof createFinding>;
+
 /** Puts together what each child is shown of the library, and in what order. */
 export function createFinding(records: Records, sources: Sources) {
   const { circumstances, library, now, player, profiles, progress } = sources;

@@ -1,6 +1,7 @@
 import type { Downloads } from '@/domain/downloads/downloads';
 import { isWithdrawn } from '@/domain/downloads/release';
 import type { Player } from '@/domain/playback/player';
+import { tracksOf } from '@/domain/playlist/playlist';
 import { derive } from '@/lib/watchable';
 
 /** Starts downloads. The player keeps the old files that it is using, but nothing withdrawn. */
@@ -14,7 +15,5 @@ export function startKeeping(downloads: Downloads, player: Player) {
   });
 
   const playlist = derive([player.state], () => player.state.getState().playlist);
-  downloads.start(
-    derive([playlist], () => playlist.getState()?.steps.map(({ track }) => track) ?? []),
-  );
+  downloads.start(derive([playlist], () => tracksOf(playlist.getState())));
 }

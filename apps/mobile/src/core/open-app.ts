@@ -1,7 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 import { createAdmission } from '@/domain/access/admission';
-import type { Circumstances } from '@/domain/access/refusal';
 import { openCatalog } from '@/domain/catalog/catalog';
 import { createDownloads } from '@/domain/downloads/downloads';
 import { createProfiles } from '@/domain/family/profiles';
@@ -16,29 +14,28 @@ import { createPictureRetries } from '@/domain/media/picture-retries';
 import { createSupply } from '@/domain/media/supply';
 import { createTranscriptLoader } from '@/domain/media/transcripts';
 import { createGate } from '@/domain/pin/gate';
-import { isRunning } from '@/domain/playback/playback';
 import { createPlayer } from '@/domain/playback/player';
 import { createPremium } from '@/domain/premium/premium';
 import { createStoreVisits } from '@/domain/premium/store-visits';
 import { createPreview } from '@/domain/preview/preview';
+import { createCarrier } from '@/domain/readying/carrier';
 import { openShelf } from '@/domain/voices/shelf';
 import { createVoices } from '@/domain/voices/voices';
 import { watchVoicedLibrary } from '@/domain/voices/with-voices';
 import { SECOND } from '@/lib/numbers';
-import { derive } from '@/lib/watchable';
 import type { Services } from '@/services/services';
 import { openRecords } from '@/storage/records';
 import { createBedtime } from './bedtime';
+import { watchCircumstances } from './circumstances';
 import { finishInterruptedErasure } from './erase';
 import { createFinding } from './finding';
 import { startKeeping } from './keeping';
 import { watchListener } from './listener';
+import { createReadying } from './readying';
 import { createScreens } from './screens';
+import { watchStage } from './stage';
 
 export type App = Awaited<ReturnType<typeof openApp>>;
-
-/** Decides which routes exist. */
-export type Stage = 'welcome' | 'first-child' | 'choosing' | 'listening' | 'goodnight';
 
 /** Builds every store from the services. It reads the device, and waits for no network. */
 export async function openApp(services: Services) {
@@ -67,60 +64,44 @@ export async function openApp(services: Services) {
     void history.recover(id);
   }
   const limit = createDailyLimit(clock, records, { children: profiles.all, history, meter, now });
-  const circumstances = derive(
-    [hasPremium, catalog.online, limit.reached, profiles.active, media.held],
-    (): Circumstances => ({
-      hasPremium: hasPremium.getState(),
-      isOnline: catalog.online.getState(),
-      isAtLimit: limit.reached.getState().some((id) => id === profiles.active.getState()?.id),
-      held: media.held.getState(),
-    }),
-    shallow,
-  );
+  const circumstances = watchCircumstances({ catalog, hasPremium, limit, media, profiles });
+  const listener = watchListener(clock, profiles, library);
+  const carrier = createCarrier(media, catalog.online);
   const player = createPlayer(services, records, {
-    listener: watchListener(clock, profiles, library),
-    admission: createAdmission(circumstances, limit.recheck),
+    listener,
+    admission: createAdmission({
+      circumstances,
+      catchUp: limit.recheck,
+      isCarried: carrier.carries,
+    }),
     supply: createSupply(catalog, media),
     books: createBookkeeper(meter, progress),
   });
+  carrier.follow(player.state);
 
   const preview = createPreview(services, { circumstances, gate, media, player });
   const pictureRetries = createPictureRetries(clock, catalog);
   const learning = createLearning(services, records);
-  const finding = createFinding(records, {
+  const parts = {
     circumstances,
-    library,
-    now,
-    player,
-    profiles,
-    progress,
-  });
-  const bedtime = createBedtime(clock, records, {
-    circumstances,
-    favouritesOf: finding.favourites.of,
     gate,
     learning,
-    libraryOf: finding.hiding.libraryOf,
+    library,
     limit,
+    media,
     now,
     player,
     profiles,
     progress,
+  };
+  const finding = createFinding(records, parts);
+  const bedtime = createBedtime(clock, records, {
+    ...parts,
+    favouritesOf: finding.favourites.of,
+    libraryOf: finding.hiding.libraryOf,
   });
-
-  const voices = createVoices(services, records, { gate, library, player, profiles, shelf });
-
-  const stage = derive(
-    [profiles.all, profiles.active, gate.state, player.state, circumstances],
-    (): Stage => {
-      if (profiles.active.getState()) {
-        const isDone = circumstances.getState().isAtLimit && !isRunning(player.state.getState());
-        return isDone ? 'goodnight' : 'listening';
-      }
-      if (profiles.all.getState().length > 0) return 'choosing';
-      return gate.state.getState().hasPin ? 'first-child' : 'welcome';
-    },
-  );
+  const voices = createVoices(services, records, { ...parts, shelf });
+  const stage = watchStage(parts);
 
   // What was last drawn shows for a moment on return, and that must never be the Parent Zone.
   const screens = createScreens(lifecycle, { neverHeld: gate.state });
@@ -158,30 +139,30 @@ export async function openApp(services: Services) {
 
   catchUp();
   startKeeping(downloads, player);
+  const readying = createReadying(services, {
+    ...parts,
+    bedtime,
+    finding,
+    listener,
+    playback: player.state,
+  });
 
   return {
+    ...parts,
     bedtime,
+    carrier,
     catalog,
-    circumstances,
     contact: services.contact,
     downloads,
     finding,
-    gate,
     hasPremium,
     history,
-    learning,
-    library,
-    limit,
     loadTranscript: createTranscriptLoader(clock, media),
     locale: services.locale,
-    media,
-    now,
     pictureRetries,
-    player,
     premium,
     preview,
-    profiles,
-    progress,
+    readying,
     screens,
     stage,
     storeVisits: createStoreVisits(premium, gate.holdOpenDuring),
@@ -197,7 +178,7 @@ export async function openApp(services: Services) {
       pictureRetries.stop();
       player.close();
       preview.close();
-      await Promise.all([catalog.close(), downloads.stop(), media.stop()]);
+      await Promise.all([catalog.close(), downloads.stop(), readying.stop(), media.stop()]);
       await records.close();
     },
   };

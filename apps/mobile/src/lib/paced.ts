@@ -4,9 +4,13 @@ import type { Clock } from '@/services/clock';
 export function paced(clock: Clock, gapMs: number, job: () => void) {
   let due: { at: number; cancel: () => void } | null = null;
 
-  function now() {
+  function cancel() {
     due?.cancel();
     due = null;
+  }
+
+  function now() {
+    cancel();
     job();
   }
 
@@ -15,5 +19,5 @@ export function paced(clock: Clock, gapMs: number, job: () => void) {
     if (clock.monotonic() >= due.at) now();
   }
 
-  return { now, soon };
+  return { now, soon, cancel };
 }

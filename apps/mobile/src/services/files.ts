@@ -36,6 +36,7 @@ const directories = {
   catalog: () => new Directory(Paths.document, 'catalog'),
   downloads: () => new Directory(Paths.document, 'downloads'),
   cache: () => new Directory(Paths.cache, 'sounds'),
+  ready: () => new Directory(Paths.cache, 'ready'),
   recordings: () => new Directory(Paths.document, 'recordings'),
 };
 
@@ -50,6 +51,7 @@ export const deviceFiles: Files = {
   catalog: deviceFolder(directories.catalog),
   downloads: deviceFolder(directories.downloads),
   cache: deviceFolder(directories.cache),
+  ready: deviceFolder(directories.ready),
   recordings: deviceFolder(directories.recordings),
   freeBytes: async () => Paths.availableDiskSpace ?? null,
   async clearImageCaches() {

@@ -12,8 +12,8 @@ export interface Folder {
   remove(name: string): Promise<void>;
 }
 
-/** The system may empty `cache`. `recordings` holds sound that the host never had. */
-export const folderNames = ['catalog', 'downloads', 'cache', 'recordings'] as const;
+/** The system may empty `cache` and `ready`. `recordings` holds sound that the host never had. */
+export const folderNames = ['catalog', 'downloads', 'cache', 'ready', 'recordings'] as const;
 
 export interface Files extends Record<(typeof folderNames)[number], Folder> {
   freeBytes(): Promise<number | null>;

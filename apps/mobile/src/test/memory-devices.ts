@@ -54,13 +54,14 @@ export function createMemoryFiles() {
     catalog: folder('catalog'),
     downloads: folder('downloads'),
     cache: folder('cache'),
+    ready: folder('ready'),
     recordings: folder('recordings'),
     freeBytes: async () => files.free,
     async clearImageCaches() {
       files.hasCachedImages = false;
     },
     exists: (uri) =>
-      [files.downloads, files.cache, files.recordings].some((at) =>
+      [files.downloads, files.cache, files.ready, files.recordings].some((at) =>
         [...at.data.keys()].some((n) => at.uri(n) === uri),
       ),
   };

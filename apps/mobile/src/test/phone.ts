@@ -49,6 +49,12 @@ export class Phone {
     this.manifest = fixedCatalog(chapterSec);
   }
 
+  /** From here on no audio can be readied, so chapters depend on their streams. */
+  streamOnly() {
+    this.files.ready.size = () => Promise.reject(new Error('No such folder'));
+    return this;
+  }
+
   /** A phone that is past the first run, with the first of these children listening. */
   static async withFamily(children = [{}], options = {}) {
     const phone = new Phone(options);

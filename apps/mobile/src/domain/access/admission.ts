@@ -1,9 +1,18 @@
+import type { Source } from '@/domain/media/media';
 import type { Track } from '@/domain/playlist/track';
 import type { Watchable } from '@/lib/watchable';
 import { type Circumstances, type Refusal, refusalOf } from './refusal';
 
-/** Puts the access rule to playback's questions. `catchUp` brings the circumstances up to date. */
-export function createAdmission(circumstances: Watchable<Circumstances>, catchUp: () => void) {
+interface Sources {
+  circumstances: Watchable<Circumstances>;
+  /** Brings the circumstances up to date. */
+  catchUp(): void;
+  /** Whether readied audio takes the playlist that is under way through this without the host. */
+  isCarried(source: Source): boolean;
+}
+
+/** Puts the access rule to playback's questions. */
+export function createAdmission({ circumstances, catchUp, isCarried }: Sources) {
   function ask(track: Track, overlooking?: Partial<Circumstances>) {
     catchUp();
     return refusalOf({ ...circumstances.getState(), ...overlooking }, track, track.source);
@@ -11,6 +20,7 @@ export function createAdmission(circumstances: Watchable<Circumstances>, catchUp
 
   return {
     toStart: (track: Track) => ask(track),
+    toReach: (track: Track) => ask(track, isCarried(track.source) ? { isOnline: true } : {}),
     toRetry: (track: Track) => ask(track, { isOnline: true }),
     /** What is loaded may be buffered, and a lapse lets the current chapter finish. */
     toGoOn: (track: Track) =>

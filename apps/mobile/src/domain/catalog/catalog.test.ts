@@ -4,7 +4,7 @@ const titles = ({ app }) => app.library.getState().stories.map(({ title }) => ti
 const isOnline = ({ app }) => app.catalog.online.getState();
 
 test('a hanging host shows the cache at once, is given up after 10 s, and is found again', async () => {
-  const phone = await Phone.withFamily();
+  const phone = (await Phone.withFamily()).streamOnly();
   phone.host = () => new Promise(() => {});
   await phone.launch();
   expect(titles(phone)).toHaveLength(4);

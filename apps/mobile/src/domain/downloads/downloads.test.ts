@@ -267,7 +267,7 @@ test('a folder that can’t be listed at launch loses nothing', async () => {
 });
 
 test('a missing file is asked for once, though the host sends no ETag', async () => {
-  const phone = await subscriber();
+  const phone = (await subscriber()).streamOnly();
   phone.host = async (url) =>
     url.endsWith('manifest') ? Response.json(phone.manifest) : new Response(null, { status: 404 });
   await download(phone);

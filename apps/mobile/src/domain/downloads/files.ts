@@ -2,6 +2,7 @@ import { type Chapter, type Dua, MAX_BYTES, type Soundscape, type Story } from '
 import type { StoryCopy } from '@/domain/catalog/library';
 import type { HeldFiles } from '@/domain/media/file-index';
 import { fileNameOf, type TransferRequest } from '@/domain/media/transfer';
+import { distinctBy } from '@/lib/distinct-by';
 import { sum } from '@/lib/numbers';
 
 export interface MediaFile extends Pick<TransferRequest, 'path' | 'bytes' | 'mostBytes'> {
@@ -41,9 +42,7 @@ export const pathsOf = (files: MediaFile[]) => files.map(({ path }) => path);
 export const isDownloaded = (held: HeldFiles, path: string) => fileNameOf(path) in held.downloads;
 
 /** Of files that share a path, as a story's cover does, the first. */
-export function distinct<File extends MediaFile>(files: File[]): File[] {
-  const seen = new Set<string>();
-  return files.filter(({ path }) => !seen.has(path) && seen.add(path));
-}
+export const distinct = <File extends MediaFile>(files: File[]) =>
+  distinctBy(files, ({ path }) => path);
 
 export const weightOf = (files: MediaFile[]) => sum(distinct(files).map(({ weight }) => weight));

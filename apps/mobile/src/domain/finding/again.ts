@@ -4,6 +4,7 @@ import { storiesIn } from '@/domain/catalog/library';
 import { lastHeardAt } from '@/domain/listening/place';
 import type { StoryOfKind } from '@/domain/playlist/playlist';
 import { shiftDay } from '@/lib/calendar';
+import { distinctBy } from '@/lib/distinct-by';
 import { fullestKind, isLocked, type Viewpoint } from './viewpoint';
 
 const LATELY_DAYS = 30;
@@ -12,7 +13,7 @@ const MOST_FINISHED = 8;
 /** Each story once, the latest first, at the length that was last heard to its end. */
 function latelyFinished({ library, places, today }: Viewpoint): StoryOfKind[] {
   const since = shiftDay(today, -LATELY_DAYS);
-  return library.stories
+  const finished = library.stories
     .flatMap((story) =>
       chapterKinds.flatMap((kind) => {
         const chapters = story.chapters[kind];
@@ -20,8 +21,8 @@ function latelyFinished({ library, places, today }: Viewpoint): StoryOfKind[] {
         return endedOn >= since ? { story, kind, heardAt: lastHeardAt(chapters, places) } : [];
       }),
     )
-    .sort((a, b) => b.heardAt - a.heardAt)
-    .filter(({ story }, at, all) => all.findIndex((other) => other.story === story) === at);
+    .sort((a, b) => b.heardAt - a.heardAt);
+  return distinctBy(finished, ({ story }) => story);
 }
 
 /** What the Again shelf holds: favourites, then stories lately finished. None is padlocked. */

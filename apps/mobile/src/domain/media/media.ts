@@ -3,7 +3,9 @@ import { withDeadline } from '@/lib/deadline';
 import type { Services } from '@/services/services';
 import { bundledName } from './bundled';
 import { createFileIndex, type HeldFiles, type MediaFolder, mediaFolders } from './file-index';
-import { fileNameOf, partNameOf, type TransferRequest, transfer } from './transfer';
+import { createReadyCache } from './ready-cache';
+import { createTraffic } from './traffic';
+import { fileNameOf, namesOf, partNameOf, type TransferRequest, transfer } from './transfer';
 
 export type Media = Awaited<ReturnType<typeof openMedia>>;
 
@@ -20,7 +22,9 @@ export const isOnDevice = (held: HeldFiles, source: Source) =>
 export async function openMedia(services: Services) {
   const { clock, content, files } = services;
   const index = createFileIndex(files);
-  const { held, publish, rescan } = index;
+  const { held, publish } = index;
+  const ready = createReadyCache(services);
+  const traffic = createTraffic(clock);
   const underWay = new Map<string, Promise<void>>();
   const lifetime = new AbortController();
 
@@ -46,17 +50,38 @@ export async function openMedia(services: Services) {
     return folder ? files[folder].uri(fileNameOf(path)) : content.mediaUrl(path);
   }
 
+  /** Keeps a copy in the cache. One that was readied isn't fetched again. */
+  async function keep(request: TransferRequest) {
+    if (ready.has(request.path)) await ready.copyTo(files.cache, request.path).catch(ready.rescan);
+    await fetch('cache', request);
+    publish();
+  }
+
+  async function rescan(folders?: readonly MediaFolder[]) {
+    await Promise.all([ready.rescan(), index.rescan(folders)]);
+  }
+
   await rescan();
 
   return {
     held,
     fetch,
+    keep,
     publish,
+    ready,
     rescan,
+    traffic,
     uri,
 
-    locate: (source: Source) =>
-      'host' in source ? uri(source.host) : files.recordings.uri(source.device),
+    /** Whether it would play without the host. */
+    isAtHand: (source: Source) =>
+      isOnDevice(held.getState(), source) || ('host' in source && ready.has(source.host)),
+
+    /** A readied copy comes first, so that a loop doesn't change files when it is kept. */
+    locate(source: Source) {
+      if ('device' in source) return files.recordings.uri(source.device);
+      return ready.has(source.host) ? ready.uri(source.host) : uri(source.host);
+    },
 
     async readText(path: string, mostBytes: number, cancel: AbortSignal): Promise<string> {
       const folder = folderHolding(held.getState(), path);
@@ -65,20 +90,21 @@ export async function openMedia(services: Services) {
         if (bytes > mostBytes) throw new TooLargeError(mostBytes);
         return files[folder].readText(fileNameOf(path));
       }
+      traffic.expect(path);
       return withDeadline(clock, cancel, async (signal, alive) =>
         textOf(await content.media(path, { fromByte: 0, signal }), mostBytes, alive),
-      );
+      ).finally(() => traffic.settle(path));
     },
 
-    /** Keeps a copy in the cache. If that fails, the next play tries again. */
-    keep(path: string) {
+    /** If that fails, the next play tries again. */
+    keepPicture(path: string) {
       if (bundledName(path) || folderHolding(held.getState(), path)) return;
-      void fetch('cache', { path, signal: lifetime.signal }).then(publish, () => {});
+      keep({ path, signal: lifetime.signal }).catch(() => {});
     },
 
     /** Removes every file, whole or part, that none of these paths names. */
     async prune(folder: MediaFolder, keptPaths: string[]) {
-      const kept = new Set(keptPaths.flatMap((path) => [fileNameOf(path), partNameOf(path)]));
+      const kept = new Set(keptPaths.flatMap(namesOf));
       const strays = index.namesIn(folder).filter((name) => !kept.has(name));
       await Promise.allSettled(
         strays.map((name) => files[folder].remove(name).then(() => index.note(folder, name, null))),
@@ -86,7 +112,7 @@ export async function openMedia(services: Services) {
       publish();
     },
 
-    /** The system empties only the cache. No downloads at all may be a listing that failed. */
+    /** The system empties only the caches. No downloads at all may be a listing that failed. */
     onForeground: () => rescan(index.namesIn('downloads').length > 0 ? ['cache'] : mediaFolders),
 
     async stop() {

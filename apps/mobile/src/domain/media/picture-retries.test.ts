@@ -1,7 +1,7 @@
 import { Phone } from '@/test/phone';
 
 test('a picture that the host has lost is asked for three more times, and then left alone', async () => {
-  const phone = await Phone.withFamily();
+  const phone = (await Phone.withFamily()).streamOnly();
   const { round, noteFailure } = phone.app.pictureRetries;
   phone.requests = [];
   round.subscribe(noteFailure);

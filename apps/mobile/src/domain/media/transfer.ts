@@ -8,6 +8,7 @@ import type { Services } from '@/services/services';
 /** A media path holds its content's hash, so a part file can never mix two releases. */
 export const fileNameOf = (mediaPath: string) => mediaPath.replaceAll('/', '_');
 export const partNameOf = (mediaPath: string) => `${fileNameOf(mediaPath)}.part`;
+export const namesOf = (mediaPath: string) => [fileNameOf(mediaPath), partNameOf(mediaPath)];
 
 export type TransferFailure = 'interrupted' | 'no-space' | 'server' | 'wrong-file';
 

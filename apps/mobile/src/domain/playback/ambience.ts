@@ -51,7 +51,6 @@ export function createAmbience(channel: Channel, clock: Clock, supply: Ports['su
       loadedUri = uri;
       retryAt = null;
       channel.play();
-      supply.keep(track.source);
     },
   };
 }

@@ -39,6 +39,7 @@ export function createDeck(channel: Splicer, clock: Clock, listener: DeckListene
   /** Set from a load or seek until the channel reports being there. */
   let target: (Reading & { seeks: number; isCue: boolean }) | null = null;
   let expectsSound = false;
+  let isAtEnd = false;
   let stopWatching = () => {};
 
   function unload() {
@@ -131,7 +132,7 @@ export function createDeck(channel: Splicer, clock: Clock, listener: DeckListene
     if (isNewSound || (expectsSound && heardMs > 0)) watch();
     last = reading;
     listener.moved(reading.positionMs, heardMs);
-    const isAtEnd = durationMs !== null && status.durationMs - status.positionMs < AT_END_MS;
+    isAtEnd = durationMs !== null && status.durationMs - status.positionMs < AT_END_MS;
     if (status.activity === 'paused' && expectsSound && isAtEnd) awaitEnding();
     else become(status.activity);
   }
@@ -142,6 +143,7 @@ export function createDeck(channel: Splicer, clock: Clock, listener: DeckListene
     pause,
     unload,
     uri: () => source?.uri ?? null,
+    isAboutToEnd: () => isAtEnd,
     /** False while the channel would sound from anywhere but the right place. */
     isInPlace: () => source !== null && !target?.isCue,
 
@@ -153,6 +155,7 @@ export function createDeck(channel: Splicer, clock: Clock, listener: DeckListene
       unwatch();
       source = { uri, durationMs };
       activity = 'paused';
+      isAtEnd = false;
       last = { at: clock.monotonic(), positionMs };
       // The seek waits for the first status: a player that is still loading may ignore it.
       target = { ...last, seeks: 0, isCue: positionMs >= NEAR_MS };

@@ -62,7 +62,7 @@ export function createEngine(services: Services, records: Records, ports: Ports)
     const track = currentTrack(playback());
     if (!track) return null;
     const isUnderWay = deck.uri() !== null && playback().phase !== 'ended';
-    return isUnderWay ? admission.toGoOn(track) : admission.toStart(track);
+    return isUnderWay ? admission.toGoOn(track) : admission.toReach(track);
   }
 
   function update(changes: Partial<Playback> = {}) {
@@ -114,7 +114,7 @@ export function createEngine(services: Services, records: Records, ports: Ports)
   }
 
   /** Loads the current step, or gives it up with the reason why it can't play. */
-  function load(positionMs: number, andPlay: boolean, ruling = admission.toStart) {
+  function load(positionMs: number, andPlay: boolean, ruling = admission.toReach) {
     const track = currentTrack(playback());
     const id = listener()?.id;
     if (!track || !id) return;
@@ -128,6 +128,18 @@ export function createEngine(services: Services, records: Records, ports: Ports)
     if (andPlay) run('loading');
     else rest();
     lockScreen.show(track);
+  }
+
+  /** Plays on from the same place in the track's file, if that has come since the stream began. */
+  function leaveStream(): boolean {
+    const track = currentTrack(playback());
+    if (!track || !supply.isAtHand(track.source)) return false;
+    const uri = supply.locate(track.source);
+    if (deck.uri() === null || deck.uri() === uri) return false;
+    outdate();
+    deck.load(uri, track, track.durationMs === null ? 0 : playback().positionMs);
+    if (isRunning(playback())) run('loading');
+    return true;
   }
 
   function giveUp(reason: Refusal | Problem, andPlay: boolean, willDo?: (step: Step) => boolean) {
@@ -210,7 +222,7 @@ export function createEngine(services: Services, records: Records, ports: Ports)
     else if (activity === 'sounding') sounded();
     else if (!isRunning(playback())) update(activity === 'paused' ? { isHushed: false } : {});
     else if (activity === 'paused') rest({}, true);
-    else update({ phase: 'loading' });
+    else if (deck.isAboutToEnd() || !leaveStream()) update({ phase: 'loading' });
   }
 
   /** We may not have asked for it: the lock screen and the end of a call both start sound. */
@@ -223,9 +235,6 @@ export function createEngine(services: Services, records: Records, ports: Ports)
     }
     run('playing');
     lockScreen.addCover();
-    for (const { track } of playlist?.steps ?? []) {
-      if (track.type !== 'chapter') supply.keep(track.source);
-    }
   }
 
   const stopWatching = admission.onChange((refusedBefore) => {
@@ -233,17 +242,15 @@ export function createEngine(services: Services, records: Records, ports: Ports)
     const track = currentTrack(playback());
     if (!track) return;
     lockScreen.refresh();
-    const isStreamedLoop = track.durationMs === null && deck.uri() !== supply.locate(track.source);
     if (isRunning(playback()) && refusal() === 'premium') {
       giveUp('premium', true);
-    } else if (problem && refusedBefore(track) && !admission.toStart(track)) {
+    } else if (problem && refusedBefore(track) && !admission.toReach(track)) {
       // Loaded again, so that the lock screen's Play has something to start.
       load(positionMs, false);
       update({ problem: problem === 'offline' ? 'interrupted' : null });
-    } else if (isStreamedLoop && deck.uri() !== null && supply.isOnDevice(track.source)) {
-      // A streamed loop is fetched again on every turn, so it moves to its cached copy at once.
-      load(0, isRunning(playback()), admission.toGoOn);
     } else {
+      // A streamed loop is fetched again on every turn, so it doesn't wait until it starves.
+      if (track.durationMs === null) leaveStream();
       update();
     }
   });
@@ -267,7 +274,12 @@ export function createEngine(services: Services, records: Records, ports: Ports)
     pause: () => pause(),
     /** Call it when something that the volumes depend on has changed. */
     refresh: () => update(),
-    goOn: () => (deck.uri() === null ? load(playback().positionMs, true) : run('loading')),
+
+    goOn() {
+      if (deck.uri() === null) return load(playback().positionMs, true);
+      if (!isRunning(playback())) leaveStream();
+      run('loading');
+    },
 
     seek(positionMs: number) {
       deck.seek(positionMs);

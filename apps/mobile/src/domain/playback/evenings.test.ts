@@ -69,6 +69,7 @@ const step = fc.record({
 
 const evening = fc.record({
   platform: fc.constantFrom('android', 'ios'),
+  isReadied: fc.boolean(),
   timerLeftSec: fc.integer({ min: 8, max: 30 }),
   steps: fc.array(step, { minLength: 3, maxLength: 9 }),
 });
@@ -132,47 +133,51 @@ function secondsOwed(sounded) {
 
 test('2,000 random evenings: no fade gets louder, and no time is made up, lost or misbooked', async () => {
   const seen = { fadeSteps: 0, bookedSeconds: 0, owedSeconds: 0 };
-  const property = fc.asyncProperty(evening, async ({ platform, timerLeftSec, steps }) => {
-    const phone = await lateInTheEvening(platform, timerLeftSec);
-    watchFades(phone);
-    await phone.play();
-    for (const { action, n, playlist, thenSeconds } of steps) {
-      const before = phone.sounded.findLast(({ main }) => main);
-      if (before && !['seek', 'timer'].includes(action)) before.mayEndSession = true;
-      if (before && phone.playback.phase === 'paused') before.wasPaused = true;
-      if (before && action === 'seek') before.wasSought = true;
-      await actions[action](phone, n, playlist);
-      await phone.pass(thenSeconds);
-    }
-    await actions.relaunch(phone);
-
-    const rises = phone.sounded.filter((now, index) => {
-      const before = phone.sounded[index - 1];
-      if (!now.isFading || !before?.isFading || now.at - before.at > 200) return false;
-      seen.fadeSteps += 1;
-      return ['main', 'ambience'].some((name) => now[name]?.volume > before[name]?.volume);
-    });
-    expect(rises).toEqual([]);
-
-    for (const child of [0, 1]) {
-      const booked = phone.sessions(child).filter(({ id }) => id !== 'earlier');
-      const owed = secondsOwed(
-        phone.sounded.filter(({ childId }) => childId === phone.childId(child)),
-      );
-      expect(phone.bookedSeconds(child) - (child ? 0 : EARLIER_TODAY_SEC)).toBeGreaterThanOrEqual(
-        owed,
-      );
-      seen.owedSeconds += owed;
-      for (const itemId of new Set(booked.map((session) => session.itemId))) {
-        const seconds = booked.reduce((sum, s) => sum + (s.itemId === itemId ? s.seconds : 0), 0);
-        const heard = phone.sounded.filter(
-          ({ childId, main }) => childId === phone.childId(child) && main?.uri.includes(itemId),
-        );
-        expect(seconds).toBeLessThanOrEqual(heard.length / 5);
-        seen.bookedSeconds += seconds;
+  const property = fc.asyncProperty(
+    evening,
+    async ({ platform, isReadied, timerLeftSec, steps }) => {
+      const phone = await lateInTheEvening(platform, timerLeftSec);
+      if (!isReadied) phone.streamOnly();
+      watchFades(phone);
+      await phone.play();
+      for (const { action, n, playlist, thenSeconds } of steps) {
+        const before = phone.sounded.findLast(({ main }) => main);
+        if (before && !['seek', 'timer'].includes(action)) before.mayEndSession = true;
+        if (before && phone.playback.phase === 'paused') before.wasPaused = true;
+        if (before && action === 'seek') before.wasSought = true;
+        await actions[action](phone, n, playlist);
+        await phone.pass(thenSeconds);
       }
-    }
-  });
+      await actions.relaunch(phone);
+
+      const rises = phone.sounded.filter((now, index) => {
+        const before = phone.sounded[index - 1];
+        if (!now.isFading || !before?.isFading || now.at - before.at > 200) return false;
+        seen.fadeSteps += 1;
+        return ['main', 'ambience'].some((name) => now[name]?.volume > before[name]?.volume);
+      });
+      expect(rises).toEqual([]);
+
+      for (const child of [0, 1]) {
+        const booked = phone.sessions(child).filter(({ id }) => id !== 'earlier');
+        const owed = secondsOwed(
+          phone.sounded.filter(({ childId }) => childId === phone.childId(child)),
+        );
+        expect(phone.bookedSeconds(child) - (child ? 0 : EARLIER_TODAY_SEC)).toBeGreaterThanOrEqual(
+          owed,
+        );
+        seen.owedSeconds += owed;
+        for (const itemId of new Set(booked.map((session) => session.itemId))) {
+          const seconds = booked.reduce((sum, s) => sum + (s.itemId === itemId ? s.seconds : 0), 0);
+          const heard = phone.sounded.filter(
+            ({ childId, main }) => childId === phone.childId(child) && main?.uri.includes(itemId),
+          );
+          expect(seconds).toBeLessThanOrEqual(heard.length / 5);
+          seen.bookedSeconds += seconds;
+        }
+      }
+    },
+  );
   await fc.assert(property, { seed: 1448, numRuns: 2000 });
   expect(seen.fadeSteps).toBeGreaterThan(10_000);
   expect(seen.bookedSeconds).toBeGreaterThan(5000);

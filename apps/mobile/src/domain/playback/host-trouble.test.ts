@@ -1,7 +1,7 @@
 import { Phone } from '@/test/phone';
 
 async function streamingLocked(platform) {
-  const phone = await Phone.withFamily([{}], { platform });
+  const phone = (await Phone.withFamily([{}], { platform })).streamOnly();
   await phone.play();
   await phone.pass(60);
   phone.clock.timersFrozen = platform === 'android';

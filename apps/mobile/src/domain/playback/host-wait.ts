@@ -20,13 +20,13 @@ export function watchHostWait(
   state: Watchable<Playback>,
   giveUp: (willDo: (step: Step) => boolean) => void,
 ) {
-  const isOnDevice = ({ track }: Step) => supply.isOnDevice(track.source);
+  const isAtHand = ({ track }: Step) => supply.isAtHand(track.source);
   let timers: (() => void)[] = [];
   let lastSounded: Step | undefined;
 
   function isWaitingForHost() {
     const step = currentStep(state.getState());
-    return step?.ifRefused === 'skip' && !isOnDevice(step);
+    return step?.ifRefused === 'skip' && !isAtHand(step);
   }
 
   function wait() {
@@ -41,9 +41,9 @@ export function watchHostWait(
         const { playlist, index } = state.getState();
         // A story that is being told is worth the whole wait.
         if (hasAnswered || playlist?.steps[index] === lastSounded) return;
-        if (playlist && wayPast(playlist, index, isOnDevice)) giveUp(isOnDevice);
+        if (playlist && wayPast(playlist, index, isAtHand)) giveUp(isAtHand);
       }),
-      whileWaiting(HOST_TIMEOUT_MS, () => giveUp(isOnDevice)),
+      whileWaiting(HOST_TIMEOUT_MS, () => giveUp(isAtHand)),
     ];
   }
 

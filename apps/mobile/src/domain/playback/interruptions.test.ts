@@ -2,6 +2,7 @@ import { Phone } from '@/test/phone';
 
 async function withRain(platform, options = {}) {
   const phone = await Phone.withFamily([{}, {}], { platform, chapterSec: 30, ...options });
+  phone.streamOnly();
   phone.app.profiles.prefer({ ambienceId: 'rain' });
   phone.clock.timersFrozen = platform === 'android';
   await phone.play();

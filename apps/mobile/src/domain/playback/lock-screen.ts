@@ -8,7 +8,7 @@ export function createLockScreen(audio: AudioOutput, supply: Ports['supply']) {
   /** Only ever a file: iOS asks five times a second for a cover that it can't load. */
   function coverOf({ picturePath }: Track) {
     const source = { host: picturePath };
-    return supply.isOnDevice(source) ? supply.locate(source) : undefined;
+    return supply.isAtHand(source) ? supply.locate(source) : undefined;
   }
 
   function show(track: Track | null) {

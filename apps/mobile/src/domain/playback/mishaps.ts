@@ -18,7 +18,7 @@ export function createMishaps(supply: Ports['supply'], engine: Engine) {
   /** A scrub to the very end and a broken stream look alike. Only the stream has lost its host. */
   async function endedEarly(uri: string) {
     const { source } = currentTrack(playback()) ?? {};
-    const isFromFile = source && supply.isOnDevice(source) && supply.locate(source) === uri;
+    const isFromFile = source && supply.isAtHand(source) && supply.locate(source) === uri;
     if (isFromFile) return engine.runOn();
     const thisLoad = loads;
     if (isRunning(playback())) engine.update({ phase: 'loading' });
@@ -39,7 +39,7 @@ export function createMishaps(supply: Ports['supply'], engine: Engine) {
     const andPlay = isRunning(before) && isRunning(playback());
     // The file may have vanished, or finished downloading, since it was loaded.
     if (supply.locate(track.source) !== uri) engine.load(playback().positionMs, andPlay);
-    else engine.giveUp(supply.isOnDevice(track.source) ? 'unplayable' : 'offline', andPlay);
+    else engine.giveUp(supply.isAtHand(track.source) ? 'unplayable' : 'offline', andPlay);
   }
 
   return {

@@ -38,7 +38,7 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
   );
 
   test('a resumed chapter sounds nothing from its start, and saves no 0 while it loads', async () => {
-    const phone = await family();
+    const phone = (await family()).streamOnly();
     await phone.play();
     await phone.pass(100);
     phone.app.player.stop();
@@ -57,7 +57,7 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
   test.each(['an error', 'a false ending'])(
     'a connection lost at 40%% with %s stays at 40%%',
     async (how) => {
-      const phone = await family();
+      const phone = (await family()).streamOnly();
       await phone.play();
       await phone.pass(120);
       if (how === 'a false ending') phone.main.finish();
@@ -86,7 +86,7 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
   );
 
   test('a stall adds no time, and a long one gives up', async () => {
-    const phone = await family();
+    const phone = (await family()).streamOnly();
     await phone.play();
     await phone.pass(20);
     phone.isStalled = true;

@@ -10,7 +10,7 @@ import { watchHostWait } from './host-wait';
 import { atSameLevel, joined } from './joining';
 import { wayPast } from './passing-over';
 import { currentStep, currentTrack, hasNextStep, isRunning } from './playback';
-import type { Ports } from './ports';
+import type { Ports, Ruling } from './ports';
 import { noTimer, restarted, startTimer } from './sleep-timer';
 
 const SKIP_BACK_MS = 15 * SECOND;
@@ -25,16 +25,16 @@ export function createPlayer(services: Services, records: Records, ports: Ports)
   const playback = engine.state.getState;
 
   /** Why nothing would play from this step on. */
-  function refusalFrom(playlist: Playlist, index: number): Refusal | null {
+  function refusalFrom(playlist: Playlist, index: number, ruling: Ruling): Refusal | null {
     const step = playlist.steps[index];
-    const refusal = step ? admission.toStart(step.track) : null;
+    const refusal = step ? ruling(step.track) : null;
     const next = refusal && wayPast(playlist, index);
-    return next && !refusalFrom(playlist, next) ? null : refusal;
+    return next && !refusalFrom(playlist, next, ruling) ? null : refusal;
   }
 
   /** A refusal leaves whatever is playing alone. */
   function choose(playlist: Playlist, index: number, { isNew = true } = {}): Refusal | null {
-    const refusal = refusalFrom(playlist, index);
+    const refusal = refusalFrom(playlist, index, isNew ? admission.toStart : admission.toReach);
     if (refusal) return refusal;
     if (isNew) timer.beginPlaylist(playlist.timer);
     engine.enter(playlist, index, { isChosen: true, andPlay: true });
@@ -84,7 +84,7 @@ export function createPlayer(services: Services, records: Records, ports: Ports)
     const { playlist } = playback();
     if (!step || !playlist?.steps.includes(step)) return null;
     const refusal =
-      admission.toStart(step.track) ??
+      admission.toReach(step.track) ??
       choose(playlist, playlist.steps.indexOf(step), { isNew: false });
     if (!refusal && positionMs > 0) seek(positionMs);
     return refusal;

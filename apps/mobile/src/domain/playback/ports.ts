@@ -14,11 +14,13 @@ export interface Listener {
   isPastBedtime(): boolean;
 }
 
-type Ruling = (track: Track) => Refusal | null;
+export type Ruling = (track: Track) => Refusal | null;
 
 /** May this play? */
 interface Admission {
   toStart: Ruling;
+  /** For a step of the playlist that is under way. */
+  toReach: Ruling;
   /** As `toStart`, but for someone who asks again: the host may be back before we know. */
   toRetry: Ruling;
   toGoOn: Ruling;
@@ -29,10 +31,8 @@ interface Admission {
 /** Where is its file? */
 interface Supply {
   locate(source: Source): string;
-  isOnDevice(source: Source): boolean;
+  isAtHand(source: Source): boolean;
   /** Fetches a copy to keep. `Admission.onChange` fires when it has arrived. */
-  keep(source: Source): void;
-  /** The same, but not worth a request while the host is lost. */
   keepPicture(path: string): void;
   rescan(): Promise<void>;
   /** Resolves to whether the host answers now. */

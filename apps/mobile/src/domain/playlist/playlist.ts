@@ -89,3 +89,6 @@ export const allottedMs = (step: Step | undefined) =>
 
 /** A loop that only the timer ends has no length of its own. */
 export const lengthMs = (step: Step) => allottedMs(step) ?? step.track.durationMs ?? 0;
+
+export const tracksOf = (playlist: Playlist | null) =>
+  playlist?.steps.map(({ track }) => track) ?? [];

@@ -5,6 +5,7 @@ import type { Profiles } from '@/domain/family/profiles';
 import type { DailyLimit } from '@/domain/listening/limit';
 import { isRunning } from '@/domain/playback/playback';
 import type { Player } from '@/domain/playback/player';
+import { tracksOf } from '@/domain/playlist/playlist';
 import { MINUTE } from '@/lib/numbers';
 import type { Clock } from '@/services/clock';
 import { lengthFrom, startOf } from './bookmark';
@@ -67,6 +68,12 @@ export function createConductor(clock: Clock, { tonight, logs, player, limit, pr
   return {
     play,
     minutesToGrant,
+
+    /** What Play bedtime would play now. */
+    tracksAhead(child: Profile) {
+      const { playlist, index } = prepare(child);
+      return tracksOf(playlist).slice(index);
+    },
 
     /** Plays it once for a child who is at their limit. */
     grant(child: Profile) {

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useGrid } from '@/components/Shelf';
 import { Type } from '@/components/Type';
+import { useApp, useStore } from '@/core/app-context';
 import { NEEDS_INTERNET } from '@/domain/access/refusal';
 import { nameOf } from '@/domain/playlist/track';
 import { leadOf, partStarts, stepsOf, swapsOf, whyEmpty } from '@/domain/routine/plan';
@@ -36,7 +37,9 @@ export function TonightCard() {
   const { evening, plan } = useTonight();
   const { isWide, ...sizes } = useCardSizes();
   const lead = leadOf(plan);
-  const isOutOfReach = !!lead && refusalIn(evening.situation, lead.track) !== null;
+  const { carrier } = useApp();
+  const isCarried = useStore(carrier.paths, () => !!lead && carrier.carries(lead.track.source));
+  const isOutOfReach = !!lead && !isCarried && refusalIn(evening.situation, lead.track) !== null;
 
   const heading = (
     <Type role="heading" variant={isWide ? 'display' : 'title'}>

@@ -23,7 +23,7 @@ import { dotted } from '@/lib/wording';
 import { arabicType } from '@/theme/fonts';
 import { layout, space, target } from '@/theme/scale';
 import { OtherTellings } from './OtherTellings';
-import { lengthOf, usePlayOn } from './useStories';
+import { lengthOf, usePlayOn, useReadied } from './useStories';
 import { VoiceChoice } from './VoiceChoice';
 
 interface StoryDetailsProps {
@@ -36,6 +36,7 @@ export function StoryDetails({ story, firstKind }: StoryDetailsProps) {
   const { playAndOpen } = useControls();
   const refusalOf = useRefusal();
   const playOn = usePlayOn();
+  useReadied({ story, kind });
   const isLittle = useLayer() === 'little';
   // A story doesn't lead a child on to a padlock.
   const dua = useLibrary().duas.find(

@@ -1,5 +1,6 @@
 import type { ChapterKind } from '@fanoos/catalog';
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { useApp, useStore } from '@/core/app-context';
 import { storyRefusal } from '@/domain/access/refusal';
 import { wayInto } from '@/domain/access/way-in';
@@ -8,6 +9,7 @@ import { isPastBedtime } from '@/domain/family/bedtime';
 import { playAll } from '@/domain/finding/play-all';
 import { chapterToContinue, isFinished } from '@/domain/listening/place';
 import { type Playlist, type StoryOfKind, storyPlaylist } from '@/domain/playlist/playlist';
+import { chapterTrack } from '@/domain/playlist/track';
 import { useAnswerRefusal, useCircumstances } from '@/features/access/useAccess';
 import { useControls } from '@/features/player/usePlayback';
 import { useChild } from '@/features/profiles/useChild';
@@ -63,6 +65,22 @@ export function usePlayOn() {
     const underWay = chapterToContinue(chapters, places.getState());
     playStory({ story, kind }, underWay ? chapters.indexOf(underWay) : 0);
   };
+}
+
+/** Has the chapter that `usePlayOn` would start fetched while the screen is in front. */
+export function useReadied({ story, kind }: StoryOfKind) {
+  const { progress, readying } = useApp();
+  const chapters = story.chapters[kind];
+  const chapter = useStore(
+    progress.places(useChild().id),
+    (places) => chapterToContinue(chapters, places) ?? chapters[0],
+  );
+  useFocusEffect(
+    useCallback(
+      () => chapter && readying.expect(chapterTrack(story, chapter)),
+      [readying, story, chapter],
+    ),
+  );
 }
 
 export function usePlayAll() {

@@ -1,5 +1,5 @@
 import { Image, type ImageStyle } from 'expo-image';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { StyleProp } from 'react-native';
 import { useApp, useStore } from '@/core/app-context';
 import { bundledName } from '@/domain/media/bundled';
@@ -23,13 +23,20 @@ export function Picture({ path, size, style }: PictureProps) {
   const uri = useStore(media.held, (held) => media.uri(path, held));
   const attempt = `${uri} ${useStore(pictureRetries.round)}`;
   const [failedAttempt, setFailedAttempt] = useState<string>();
+  const shipped = bundled[bundledName(path) ?? ''];
+
+  useEffect(() => {
+    if (shipped || media.isAtHand({ host: path })) return;
+    media.traffic.expect(path);
+    return () => media.traffic.settle(path);
+  }, [media, path, shipped]);
+
   return (
     <Image
       accessibilityLabel=""
-      source={
-        bundled[bundledName(path) ?? ''] ?? (failedAttempt === attempt ? scenes.welcome : { uri })
-      }
+      source={shipped ?? (failedAttempt === attempt ? scenes.welcome : { uri })}
       recyclingKey={path}
+      onLoadEnd={() => media.traffic.settle(path)}
       onError={() => {
         setFailedAttempt(attempt);
         void pictureRetries.noteFailure();

@@ -1,6 +1,6 @@
 import { type Href, Redirect, useLocalSearchParams } from 'expo-router';
 import { useApp, useStore } from '@/core/app-context';
-import type { Stage } from '@/core/open-app';
+import type { Stage } from '@/core/stage';
 
 const startOf: Record<Stage, Href> = {
   welcome: '/welcome',

@@ -15,6 +15,7 @@ const about = (published: Credited) => ({
   ],
   'What our server can see': [
     'The app asks our server for the list of stories and for their sound, text and pictures. Like any website, the server sees the internet address that asks and the file it asks for. It keeps no record of either, and sets no cookie.',
+    'So that sound starts at once, the app asks for some of it early. On Wi-Fi that is tonight’s routine, the story to continue and the story on screen. On mobile data it is only more of what is playing. Up to 50 MB stays on this device, and Delete all data clears it.',
     'Purchases go through the App Store or Google Play. We never see your name or card.',
   ],
   'How the stories are made': [

@@ -1,0 +1,45 @@
+import { type Circumstances, refusalOf } from '@/domain/access/refusal';
+import { isOnDevice } from '@/domain/media/media';
+import type { Playback } from '@/domain/playback/playback';
+import { tracksOf } from '@/domain/playlist/playlist';
+import type { Track } from '@/domain/playlist/track';
+import { isForSleep } from '@/domain/routine/plan';
+import { distinctBy } from '@/lib/distinct-by';
+
+/** One audio file that is worth fetching before it is played. */
+export interface Wish {
+  path: string;
+  bytes?: number;
+}
+
+export const pathsOf = (tracks: Track[]) =>
+  tracks.flatMap(({ source }) => ('host' in source ? source.host : []));
+
+/** The files of these tracks, less those that the device holds or that may not play. */
+export function wishesFor(tracks: Track[], circumstances: Circumstances): Wish[] {
+  const wishes = tracks
+    .filter((track) => !refusalOf(circumstances, track, track.source))
+    .filter(({ source }) => !isOnDevice(circumstances.held, source))
+    .flatMap((track) => {
+      const bytes = track.type === 'chapter' ? track.chapter.bytes : undefined;
+      return pathsOf([track]).map((path) => ({ path, bytes }));
+    });
+  return distinctBy(wishes, ({ path }) => path);
+}
+
+/** What is left of a playlist. Mobile data pays for all of a bedtime, and else for one step ahead. */
+export function tracksAhead({ playlist, index, phase }: Playback, isMetered: boolean): Track[] {
+  if (phase === 'ended') return [];
+  const end = isMetered && !isForSleep(playlist) ? index + 2 : undefined;
+  return tracksOf(playlist).slice(index, end);
+}
+
+/** Du'as and soundscapes stay on the device from their first play. */
+export function soundsToKeep(
+  { playlist, index, phase }: Playback,
+  ambience: Track | null,
+): Track[] {
+  const tracks = phase === 'playing' ? tracksOf(playlist) : [];
+  const under = ambience && tracks[index]?.type === 'chapter' ? [ambience] : [];
+  return [...under, ...tracks.filter(({ type }) => type !== 'chapter')];
+}
