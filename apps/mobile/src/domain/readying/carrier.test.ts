@@ -85,7 +85,7 @@ describe('readied audio is not a download', () => {
     expect(phone.playback.phase).toBe('ended');
     expect(phone.app.player.resume()).toBe('offline');
     await phone.launch();
-    expect(readied(phone)).toEqual(['ship-1', 'ship-2', 'ship-3']);
+    expect(readied(phone).sort()).toEqual(['ship-1', 'ship-2', 'ship-3']);
     expect(await phone.play()).toBe('offline');
   });
 

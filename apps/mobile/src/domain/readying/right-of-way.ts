@@ -9,6 +9,7 @@ const LOOK_AGAIN_MS = 100;
 /** Streams and screens have the line first. Gives a function that says how long to keep off it. */
 export function watchRightOfWay(clock: Clock, media: Media, playback: Watchable<Playback>) {
   const stalls = createSetbacks(clock);
+  let sounding: string | null = null;
 
   function streamOf(state: Playback): string | null {
     const source = isRunning(state) && currentTrack(state)?.source;
@@ -17,8 +18,10 @@ export function watchRightOfWay(clock: Clock, media: Media, playback: Watchable<
 
   // A line that only just carries the stream is left to it for longer each time.
   playback.subscribe((now, before) => {
-    const stream = before.phase === 'playing' && now.phase === 'loading' && streamOf(now);
-    if (stream && stream === streamOf(before)) stalls.note(stream);
+    if (now.phase === before.phase) return;
+    const stream = streamOf(now);
+    if (stream && stream === sounding) stalls.note(stream);
+    sounding = now.phase === 'playing' ? stream : null;
   });
 
   return (): number => {

@@ -27,11 +27,14 @@ export function wishesFor(tracks: Track[], circumstances: Circumstances): Wish[]
   return distinctBy(wishes, ({ path }) => path);
 }
 
-/** What is left of a playlist. Mobile data pays for all of a bedtime, and else for one step ahead. */
+/**
+ * What is left of a playlist, with the next step first, since a stream has a buffer. Mobile data
+ * pays for all of a bedtime, and otherwise for one step ahead.
+ */
 export function tracksAhead({ playlist, index, phase }: Playback, isMetered: boolean): Track[] {
-  if (phase === 'ended') return [];
-  const end = isMetered && !isForSleep(playlist) ? index + 2 : undefined;
-  return tracksOf(playlist).slice(index, end);
+  const left = phase === 'ended' ? [] : tracksOf(playlist).slice(index);
+  const later = isMetered && !isForSleep(playlist) ? [] : left.slice(2);
+  return [...left.slice(0, 2).reverse(), ...later];
 }
 
 /** Du'as and soundscapes stay on the device from their first play. */
