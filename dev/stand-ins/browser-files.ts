@@ -21,6 +21,8 @@ function browserFolder(cacheName: string): Folder {
 
   async function store(name: string, blob: Blob | null) {
     const cache = await opened;
+    // The Cache API can only write a file whole, so a part lasts until a reload.
+    if (name.endsWith('.part')) return hold(name, blob);
     await (blob ? cache?.put(`/${name}`, new Response(blob)) : cache?.delete(`/${name}`));
     hold(name, blob);
   }

@@ -6,6 +6,7 @@ const sizes = {
   phone: { width: 390, height: 844 },
   tablet: { width: 820, height: 1180 },
   'tablet-wide': { width: 1180, height: 820 },
+  'large-text': { width: 360, height: 740 },
   desktop: { width: 1440, height: 900 },
 };
 

@@ -41,16 +41,20 @@ export class Fanoos {
     }, url);
   }
 
-  /** A browser has no text-size setting for the app to follow, so this scales what is on screen. */
+  /** From the next load. A browser has no such setting, so this scales each text as a phone would. */
   doubleTextSize() {
-    return this.page.locator('div[dir=auto]:not([aria-hidden])').evaluateAll((texts) => {
-      for (const text of texts) {
-        const { fontSize, lineHeight } = getComputedStyle(text);
-        Object.assign(text.style, {
-          fontSize: `calc(2 * ${fontSize})`,
-          lineHeight: `calc(2 * ${lineHeight})`,
-        });
-      }
+    return this.page.addInitScript(() => {
+      const scale = () => {
+        for (const text of document.querySelectorAll(
+          ':is(div, h1, input)[dir=auto]:not([style*=zoom])',
+        )) {
+          let owner = text[Object.keys(text).find((key) => key.startsWith('__reactFiber'))];
+          while (!owner.type?.displayName?.startsWith('Text')) owner = owner.return;
+          const { allowFontScaling = true, maxFontSizeMultiplier = 2 } = owner.memoizedProps;
+          text.style.zoom = allowFontScaling ? Math.min(2, maxFontSizeMultiplier) : 1;
+        }
+      };
+      new MutationObserver(scale).observe(document, { childList: true, subtree: true });
     });
   }
 

@@ -13,7 +13,7 @@ const compilers: Partial<Record<NodeJS.Platform, string>> = {
 export const makesBytecode = process.platform !== 'linux' || process.arch === 'x64';
 
 /** Writes a bundle's bytecode beside it, as a store build does. Resolves to its size in bytes. */
-export async function compile({ file }: Bundle): Promise<number> {
+export async function compile({ file }: Pick<Bundle, 'file'>): Promise<number> {
   const hermesc = require.resolve(`hermes-compiler/hermesc/${compilers[process.platform]}`);
   const bytecode = file.replace(/\.js$/, '.hbc');
   const args = ['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecode, file];

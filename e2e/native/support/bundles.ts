@@ -9,10 +9,13 @@ const ready = process.env.NATIVE_BUNDLES;
 
 export const bundleFolder = repoPath(ready ?? '.cache/native-bundles');
 
-export default async function buildBundles() {
-  if (ready) return;
-  // The address never changes, so Metro's cache can be kept from run to run.
+/** The address never changes, so Metro's cache can be kept from run to run. */
+export function metroCache() {
   const cache = path.join(tmpdir(), 'fanoos-native-tests');
   mkdirSync(cache, { recursive: true });
-  await exportBundles(platforms, CONTENT_ADDRESS, bundleFolder, cache);
+  return cache;
+}
+
+export default async function buildBundles() {
+  if (!ready) await exportBundles(platforms, CONTENT_ADDRESS, bundleFolder, metroCache());
 }

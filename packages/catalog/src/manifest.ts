@@ -28,11 +28,12 @@ export const manifestSchema = z.object({
 export type Manifest = z.infer<typeof manifestSchema>;
 
 function readableRecords<T>(schema: z.ZodMiniType<T>) {
+  const compiled = z.compile(schema);
   return z.pipe(
     atMost(20_000),
     z.transform((records) =>
       records.flatMap((record) => {
-        const parsed = schema.safeParse(record);
+        const parsed = compiled.safeParse(record);
         return parsed.success ? [parsed.data] : [];
       }),
     ),

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { layout, space } from '@/theme/scale';
 import { Divider } from './Card';
@@ -10,16 +10,23 @@ interface RowListProps<Item> {
   keyOf?: (item: Item) => string;
   head?: ReactElement;
   empty?: ReactElement;
+  /** When it changes, the list goes back to its top. */
+  topic?: string;
 }
 
 /** Rows in one centred column, of which only those near the screen are drawn. */
 export function RowList<Item extends { id: string }>(props: RowListProps<Item>) {
-  const { items, rowOf, keyOf, head, empty } = props;
+  const { items, rowOf, keyOf, head, empty, topic } = props;
+  const list = useRef<FlatList<Item>>(null);
+  useEffect(() => {
+    if (topic !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [topic]);
   return (
     <FlatList
+      ref={list}
       data={items}
-      keyExtractor={keyOf}
-      windowSize={5}
+      keyExtractor={keyOf ?? (({ id }) => id)}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}

@@ -38,7 +38,8 @@ interface ShelfProps {
 
 /** A shelf's row when it may be long: only the tiles near the screen are drawn. */
 export function LongRow<Item>(list: FlatListProps<Item>) {
-  return <FlatList {...sideways} initialNumToRender={6} windowSize={5} {...list} />;
+  const { columns } = useGrid();
+  return <FlatList {...sideways} initialNumToRender={columns + 1} windowSize={5} {...list} />;
 }
 
 /** An empty shelf isn't shown. */

@@ -8,6 +8,7 @@ import type {
   Soundscape,
   Story,
 } from '@fanoos/catalog';
+import { chapterKinds } from '@fanoos/catalog';
 import { SECOND, sum } from '@/lib/numbers';
 import { type Audible, durationMsOf, type Voice, type Voiced } from './voice';
 
@@ -32,7 +33,7 @@ export interface Library {
 }
 
 export const storiesIn = ({ storyById }: Library, ids: string[]) =>
-  ids.flatMap((id) => storyById.get(id) ?? []);
+  ids.map((id) => storyById.get(id)).filter((story) => story !== undefined);
 
 export const chaptersOf = ({ chapters }: LibraryStory) => [...chapters.full, ...chapters.micro];
 
@@ -41,19 +42,25 @@ export const taleOf = ({ id, taleId }: Story) => taleId ?? id;
 
 export const secondsOf = (sounds: Audible[]) => sum(sounds.map(durationMsOf)) / SECOND;
 
-/** As if these stories had never been published. A collection that is left empty goes too. */
+/** With only these stories in them. One that is left empty goes. */
+const collectionsOf = (collections: Collection[], stories: Library['storyById']) =>
+  collections
+    .map((each) => ({ ...each, storyIds: each.storyIds.filter((id) => stories.has(id)) }))
+    .filter(({ storyIds }) => storyIds.length > 0);
+
+/** As if these stories had never been published. */
 export function withoutStories(library: Library, isLeftOut: (story: Story) => boolean): Library {
+  const leftOut = library.stories.filter(isLeftOut);
+  if (leftOut.length === 0) return library;
   const storyById = new Map(library.storyById);
-  for (const { id } of library.stories.filter(isLeftOut)) storyById.delete(id);
+  for (const { id } of leftOut) storyById.delete(id);
   const isKept = (storyId: string) => storyById.has(storyId);
   return {
     ...library,
     stories: library.stories.filter(({ id }) => isKept(id)),
     storyById,
     chapterById: new Map([...library.chapterById].filter(([, { storyId }]) => isKept(storyId))),
-    collections: library.collections
-      .map((collection) => ({ ...collection, storyIds: collection.storyIds.filter(isKept) }))
-      .filter(({ storyIds }) => storyIds.length > 0),
+    collections: collectionsOf(library.collections, storyById),
   };
 }
 
@@ -79,17 +86,19 @@ export function buildLibrary(manifest?: Manifest, older?: Copies): Library {
   const storyById = new Map<string, LibraryStory>();
   const add = (story: Story) =>
     storyById.set(story.id, { ...story, chapters: { full: [], micro: [] } });
-  const chapterById = new Map(manifest?.chapters.map((chapter) => [chapter.id, chapter]));
+  const chapterById = new Map<string, Chapter>();
 
+  for (const chapter of manifest?.chapters ?? []) chapterById.set(chapter.id, chapter);
   manifest?.stories.forEach(add);
   for (const { story, chapters } of older?.stories ?? []) {
     add({ ...(storyById.get(story.id) ?? story), coverPath: story.coverPath });
     for (const chapter of chapters) chapterById.set(chapter.id, chapter);
   }
-  for (const chapter of [...chapterById.values()].sort((a, b) => a.order - b.order)) {
+  for (const chapter of chapterById.values()) {
     storyById.get(chapter.storyId)?.chapters[chapter.kind].push(chapter);
   }
   for (const { id, chapters } of storyById.values()) {
+    for (const kind of chapterKinds) chapters[kind].sort((a, b) => a.order - b.order);
     if (chapters.full.length + chapters.micro.length === 0) storyById.delete(id);
   }
   return {
@@ -97,7 +106,7 @@ export function buildLibrary(manifest?: Manifest, older?: Copies): Library {
     soundscapes: withCopies(manifest?.soundscapes, older?.soundscapes),
     duas: withCopies(manifest?.duas, older?.duas),
     recitations: manifest?.recitations ?? [],
-    collections: manifest?.collections ?? [],
+    collections: collectionsOf(manifest?.collections ?? [], storyById),
     ownStories: [],
     goodnights: new Map(),
     storyById,

@@ -34,6 +34,8 @@ export const filesOfChapter = (story: Story, chapter: Chapter): MediaFile[] => [
   pictureFile(story.coverPath),
 ];
 
+export const weightWithoutCover = ({ bytes }: Chapter) => bytes + TYPICAL_BYTES.transcript;
+
 export const filesOfStory = ({ story, chapters }: StoryCopy) =>
   chapters.flatMap((chapter) => filesOfChapter(story, chapter));
 

@@ -17,6 +17,8 @@ export interface Holdings {
   orders: Orders;
   /** The chapters that were asked for and haven't arrived. */
   owed: ReadonlyMap<string, AskedAs>;
+  /** The release's own records of the stories that are held or asked for. */
+  followed: StoryCopy[];
 }
 
 function updateStories(ledger: Ledger, release: Release, held: HeldFiles) {
@@ -27,8 +29,12 @@ function updateStories(ledger: Ledger, release: Release, held: HeldFiles) {
   const stories = new Map<string, StoryCopy>();
   const changes = new Map<string, StoryCopy | null>();
   const owed = new Map<string, AskedAs>();
+  const followed = [...release.stories.values()].filter(
+    ({ story, chapters }) =>
+      stored[story.id] || (asked.size > 0 && chapters.some(({ id }) => asked.has(id))),
+  );
 
-  for (const id of new Set([...Object.keys(stored), ...release.stories.keys()])) {
+  for (const id of new Set([...Object.keys(stored), ...followed.map(({ story }) => story.id)])) {
     const latest = release.stories.get(id);
     const before = stored[id] && presentPart(stored[id], held);
     const copy = latest
@@ -43,12 +49,12 @@ function updateStories(ledger: Ledger, release: Release, held: HeldFiles) {
     }
   }
   if (changes.size > 0) void ledger.stories.change(changes);
-  return { stories, owed };
+  return { stories, owed, followed };
 }
 
 /** Brings the ledger up to date with the release and the files. */
 export function takeHoldings(ledger: Ledger, release: Release, held: HeldFiles): Holdings {
-  const { stories, owed } = updateStories(ledger, release, held);
+  const { stories, owed, followed } = updateStories(ledger, release, held);
 
   if (release.manifest) {
     const { chapterIds, pack, keepsExtras } = ledger.orders.getState();
@@ -62,7 +68,7 @@ export function takeHoldings(ledger: Ledger, release: Release, held: HeldFiles):
   const orders = ledger.orders.getState();
   const sounds = nextSounds(ledger.sounds.getState(), release, held, orders.keepsExtras);
   if (sounds !== ledger.sounds.getState()) void ledger.sounds.save(sounds);
-  return { release, held, stories, sounds, orders, owed };
+  return { release, held, stories, sounds, orders, owed, followed };
 }
 
 /** The copies that aren't the release's own records. */

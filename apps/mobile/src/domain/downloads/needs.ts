@@ -14,7 +14,7 @@ export interface Need extends MediaFile {
 
 /** Every file that the device lacks, the most pressing first. What is locked isn't kept up. */
 export function needsOf(holdings: Holdings, hasPremium: boolean): Need[] {
-  const { release, held, stories, sounds, orders, owed } = holdings;
+  const { release, held, stories, sounds, orders, owed, followed } = holdings;
   const needs: Record<Need['reason'], Need[]> = { single: [], cache: [], upkeep: [], pack: [] };
   const isOpen = ({ isFree }: { isFree: boolean }) => isFree || hasPremium;
 
@@ -38,8 +38,8 @@ export function needsOf(holdings: Holdings, hasPremium: boolean): Need[] {
   if (orders.pack) need('pack', release.extras);
   else if (orders.keepsExtras && hasPremium) need('upkeep', release.extras);
 
-  for (const [id, latest] of release.stories) {
-    const copy = stories.get(id);
+  for (const latest of followed) {
+    const copy = stories.get(latest.story.id);
     const isBehind = copy && copy.story !== latest.story && isOpen(latest.story);
     const corrected = isBehind ? successorsOf(copy, latest) : [];
     for (const chapter of latest.chapters) {

@@ -4,7 +4,8 @@ import { layerOf, type Profile } from '@/domain/family/profile';
 import { lastHeardAt } from '@/domain/listening/place';
 import type { RoutineStep } from '@/domain/routine/routine';
 import type { Situation } from '@/domain/routine/situation';
-import { filesOfStory, isDownloaded, weightOf } from './files';
+import { sum } from '@/lib/numbers';
+import { isDownloaded, weightOf, weightWithoutCover } from './files';
 import { type Stock, statusOf } from './stock';
 
 /** Stories that are downloaded together, with every picture, du'a and soundscape. */
@@ -27,6 +28,8 @@ export const collectionPack = ({ id, title, storyIds }: Collection): Pack => ({
   storyIds,
 });
 
+export const childPackId = ({ id }: Profile) => `child/${id}`;
+
 /** Their own layer, and from the other what they love, have heard or get at bedtime. */
 export function childPack(child: Profile, situation: Situation, steps: RoutineStep[]): Pack {
   const { library, favourites, places } = situation;
@@ -42,24 +45,22 @@ export function childPack(child: Profile, situation: Situation, steps: RoutineSt
       chosen.has(story.id) ||
       lastHeardAt(chaptersOf(story), places) > 0,
   );
-  return { id: `child/${child.id}`, name: child.name, storyIds: stories.map(({ id }) => id) };
+  return { id: childPackId(child), name: child.name, storyIds: stories.map(({ id }) => id) };
 }
 
 /** What a pack of these stories, and these chapters besides, has to fetch. Null when nothing. */
 export function lackOf(stock: Stock, storyIds: string[], chapterIds: string[] = []) {
   const { release, held } = stock;
   const [wholly, besides] = [new Set(storyIds), new Set(chapterIds)];
-  const lacking = [...release.stories.values()].map(({ story, chapters }) => ({
-    story,
-    chapters: chapters.filter(
-      (chapter) =>
-        (wholly.has(story.id) || besides.has(chapter.id)) && statusOf(stock, chapter) !== 'done',
-    ),
-  }));
-  const files = [...release.extras, ...lacking.flatMap(filesOfStory)];
+  const lacking = (release.manifest?.chapters ?? []).filter(
+    (chapter) =>
+      (wholly.has(chapter.storyId) || besides.has(chapter.id)) &&
+      statusOf(stock, chapter) !== 'done',
+  );
+  const extras = release.extras.filter(({ path }) => !isDownloaded(held, path));
   const lack = {
-    chapterIds: lacking.flatMap(({ chapters }) => chapters.map(({ id }) => id)),
-    bytes: weightOf(files.filter(({ path }) => !isDownloaded(held, path))),
+    chapterIds: lacking.map(({ id }) => id),
+    bytes: weightOf(extras) + sum(lacking.map(weightWithoutCover)),
   };
   return lack.chapterIds.length > 0 || lack.bytes > 0 ? lack : null;
 }

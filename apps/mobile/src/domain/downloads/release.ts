@@ -11,10 +11,8 @@ export interface Release {
 }
 
 /** Full chapters by their number, then the micro one. */
-export const inChapterOrder = (chapters: Chapter[]) =>
-  [...chapters].sort(
-    (a, b) => Number(a.kind === 'micro') - Number(b.kind === 'micro') || a.order - b.order,
-  );
+const inChapterOrder = (a: Chapter, b: Chapter) =>
+  Number(a.kind === 'micro') - Number(b.kind === 'micro') || a.order - b.order;
 
 const extrasOf = ({ stories, duas, recitations, soundscapes, collections }: Manifest) => [
   ...stories.map(({ coverPath }) => pictureFile(coverPath)),
@@ -28,9 +26,10 @@ export function releaseOf(manifest: Manifest | undefined): Release {
   const stories = new Map<string, StoryCopy>(
     manifest?.stories.map((story) => [story.id, { story, chapters: [] }]),
   );
-  for (const chapter of inChapterOrder(manifest?.chapters ?? [])) {
+  for (const chapter of manifest?.chapters ?? []) {
     stories.get(chapter.storyId)?.chapters.push(chapter);
   }
+  for (const { chapters } of stories.values()) chapters.sort(inChapterOrder);
   return { manifest, stories, extras: manifest ? extrasOf(manifest) : [] };
 }
 

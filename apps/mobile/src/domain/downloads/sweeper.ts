@@ -14,9 +14,9 @@ const pathsOfTrack = (track: Track) => [
 ];
 
 /** The files that have a reason to stay: the copies' own, and those on their way to being one. */
-function claimsOf({ release, stories, sounds, orders, owed }: Stock) {
-  const coming = [...release.stories].map(([id, latest]) => {
-    const copy = stories.get(id);
+function claimsOf({ release, stories, sounds, orders, owed, followed }: Stock) {
+  const coming = followed.map((latest) => {
+    const copy = stories.get(latest.story.id);
     const corrected = copy && copy.story !== latest.story ? successorsOf(copy, latest) : [];
     const asked = latest.chapters.filter((chapter) => owed.has(chapter.id));
     return { story: latest.story, chapters: [...corrected, ...asked] };

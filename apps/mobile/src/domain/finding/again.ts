@@ -1,11 +1,11 @@
 import { chapterKinds } from '@fanoos/catalog';
-import { playableFirst, storyRefusal } from '@/domain/access/refusal';
+import { isLocked, playableFirst, storyRefusal } from '@/domain/access/refusal';
 import { storiesIn } from '@/domain/catalog/library';
 import { lastHeardAt } from '@/domain/listening/place';
 import type { StoryOfKind } from '@/domain/playlist/playlist';
 import { shiftDay } from '@/lib/calendar';
 import { distinctBy } from '@/lib/distinct-by';
-import { fullestKind, isLocked, type Viewpoint } from './viewpoint';
+import { fullestKind, type Viewpoint } from './viewpoint';
 
 const LATELY_DAYS = 30;
 const MOST_FINISHED = 8;

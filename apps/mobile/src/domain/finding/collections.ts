@@ -1,11 +1,11 @@
 import type { Collection } from '@fanoos/catalog';
 import { ownLayerFirst } from '@/domain/access/ordering';
-import { storyRefusal } from '@/domain/access/refusal';
+import { isLocked, storyRefusal } from '@/domain/access/refusal';
 import { type LibraryStory, storiesIn } from '@/domain/catalog/library';
 import type { StoryOfKind } from '@/domain/playlist/playlist';
 import { nextNight } from '@/domain/routine/series';
 import { firstThose } from '@/lib/first-those';
-import { fullestKind, isLocked, type Viewpoint } from './viewpoint';
+import { fullestKind, type Viewpoint } from './viewpoint';
 
 export interface CollectionPage {
   collection: Collection;

@@ -37,12 +37,15 @@ export function createHiding(records: Records, library: Watchable<Library>, prof
   }
 
   function childrenByStory(): ReadonlyMap<string, Profile[]> {
-    const keptFrom = (story: Story) =>
-      profiles.all
-        .getState()
-        .filter((child) => whyHidden(story, child, hidden(child.id).getState()));
-    const entries = library.getState().stories.map((story) => [story.id, keptFrom(story)] as const);
-    return new Map(entries.filter(([, children]) => children.length > 0));
+    const byStory = new Map<string, Profile[]>();
+    for (const child of profiles.all.getState()) {
+      const own = hidden(child.id).getState();
+      if (own === nothingHidden) continue;
+      for (const { id } of library.getState().stories.filter((it) => whyHidden(it, child, own))) {
+        byStory.set(id, [...(byStory.get(id) ?? []), child]);
+      }
+    }
+    return byStory;
   }
 
   return {

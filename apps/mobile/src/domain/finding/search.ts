@@ -42,7 +42,7 @@ const duaEntry = (dua: Dua) => ({
 /** A short word is too like too many others to be forgiven a wrong letter. */
 const slipsAllowedIn = ({ length }: string) => Number(length >= 4) + Number(length >= 8);
 
-function indexOf({ stories, duas }: Library) {
+function buildIndex({ stories, duas }: Library) {
   const entries = [...stories.map(storyEntry), ...duas.map(duaEntry)];
   function indexBy(processTerm: (word: string) => string) {
     const index = new MiniSearch({
@@ -57,16 +57,22 @@ function indexOf({ stories, duas }: Library) {
   return { spelt: indexBy((word) => word), sounded: indexBy(soundOf) };
 }
 
-const indexes = new WeakMap<Library, ReturnType<typeof indexOf>>();
+const indexes = new WeakMap<Library, ReturnType<typeof buildIndex>>();
+
+/** A screen calls it once it is drawn, so that the first letter doesn't wait for it. */
+export function indexOf(library: Library) {
+  const index = indexes.get(library) ?? buildIndex(library);
+  indexes.set(library, index);
+  return index;
+}
 
 /** The best match first. It tries the words as spelt, then as they sound, then with slips. */
 export function search(library: Library, typed: string): Findings {
   const { stories, duas } = library;
-  const index = indexes.get(library) ?? indexOf(library);
-  indexes.set(library, index);
-
   const words = plainWords(typed.slice(0, MAX_QUERY_LENGTH));
   const query = words.filter((word) => !FILLERS.has(word)).join(' ') || words.join(' ');
+  if (query === '') return { stories: [], duas: [] };
+  const index = indexOf(library);
   let hits = index.spelt.search(query);
   if (hits.length === 0) hits = index.sounded.search(query);
   if (hits.length === 0) hits = index.sounded.search(query, { fuzzy: slipsAllowedIn });

@@ -1,13 +1,13 @@
 import type { AgeLayer, ChapterKind } from '@fanoos/catalog';
 import { orderStories } from '@/domain/access/ordering';
-import { playableFirst, storyRefusal } from '@/domain/access/refusal';
+import { isLocked, playableFirst, storyRefusal } from '@/domain/access/refusal';
 import { type LibraryStory, taleOf } from '@/domain/catalog/library';
 import { isFinished } from '@/domain/listening/place';
 import { storiesUnderWay } from '@/domain/listening/under-way';
 import { firstThose } from '@/lib/first-those';
 import { storiesToHearAgain } from './again';
 import { collectionPages, collectionsForHome } from './collections';
-import { isLocked, type Viewpoint } from './viewpoint';
+import type { Viewpoint } from './viewpoint';
 
 /** The most stories on one of Home's shelves. The Story List has them all. */
 const SHELF_LENGTH = 12;

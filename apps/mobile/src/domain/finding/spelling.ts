@@ -3,6 +3,7 @@ const APOSTROPHES = /['`\u00b4\u02bb-\u02bf\u2018\u2019]/g;
 const MARKS =
   /[\u0300-\u036f]|[\u064b-\u065f]|[\u06d6-\u06ed]|\u0670|\u0621|\u0640|[\u200c-\u200f]/g;
 const WORD = /[\p{L}\p{N}]+/gu;
+const ARABIC_LETTER = /[\u0600-\u06ff]/g;
 const ARABIC_ARTICLE = /^ال(?=.{3})/;
 
 /** Letters that keyboards and writers put for one another. */
@@ -11,7 +12,7 @@ const ALIKE: Record<string, string> = { ٱ: 'ا', ى: 'ي', ی: 'ي', ک: 'ك', 
 /** A text's words, without case, accents, apostrophes or Arabic marks. */
 export function plainWords(text: string): string[] {
   const bare = text.replace(APOSTROPHES, '').normalize('NFKD').toLowerCase().replace(MARKS, '');
-  const unified = Array.from(bare, (letter) => ALIKE[letter] ?? letter).join('');
+  const unified = bare.replace(ARABIC_LETTER, (letter) => ALIKE[letter] ?? letter);
   return (unified.match(WORD) ?? []).map((word) => word.replace(ARABIC_ARTICLE, ''));
 }
 

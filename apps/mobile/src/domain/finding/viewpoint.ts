@@ -1,5 +1,5 @@
 import type { AgeLayer, ChapterKind } from '@fanoos/catalog';
-import { type Circumstances, storyRefusal } from '@/domain/access/refusal';
+import type { Circumstances } from '@/domain/access/refusal';
 import type { Library, LibraryStory } from '@/domain/catalog/library';
 import type { Places } from '@/domain/listening/place';
 import type { Day } from '@/lib/calendar';
@@ -18,6 +18,3 @@ export interface Viewpoint {
 
 export const fullestKind = ({ chapters }: LibraryStory): ChapterKind =>
   chapters.full.length > 0 ? 'full' : 'micro';
-
-export const isLocked = (circumstances: Circumstances, story: LibraryStory) =>
-  storyRefusal({ ...circumstances, isAtLimit: false }, story) === 'premium';

@@ -34,7 +34,7 @@ export const openSessionsRecord = defineRecord({
 export const foldedWeeksRecord = defineRecord({
   key: 'folded-weeks',
   owner: 'child',
-  schema: z.record(z.iso.date(), weekSecondsSchema),
+  schema: z.compile(z.record(z.iso.date(), weekSecondsSchema)),
   migrations: [
     migration(z.record(z.string(), z.unknown()), (old) =>
       mapValues(old, (unsplit) => ({ unsplit })),

@@ -32,7 +32,7 @@ export const isFinished = (chapters: Chapter[], places: Places) =>
   chapters.length > 0 && chapters.every(({ id }) => isComplete(places[id]));
 
 export const lastHeardAt = (chapters: Chapter[], places: Places) =>
-  Math.max(0, ...chapters.map(({ id }) => places[id]?.updatedAt ?? 0));
+  chapters.reduce((latest, { id }) => Math.max(latest, places[id]?.updatedAt ?? 0), 0);
 
 /** The chapter to go on with, or null when the story isn't under way. */
 export function chapterToContinue(chapters: Chapter[], places: Places): Chapter | null {

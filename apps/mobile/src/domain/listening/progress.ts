@@ -10,7 +10,8 @@ import { placeSchema } from './place';
 export const progressRecord = defineRecord({
   key: 'progress',
   owner: 'child',
-  schema: z.record(z.string(), placeSchema),
+  // It grows to a place for every chapter, and is read before Home can show.
+  schema: z.compile(z.record(z.string(), placeSchema)),
   migrations: [
     migration(z.record(z.string(), z.looseObject({ completedAt: z.nullable(z.number()) })), (old) =>
       mapValues(old, ({ completedAt, ...place }) => ({

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Type } from '@/components/Type';
+import { isLocked } from '@/domain/access/refusal';
 import type { LibraryStory } from '@/domain/catalog/library';
 import { type CollectionPage, storiesToPlay } from '@/domain/finding/collections';
-import { isLocked } from '@/domain/finding/viewpoint';
 import { useCircumstances } from '@/features/access/useAccess';
 import { CollectionDownload } from '@/features/downloads/CollectionDownload';
 import { usePlayAll, usePlayOn } from '@/features/library/useStories';

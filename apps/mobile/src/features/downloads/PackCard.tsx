@@ -5,7 +5,7 @@ import { Card, Divider } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Type } from '@/components/Type';
 import { packUnderWay } from '@/domain/downloads/overview';
-import { collectionPack, type Pack, wholePack } from '@/domain/downloads/packs';
+import { childPackId, collectionPack, type Pack, wholePack } from '@/domain/downloads/packs';
 import type { Profile } from '@/domain/family/profile';
 import { useLibrary } from '@/features/catalog/useLibrary';
 import { useChildren } from '@/features/profiles/useChild';
@@ -37,27 +37,23 @@ function LastPack({ pack }: { pack: Pack }) {
   );
 }
 
-function IfLast({ pack }: { pack: Pack }) {
-  return useStock().orders.lastPackId === pack.id && <LastPack pack={pack} />;
-}
-
-const IfChildLast = ({ child }: { child: Profile }) => <IfLast pack={useChildPack(child)} />;
+const LastChildPack = ({ child }: { child: Profile }) => <LastPack pack={useChildPack(child)} />;
 
 function Offer() {
   const library = useLibrary();
-  const family = useChildren();
+  const { lastPackId } = useStock().orders;
+  const lastChild = useChildren().find((child) => childPackId(child) === lastPackId);
+  const lastCollection = library.collections
+    .map(collectionPack)
+    .find(({ id }) => id === lastPackId);
   const [isChoosing, setChoosing] = useState(false);
   const pack = wholePack(library);
   const { size, icon, start } = useOffer(pack);
   if (!size) return <Finished {...pack} />;
   return (
     <>
-      {family.map((child) => (
-        <IfChildLast key={child.id} child={child} />
-      ))}
-      {library.collections.map((collection) => (
-        <IfLast key={collection.id} pack={collectionPack(collection)} />
-      ))}
+      {lastChild && <LastChildPack child={lastChild} />}
+      {lastCollection && <LastPack pack={lastCollection} />}
       <View>
         <Type variant="heading">Pack for a trip</Type>
         <Type variant="strong">{size}</Type>

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { ProgressLine } from '@/components/ProgressLine';
-import { Shelf, useGrid } from '@/components/Shelf';
+import { LongRow, Shelf, useGrid } from '@/components/Shelf';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
 import type { UnderWay } from '@/domain/listening/under-way';
@@ -57,18 +57,19 @@ export function ContinueShelf({ hidesWhenEmpty }: { hidesWhenEmpty?: boolean }) 
   const { width } = useGrid();
   const { underWay } = useShelves();
   if (hidesWhenEmpty && underWay.length === 0) return null;
+  const cardWidth = Math.min(380, underWay.length > 1 ? width - space.xxl : width);
 
   return (
-    <Shelf title="Continue">
-      {underWay.map((begun) => (
-        <ContinueCard
-          key={begun.chapter.id}
-          {...begun}
-          width={Math.min(380, underWay.length > 1 ? width - space.xxl : width)}
+    <Shelf title="Continue" shape="own">
+      {underWay.length > 0 ? (
+        <LongRow
+          data={underWay}
+          keyExtractor={({ chapter }) => chapter.id}
+          initialNumToRender={Math.ceil(width / cardWidth)}
+          renderItem={({ item }) => <ContinueCard {...item} width={cardWidth} />}
         />
-      ))}
-      {underWay.length === 0 && (
-        <View style={[layout.row, styles.empty, { width }]}>
+      ) : (
+        <View style={[layout.row, styles.empty]}>
           <Image accessibilityLabel="" source={scenes.empty} style={styles.nest} />
           <Type variant="caption" tone="quiet" style={layout.fill}>
             Stories you begin will wait for you here.
@@ -80,10 +81,16 @@ export function ContinueShelf({ hidesWhenEmpty }: { hidesWhenEmpty?: boolean }) 
 }
 
 const useStyles = themedStyles((palette) => ({
-  card: { backgroundColor: palette.card, borderRadius: radius.card, padding: space.md },
+  card: {
+    flexGrow: 1,
+    backgroundColor: palette.card,
+    borderRadius: radius.card,
+    padding: space.md,
+  },
   line: { marginTop: space.xs },
   play: { width: 60, height: 60, borderRadius: radius.pill, backgroundColor: palette.line },
   empty: {
+    marginHorizontal: space.lg,
     borderWidth: 1,
     borderColor: palette.line,
     borderRadius: radius.card,

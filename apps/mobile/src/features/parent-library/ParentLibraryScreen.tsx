@@ -8,10 +8,11 @@ import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { TopBar } from '@/components/TopBar';
 import { useApp, useStore } from '@/core/app-context';
-import { type Item, isStory, keyOf, MAX_QUERY_LENGTH, search } from '@/domain/finding/search';
+import { type Item, isStory, keyOf, MAX_QUERY_LENGTH } from '@/domain/finding/search';
 import { useLibrary } from '@/features/catalog/useLibrary';
 import { WhenLibraryLoaded } from '@/features/catalog/WhenLibraryLoaded';
 import { NothingFound } from '@/features/search/NothingFound';
+import { useSearch } from '@/features/search/useSearch';
 import { layout, space } from '@/theme/scale';
 import { DuaNotesSheet } from './DuaNotesSheet';
 import { HiddenLayers } from './HidingControls';
@@ -30,7 +31,8 @@ export function ParentLibraryScreen() {
   const [chosen, choose] = useState<(typeof parts)[number]['value']>('stories');
   const [dua, setDua] = useState<Dua>();
 
-  const found = query.trim() === '' ? null : search(library, query);
+  const matches = useSearch(library, query);
+  const found = query.trim() === '' ? null : matches;
   const part = found ? null : chosen;
   const lists = { ...library, hidden: library.stories.filter(({ id }) => hiddenFrom.has(id)) };
   const items: Item[] = found ? [...found.stories, ...found.duas] : lists[chosen];
@@ -56,7 +58,7 @@ export function ParentLibraryScreen() {
             {part && <Segmented label="Show" options={parts} value={part} onChange={choose} />}
           </View>
           <RowList
-            key={`${part} ${query}`}
+            topic={`${part} ${query}`}
             items={items}
             keyOf={keyOf}
             head={part === 'hidden' ? <HiddenLayers /> : undefined}

@@ -4,7 +4,7 @@ import { RowList } from '@/components/RowList';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { TopBar } from '@/components/TopBar';
-import { inChildsOrder, isStory, keyOf, MAX_QUERY_LENGTH, search } from '@/domain/finding/search';
+import { inChildsOrder, isStory, keyOf, MAX_QUERY_LENGTH } from '@/domain/finding/search';
 import { useCircumstances } from '@/features/access/useAccess';
 import { DuaRow } from '@/features/duas/DuaCard';
 import { StoryRow } from '@/features/library/StoryRow';
@@ -14,10 +14,11 @@ import { useLayer } from '@/features/profiles/useChild';
 import { layout } from '@/theme/scale';
 import { NothingFound } from './NothingFound';
 import { Suggestions } from './Suggestions';
+import { useSearch } from './useSearch';
 
 export function SearchScreen() {
   const [query, setQuery] = useState('');
-  const found = inChildsOrder(search(useChildLibrary(), query), useLayer(), useCircumstances());
+  const found = inChildsOrder(useSearch(useChildLibrary(), query), useLayer(), useCircumstances());
   return (
     <Screen bleeds={['bottom']}>
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
@@ -33,7 +34,7 @@ export function SearchScreen() {
           </TopBar>
         </View>
         <RowList
-          key={query}
+          topic={query}
           items={found}
           keyOf={keyOf}
           rowOf={(item) => (isStory(item) ? <StoryRow story={item} /> : <DuaRow dua={item} />)}

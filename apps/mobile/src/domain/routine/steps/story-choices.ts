@@ -19,7 +19,7 @@ export const isLongTelling = (chapters: Chapter[]) => secondsOf(chapters) >= LON
 const whenHeard =
   ({ places }: Setting) =>
   ({ chapters }: LibraryStory) =>
-    lastHeardAt([...chapters.full, ...chapters.micro], places);
+    Math.max(lastHeardAt(chapters.full, places), lastHeardAt(chapters.micro, places));
 
 const isLongUnderWay = (chapters: Chapter[], { places }: Setting) =>
   isLongTelling(chapters) && chapterToContinue(chapters, places) !== null;
@@ -30,14 +30,14 @@ const isLongUnderWay = (chapters: Chapter[], { places }: Setting) =>
  */
 function freshestFirst({ kind }: Wish, setting: Setting): LibraryStory[] {
   const { library, child, taken } = setting;
-  const outOfTurn = laterNights(kind, setting);
+  const outOfTurn = new Set(laterNights(kind, setting));
   const heardAt = whenHeard(setting);
   const knownTales = new Set(library.stories.filter(heardAt).map(taleOf));
 
   function ranksOf(story: LibraryStory): number[] {
     return [
       story.ageLayer !== layerOf(child),
-      outOfTurn.includes(story),
+      outOfTurn.has(story),
       !isLongUnderWay(story.chapters[kind], setting),
       heardAt(story),
       knownTales.has(taleOf(story)),
@@ -48,7 +48,7 @@ function freshestFirst({ kind }: Wish, setting: Setting): LibraryStory[] {
   return library.stories
     .filter(({ id }) => !taken.includes(id))
     .map((story) => ({ story, ranks: ranksOf(story) }))
-    .sort((a, b) => a.ranks.map((rank, at) => rank - (b.ranks[at] ?? 0)).find(Boolean) ?? 0)
+    .sort((a, b) => a.ranks.reduce((order, rank, at) => order || rank - (b.ranks[at] ?? 0), 0))
     .map(({ story }) => story);
 }
 

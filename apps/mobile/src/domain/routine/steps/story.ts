@@ -4,6 +4,7 @@ import type { LibraryStory } from '@/domain/catalog/library';
 import { chapterToContinue, resumePosition } from '@/domain/listening/place';
 import { stepOf } from '@/domain/playlist/playlist';
 import { chapterTrack } from '@/domain/playlist/track';
+import { firstFew } from '@/lib/first-few';
 import { refusalIn } from '../situation';
 import type { Part, Setting } from './part';
 import { isLongTelling, type StoryChoice, storiesWanted, storyChoices } from './story-choices';
@@ -46,39 +47,44 @@ const refusalOfStory = (story: LibraryStory, step: StoryStep, setting: Setting) 
     .steps.map(({ track }) => refusalIn(setting, track))
     .find(Boolean) ?? null;
 
-/** Tonight's pick, then what the step asks for, then anything else. */
-function candidates(step: StoryStep, setting: Setting): LibraryStory[] {
-  const inOrder = new Set([
-    ...setting.library.stories.filter(({ id }) => id === setting.held),
-    ...storiesWanted[step.choice](step, setting),
-    ...storiesWanted.new(step, setting),
-  ]);
-  return [...inOrder].filter(({ chapters }) => chapters[step.kind].length > 0);
+/** Tonight's pick, then what the step asks for, then anything else. Most often the first will do. */
+function* candidates(step: StoryStep, setting: Setting, wanted: LibraryStory[]) {
+  const seen = new Set<LibraryStory>();
+  const isNew = (story: LibraryStory) =>
+    story.chapters[step.kind].length > 0 && !seen.has(story) && seen.add(story);
+  yield* setting.library.stories.filter((story) => story.id === setting.held && isNew(story));
+  yield* wanted.filter(isNew);
+  yield* storiesWanted.new(step, setting).filter(isNew);
 }
 
 /** Null when any of the stories that the step asks for can play. */
-function obstacleOf(step: StoryStep, setting: Setting): Part['obstacle'] {
-  const wanted = storiesWanted[step.choice](step, setting);
+function obstacleOf(step: StoryStep, setting: Setting, wanted: LibraryStory[]): Part['obstacle'] {
   if (wanted.some((story) => !refusalOfStory(story, step, setting))) return null;
   return wanted[0] ? refusalOfStory(wanted[0], step, setting) : 'gone';
 }
 
 export function storyPart(step: StoryStep, setting: Setting): Part {
-  const stories = candidates(step, setting);
+  const wanted = storiesWanted[step.choice](step, setting);
   const firstWith = (refusal: 'offline' | null) =>
-    stories.find((story) => refusalOfStory(story, step, setting) === refusal);
+    firstFew(
+      candidates(step, setting, wanted),
+      1,
+      (story) => refusalOfStory(story, step, setting) === refusal,
+    )[0];
   // With none in reach one keeps its place, to be explained, and heard when the host is back.
   const story = firstWith(null) ?? firstWith('offline');
   return {
     ...(story ? tellingOf(story, step, setting) : { steps: [] }),
     phrase: 'a story',
-    obstacle: obstacleOf(step, setting),
+    obstacle: obstacleOf(step, setting, wanted),
     pick: story?.id,
   };
 }
 
 /** A few stories that could play in place of the one that is held. */
 export const storiesToSwapFor = (step: StoryStep, setting: Setting) =>
-  candidates(step, setting)
-    .filter((story) => story.id !== setting.held && !refusalOfStory(story, step, setting))
-    .slice(0, MOST_TO_SWAP_FOR);
+  firstFew(
+    candidates(step, setting, storiesWanted[step.choice](step, setting)),
+    MOST_TO_SWAP_FOR,
+    (story) => story.id !== setting.held && !refusalOfStory(story, step, setting),
+  );
