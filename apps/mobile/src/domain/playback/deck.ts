@@ -28,6 +28,8 @@ export interface DeckListener {
   wanted(): void;
 }
 
+export type Deck = ReturnType<typeof createDeck>;
+
 /**
  * Turns the main channel's raw statuses into facts about the loaded track. Statuses arrive late,
  * so those that describe a position from before a seek are dropped here.

@@ -23,6 +23,7 @@ import {
   turnedTo,
 } from './playback';
 import type { Ports } from './ports';
+import { createRecovery } from './recovery';
 import { countDown, isFading, noTimer, timerForLoop } from './sleep-timer';
 import { createSpeakers } from './speakers';
 import { createTimerKeeper } from './timer-keeper';
@@ -43,15 +44,11 @@ export function createEngine(services: Services, records: Records, ports: Ports)
   const listener = ports.listener.getState;
   const timer = createTimerKeeper(clock, records);
   const speakers = createSpeakers(services, ports);
-  const { failed, endedEarly, outdate } = createMishaps(supply, {
-    playback,
-    update,
-    load,
-    runOn,
-    giveUp,
-  });
+  const moves = { playback, refusal, update, run, load, runOn, giveUp };
+  const { failed, endedEarly, outdate } = createMishaps(supply, moves);
   const lull = watchLull(clock, state);
   const deck = createDeck(speakers.main, clock, { moved, became, failed, endedEarly, wanted });
+  const { leaveStream, onAccessChange } = createRecovery(ports, deck, moves);
   const lockScreen = createLockScreen(audio, supply);
   let unsavedMs = 0;
   /** While the scrubber is held, the track's end waits for it. */
@@ -128,18 +125,6 @@ export function createEngine(services: Services, records: Records, ports: Ports)
     if (andPlay) run('loading');
     else rest();
     lockScreen.show(track);
-  }
-
-  /** Plays on from the same place in the track's file, if that has come since the stream began. */
-  function leaveStream(): boolean {
-    const track = currentTrack(playback());
-    if (!track || !supply.isAtHand(track.source)) return false;
-    const uri = supply.locate(track.source);
-    if (deck.uri() === null || deck.uri() === uri) return false;
-    outdate();
-    deck.load(uri, track, track.durationMs === null ? 0 : playback().positionMs);
-    if (isRunning(playback())) run('loading');
-    return true;
   }
 
   function giveUp(reason: Refusal | Problem, andPlay: boolean, willDo?: (step: Step) => boolean) {
@@ -238,21 +223,8 @@ export function createEngine(services: Services, records: Records, ports: Ports)
   }
 
   const stopWatching = admission.onChange((refusedBefore) => {
-    const { positionMs, problem } = playback();
-    const track = currentTrack(playback());
-    if (!track) return;
     lockScreen.refresh();
-    if (isRunning(playback()) && refusal() === 'premium') {
-      giveUp('premium', true);
-    } else if (problem && refusedBefore(track) && !admission.toReach(track)) {
-      // Loaded again, so that the lock screen's Play has something to start.
-      load(positionMs, false);
-      update({ problem: problem === 'offline' ? 'interrupted' : null });
-    } else {
-      // A streamed loop is fetched again on every turn, so it doesn't wait until it starves.
-      if (track.durationMs === null) leaveStream();
-      update();
-    }
+    onAccessChange(refusedBefore);
   });
 
   function stop() {

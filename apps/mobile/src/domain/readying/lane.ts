@@ -3,6 +3,8 @@ import { createSetbacks } from './setbacks';
 
 export interface Errand {
   path: string;
+  /** It copies a file, and so needs no line. */
+  isLocal?: boolean;
   run(signal: AbortSignal): Promise<unknown>;
 }
 
@@ -36,7 +38,9 @@ export function createLane(clock: Clock, { errands, keepOffMs }: Orders) {
     nextLook = null;
     const due = isStopped ? [] : errands();
     const lineMs = keepOffMs();
-    const waits = due.map(({ path }) => Math.max(lineMs, failures.waitMs(path)));
+    const waits = due.map(({ path, isLocal }) =>
+      Math.max(isLocal ? 0 : lineMs, failures.waitMs(path)),
+    );
     const next = due[waits.indexOf(0)];
     if (running) {
       if (running.path !== next?.path) running.controller.abort();

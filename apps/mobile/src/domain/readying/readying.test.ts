@@ -41,6 +41,17 @@ test('a readied routine plays from files, keeps its du’a and rain, and asks fo
   expect(await phone.play(phone.soundscape('rain'))).toBeNull();
 });
 
+test('readied rain is kept from its first play, though the Wi-Fi goes as it begins', async () => {
+  const { phone } = await evening({ steps });
+  await phone.pass(1);
+  phone.app.media.traffic.expect('cover');
+  phone.app.player.play(phone.soundscape('rain'));
+  await phone.set({ host: 'offline' });
+  await phone.pass(0.2);
+  await phone.launch();
+  expect(await phone.play(phone.soundscape('rain'))).toBeNull();
+});
+
 test('another story for tonight, and the next night’s, are readied in their turn', async () => {
   const { phone, who, play, skipTo } = await evening({ steps: [storyStep('micro')] });
   phone.app.bedtime.tonight.swap(who(), 0, 'gift');

@@ -37,14 +37,19 @@ export function startReadying({ clock, lifecycle, network }: Services, sources: 
     ];
     const wishes = wishesFor(tracks, circumstances.getState());
     const fitting = media.ready.reserve(wishes);
-    return wishes.flatMap((wish) => {
-      if (toKeep.has(wish.path)) return errand(wish, media.keep);
-      const isDue = fitting.includes(wish) && !media.ready.has(wish.path);
-      return isDue ? errand(wish, media.ready.fetch) : [];
-    });
+    const copies = [...toKeep.keys()]
+      .filter(media.ready.has)
+      .map((path) => ({ ...errand({ path }), isLocal: true }));
+    const fetches = wishes
+      .filter(
+        (wish) => !media.ready.has(wish.path) && (toKeep.has(wish.path) || fitting.includes(wish)),
+      )
+      .map(errand);
+    return [...copies, ...fetches];
   }
 
-  function errand(wish: Wish, fetch: Media['keep']): Errand {
+  function errand(wish: Wish): Errand {
+    const fetch = toKeep.has(wish.path) ? media.keep : media.ready.fetch;
     const onProgress = () => keepOffMs() > 0 && lane.review();
     return { path: wish.path, run: (signal) => fetch({ ...wish, signal, onProgress }) };
   }
