@@ -2,17 +2,7 @@ import { states } from '@/domain/downloads/test/subscriber';
 import { dayOf } from '@/lib/calendar';
 import { Phone } from '@/test/phone';
 import formatOne from './test/format-1.json';
-
-async function restored() {
-  const phone = new Phone({ time: formatOne.time });
-  for (const name of ['storage', 'secrets']) {
-    for (const [key, value] of Object.entries(formatOne[name]))
-      phone[name].data.set(key, JSON.stringify(value));
-  }
-  phone.files.downloads.data.set('ship-micro.20s.wav', [0]);
-  phone.switches.setState({ host: 'offline', store: 'unreachable' });
-  return phone;
-}
+import { restored } from './test/restored';
 
 /** Records are parsed on first use. */
 function readEverything({ app }) {
@@ -56,7 +46,7 @@ async function expectWhole(phone) {
 }
 
 test('format 1 opens whole offline, and again once it is migrated', async () => {
-  const phone = await restored();
+  const phone = restored(formatOne);
   await expectWhole(phone);
   expect(JSON.parse(phone.storage.data.get('catalog')).data.copy).toEqual({
     fileName: [...phone.files.catalog.data.keys()][0],
@@ -68,7 +58,7 @@ test('format 1 opens whole after a kill at each write of its migration', async (
   let writesLeft = -1;
   let kills = 0;
   for (; writesLeft < 0; kills++) {
-    const phone = await restored();
+    const phone = restored(formatOne);
     writesLeft = kills;
     const spies = [
       [phone.storage, 'set'],
@@ -91,7 +81,7 @@ test('format 1 opens whole after a kill at each write of its migration', async (
 });
 
 test('a download that 1.0 left unfinished is finished', async () => {
-  const phone = await restored();
+  const phone = restored(formatOne);
   const { data } = formatOne.storage['download/ship-micro'];
   const failed = { ...data, state: 'failed', error: 'Not enough storage' };
   phone.storage.data.set('download/ship-micro', JSON.stringify({ v: 1, data: failed }));
@@ -107,7 +97,7 @@ describe.each(Object.keys(formatOne.storage))('the record %s', (key) => {
   test.each(['{"v":1,"data":', '{"v":1,"data":7}', '{"data":{}}'])(
     'damaged as %s is kept aside',
     async (damage) => {
-      const phone = await restored();
+      const phone = restored(formatOne);
       phone.storage.data.set(key, damage);
       const { gate } = await phone.launch();
       expect(readEverything(phone)).toHaveLength(2);
@@ -124,7 +114,7 @@ describe.each(Object.keys(formatOne.storage))('the record %s', (key) => {
   );
 
   test('from a later version survives a run untouched', async () => {
-    const phone = await restored();
+    const phone = restored(formatOne);
     const later = '{"v":99,"data":{"unheardOf":true}}';
     phone.storage.data.set(key, later);
     phone.switches.setState({ host: 'healthy', store: 'healthy', subscription: 'yearly' });
@@ -150,7 +140,7 @@ describe.each(Object.keys(formatOne.storage))('the record %s', (key) => {
   });
 
   test('is not written over when it can’t be read', async () => {
-    const phone = await restored();
+    const phone = restored(formatOne);
     const written = [];
     phone.storage.fails = (action, at) => {
       if (action === 'set') written.push(at);
@@ -164,7 +154,7 @@ describe.each(Object.keys(formatOne.storage))('the record %s', (key) => {
 });
 
 test('a damaged PIN opens nothing and can’t be replaced', async () => {
-  const phone = await restored();
+  const phone = restored(formatOne);
   phone.secrets.data.set('parent-pin', '{');
   const { gate } = await phone.launch();
   expect(await gate.tryPin('1234')).toBe('unreadable');
@@ -172,7 +162,7 @@ test('a damaged PIN opens nothing and can’t be replaced', async () => {
 });
 
 test('a damaged record stays where it is until its copy is safe', async () => {
-  const phone = await restored();
+  const phone = restored(formatOne);
   phone.storage.data.set('family', 'damaged');
   phone.storage.fails = (_, key) => key.includes('#damaged');
   (await phone.launch()).profiles.choose(phone.childId());
