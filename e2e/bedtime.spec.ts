@@ -44,10 +44,10 @@ test('the longest du’a shows whole at 320 points wide and 200% text', async ({
   const [longest] = duas.sort((a, b) => b.arabic.length - a.arabic.length);
   await page.setViewportSize({ width: 320, height: 568 });
   await app.start({ subscription: 'yearly' });
+  await app.doubleTextSize();
   await page.goto(`/dua/${longest.id}`);
   const lines = app.role('region', 'Du’a text').getByText(/\p{Script=Arabic}/u);
   await expect(lines).toHaveCount(longest.phrases.length);
-  await app.doubleTextSize();
 
   expect((await lines.allTextContents()).join(' ')).toBe(longest.arabic);
   for (const line of await lines.all()) {

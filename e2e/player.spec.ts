@@ -38,11 +38,12 @@ test('check 5: a 5-minute timer ramps the real volume down, pauses, and the plac
     expect(Math.abs(volume - Math.min(1, (last.seconds - seconds) / 10))).toBeLessThan(0.12);
   }
 
+  const chapter = await app.pathOf(last.src);
   await page.reload();
   await app.role('group', 'Continue').getByRole('button').click();
   await app.expectSound();
   const [resumed] = await app.sounds();
-  expect(resumed.src).toBe(last.src);
+  await app.expectChapter(chapter);
   expect(resumed.currentTime - last.seconds).toBeGreaterThan(-0.5);
   expect(resumed.currentTime - last.seconds).toBeLessThan(8);
 });

@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { setUp } from './support/steps';
 
-test('bedtime runs from du’a to rain while locked, and only a held lantern ends the dark', async ({
+test('bedtime runs from du’a to rain while locked and offline, and only a held lantern ends the dark', async ({
   phone,
 }) => {
   await setUp(phone);
@@ -12,7 +12,10 @@ test('bedtime runs from du’a to rain while locked, and only a held lantern end
 
   await phone.lock();
   const { commits } = phone.app.surface;
-  await phone.pass(90);
+  await phone.setOnline(false);
+  await phone.pass(15);
+  expect(phone.sounds).toMatchObject([{ uri: expect.stringMatching(/^file:.*milk-micro/) }]);
+  await phone.pass(75);
   expect(phone.sounds).toMatchObject([{ uri: expect.stringMatching(/^file:.*rain/) }]);
   expect(phone.app.surface.commits - commits).toBe(0);
 

@@ -114,6 +114,6 @@ export const bedtimeTours = {
     await see('routine-missed-story');
     await app.set({ host: 'healthy' });
     await app.tap('Try it now');
-    await expect.poll(async () => (await app.sounds())[0]?.src).toContain('/micro');
+    await app.expectChapter('/micro');
   },
 };

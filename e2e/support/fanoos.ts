@@ -1,3 +1,4 @@
+import { fitsPath } from '@fanoos/catalog';
 import { expect, type Page } from '@playwright/test';
 import { API_URL } from '../hosts';
 
@@ -45,13 +46,14 @@ export class Fanoos {
   doubleTextSize() {
     return this.page.addInitScript(() => {
       const scale = () => {
-        for (const text of document.querySelectorAll(
-          ':is(div, h1, input)[dir=auto]:not([style*=zoom])',
-        )) {
+        for (const text of document.querySelectorAll(':is(div, h1, input)[dir=auto]')) {
           let owner = text[Object.keys(text).find((key) => key.startsWith('__reactFiber'))];
           while (!owner.type?.displayName?.startsWith('Text')) owner = owner.return;
-          const { allowFontScaling = true, maxFontSizeMultiplier = 2 } = owner.memoizedProps;
-          text.style.zoom = allowFontScaling ? Math.min(2, maxFontSizeMultiplier) : 1;
+          const { allowFontScaling = true, maxFontSizeMultiplier = 2, style } = owner.memoizedProps;
+          const growth = allowFontScaling ? Math.min(2, maxFontSizeMultiplier) : 1;
+          const sizes = Object.assign({}, ...[style].flat(9));
+          for (const name of ['fontSize', 'lineHeight'])
+            if (sizes[name]) text.style[name] = `${sizes[name] * growth}px`;
         }
       };
       new MutationObserver(scale).observe(document, { childList: true, subtree: true });
@@ -163,6 +165,28 @@ export class Fanoos {
         .filter((element) => !element.paused && element.src)
         .map(({ src, volume, currentTime, loop }) => ({ src, volume, currentTime, loop })),
     );
+  }
+
+  /** The chapter that an element's source holds, whether it streams or is a file. */
+  async pathOf(src = '') {
+    const { chapters } = await this.manifest();
+    const hash =
+      src.startsWith('blob:') &&
+      (await this.page.evaluate(async (url) => {
+        const digest = await crypto.subtle.digest(
+          'SHA-256',
+          await (await fetch(url)).arrayBuffer(),
+        );
+        return [...new Uint8Array(digest)]
+          .map((byte) => byte.toString(16).padStart(2, '0'))
+          .join('');
+      }, src));
+    const paths = chapters.map(({ audioPath }) => audioPath);
+    return paths.find((path) => (hash ? fitsPath(path, hash) : src === `${API_URL}/media/${path}`));
+  }
+
+  async expectChapter(path: string | RegExp) {
+    await expect.poll(async () => this.pathOf((await this.sounds())[0]?.src)).toMatch(path);
   }
 
   async expectSound() {

@@ -33,7 +33,7 @@ export const findingTours = {
     await app.tap('Animals');
     await see('collection');
     await app.tap('Play all', /^Step 2 of 3, Nuh/);
-    await expect.poll(async () => (await app.sounds())[0]?.src).toContain('nuh-ship');
+    await app.expectChapter('nuh-ship');
     await see('play-all');
 
     await app.tap('Close player', 'Back', 'Switch child', 'Yusuf', /^Five Nights/);

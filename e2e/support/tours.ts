@@ -50,7 +50,7 @@ export const tours: Record<
   async 'little child'(app, see) {
     await app.start({ hasHistory: true });
     await see('home-little');
-    await app.tap('Prophets');
+    await app.tap('Women in Islam');
     await see('story-list');
     await app.tap('Back');
     await app.playStory('Sulayman and the Little Ant');
@@ -192,6 +192,10 @@ export const tours: Record<
     await app.openParentZone();
     await app.choose('فاطمة الزهراء');
     await see('parent-zone-eight');
+    await app.tap(/^Yusuf, 9/, 'More time', 'Save', 'Done', 'Yusuf, resting', 'Ask a grown-up');
+    await app.enterPin();
+    await app.button(/^Switch to WWW/).scrollIntoViewIfNeeded();
+    await see('limit-choices-eight');
   },
 
   async 'host trouble'(app, see) {

@@ -17,7 +17,13 @@ export function Banner({ icon, message, tone = 'text', action }: BannerProps) {
   return (
     <View style={[layout.row, styles.banner, { backgroundColor: usePalette().raised }]}>
       <Icon name={icon} tone={tone} />
-      <Type role="alert" variant="caption" tone={tone} style={styles.message}>
+      <Type
+        role="alert"
+        variant="caption"
+        tone={tone}
+        maxFontSizeMultiplier={action ? 1.4 : 2}
+        style={styles.message}
+      >
         {message}
       </Type>
       {action}

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { type Tone, usePalette } from '@/theme/palettes';
-import { layout, radius, space, target } from '@/theme/scale';
+import { layout, space, target } from '@/theme/scale';
 import { Icon, type IconName } from './Icon';
 import { Touch, type TouchProps } from './Touch';
 import { Type } from './Type';
@@ -50,6 +50,7 @@ export function Button(props: ButtonProps) {
         variant={size === 'large' && kind === 'action' ? 'button' : 'label'}
         tone={tone}
         centred
+        maxFontSizeMultiplier={kind === 'link' ? 1.4 : 1.7}
         style={layout.shrink}
       >
         {label}
@@ -61,7 +62,8 @@ export function Button(props: ButtonProps) {
 const styles = StyleSheet.create({
   button: {
     justifyContent: 'center',
-    borderRadius: radius.pill,
+    // A pill on one line, and no oval on three.
+    borderRadius: target.large / 2,
     borderWidth: 1,
     borderColor: 'transparent',
     paddingHorizontal: space.lg,

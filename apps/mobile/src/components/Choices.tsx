@@ -6,6 +6,7 @@ import { Button } from './Button';
 import type { IconName } from './Icon';
 import { Touch } from './Touch';
 import { Type } from './Type';
+import { useRevealed } from './useRevealed';
 
 export interface Option<T> {
   value: T;
@@ -25,9 +26,15 @@ export function Pills<T>(props: ChoiceProps<T> & { scrolls?: boolean; leading?: 
   const { label, options, value, onChange, scrolls, leading } = props;
   // A strip stands high on the screen, where a plain pill is lost against the sky.
   const restingKind = scrolls ? 'raised' : 'plain';
+  const { strip, place } = useRevealed(options.findIndex((option) => option.value === value));
   const group = (
-    <View role="radiogroup" aria-label={label} style={scrolls ? layout.tightRow : layout.wrap}>
-      {options.map((option) => (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      onLayout={(event) => place('group', event)}
+      style={scrolls ? layout.tightRow : layout.wrap}
+    >
+      {options.map((option, index) => (
         <Button
           key={option.label}
           role="radio"
@@ -37,6 +44,7 @@ export function Pills<T>(props: ChoiceProps<T> & { scrolls?: boolean; leading?: 
           label={option.label}
           icon={option.icon}
           onPress={() => onChange(option.value)}
+          onLayout={(event) => place(index, event)}
           style={!scrolls && styles.wrappingPill}
         />
       ))}
@@ -45,6 +53,8 @@ export function Pills<T>(props: ChoiceProps<T> & { scrolls?: boolean; leading?: 
   if (!scrolls) return group;
   return (
     <ScrollView
+      ref={strip}
+      onLayout={(event) => place('strip', event)}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
@@ -77,7 +87,13 @@ export function Segmented<T>({ label, options, value, onChange }: ChoiceProps<T>
             onPress={() => onChange(option.value)}
             style={[layout.tightRow, styles.segment, isChosen && { backgroundColor: palette.line }]}
           >
-            <Type variant="label" tone={tone} centred style={layout.shrink}>
+            <Type
+              variant="label"
+              tone={tone}
+              centred
+              maxFontSizeMultiplier={1.3}
+              style={layout.shrink}
+            >
               {option.label}
             </Type>
           </Touch>
@@ -96,6 +112,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: target.normal,
     borderRadius: radius.pill,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
   },
 });

@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { layout, space } from '@/theme/scale';
 import { Divider } from './Card';
 
-interface RowListProps<Item> {
+interface RowListProps<Item> extends Pick<ScrollViewProps, 'onScroll'> {
   items: Item[];
   rowOf: (item: Item, index: number) => ReactNode;
   /** For items of several sorts, whose ids may be the same. */
@@ -16,7 +16,7 @@ interface RowListProps<Item> {
 
 /** Rows in one centred column, of which only those near the screen are drawn. */
 export function RowList<Item extends { id: string }>(props: RowListProps<Item>) {
-  const { items, rowOf, keyOf, head, empty, topic } = props;
+  const { items, rowOf, keyOf, head, empty, topic, onScroll } = props;
   const list = useRef<FlatList<Item>>(null);
   useEffect(() => {
     if (topic !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -26,6 +26,7 @@ export function RowList<Item extends { id: string }>(props: RowListProps<Item>) 
       ref={list}
       data={items}
       keyExtractor={keyOf ?? (({ id }) => id)}
+      onScroll={onScroll}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}

@@ -14,11 +14,12 @@ interface ScenePageProps {
   action: ReactNode;
   /** On a short screen, the picture shrinks to leave the words this much. */
   wordsHeight?: number;
+  isDimmed?: boolean;
   children: ReactNode;
 }
 
 /** A large picture that melts into a few words and one button: above them, or beside them. */
-export function ScenePage({ scene, action, wordsHeight = 0, children }: ScenePageProps) {
+export function ScenePage({ scene, action, wordsHeight = 0, isDimmed, children }: ScenePageProps) {
   const { width, height } = useWindowDimensions();
   const isWide = width > height;
   const picture = isWide
@@ -30,7 +31,7 @@ export function ScenePage({ scene, action, wordsHeight = 0, children }: ScenePag
   return (
     <Screen sky={GROUND} ground={GROUND} bleeds={['top']}>
       <View style={[layout.fill, isWide && styles.sideBySide]}>
-        <View style={picture}>
+        <View style={[picture, isDimmed && { opacity: 0.6 }]}>
           <Image accessibilityLabel="" source={scenes[scene]} style={layout.fill} />
           <LinearGradient
             colors={[`${GROUND}00`, GROUND]}

@@ -1,5 +1,5 @@
 import { Text, type TextProps } from 'react-native';
-import { typeStyles } from '@/theme/fonts';
+import { mostGrowth, typeStyles } from '@/theme/fonts';
 import { type Tone, usePalette } from '@/theme/palettes';
 
 export interface TypeProps extends TextProps {
@@ -12,7 +12,7 @@ export function Type({ variant = 'body', tone = 'text', centred, style, ...props
   const color = usePalette()[tone];
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={mostGrowth[variant] ?? 2}
       {...props}
       style={[typeStyles[variant], { color, textAlign: centred ? 'center' : 'left' }, style]}
     />

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, LayoutRectangle, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { clamp } from '@/lib/numbers';
 
 const YIELDS_FOR_MS = 4000;
 /** Scroll events this soon after our own scroll are its animation, not a finger. */
@@ -10,6 +11,7 @@ const OWN_SCROLL_MS = 1000;
 export function useFollowScroll(current: number) {
   const scrollView = useRef<ScrollView>(null);
   const rows = useRef<LayoutRectangle[]>([]);
+  const line = useRef({ row: -1, y: 0, height: 0 });
   const height = useRef(0);
   const scrolledAt = useRef(0);
   const yieldTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -20,8 +22,11 @@ export function useFollowScroll(current: number) {
     const row = rows.current[current];
     if (!row || isYielding) return;
     scrolledAt.current = Date.now();
-    const above = Math.max(0, (height.current - row.height) / 3);
-    scrollView.current?.scrollTo({ y: Math.max(0, row.y - above), animated });
+    const topFor = (part: { y: number; height: number }) =>
+      part.y - Math.max(0, (height.current - part.height) / 3);
+    const overflow = Math.max(0, row.height - height.current);
+    const within = line.current.row === current ? clamp(topFor(line.current), 0, overflow) : 0;
+    scrollView.current?.scrollTo({ y: Math.max(0, topFor(row) + within), animated });
   };
 
   const yieldToFinger = () => {
@@ -52,6 +57,12 @@ export function useFollowScroll(current: number) {
     },
     placeRow(index: number, rectangle: LayoutRectangle) {
       rows.current[index] = rectangle;
+    },
+    /** The part of the current row to keep in sight when the whole doesn't fit. */
+    placeLine({ y, height }: LayoutRectangle) {
+      const hasMoved = line.current.row !== current || line.current.y !== y;
+      line.current = { row: current, y, height };
+      if (hasMoved) follow(!isStill);
     },
   };
 }

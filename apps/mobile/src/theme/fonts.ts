@@ -3,6 +3,7 @@ import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import { NotoNaskhArabic_500Medium } from '@expo-google-fonts/noto-naskh-arabic/500Medium';
 import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
+import { clamp } from '@/lib/numbers';
 
 export const fontFiles = {
   Fraunces_600SemiBold,
@@ -40,6 +41,19 @@ export const typeStyles = {
   overline: { ...bold(12), letterSpacing: 1, textTransform: 'uppercase' },
   arabic: arabicType(32),
 } as const;
+
+type Variant = keyof typeof typeStyles;
+
+/** As on iOS and Android, headings grow less than the text under them, which may double. */
+export const mostGrowth: Partial<Record<Variant, number>> = {
+  wordmark: 1.2,
+  display: 1.3,
+  title: 1.45,
+  heading: 1.6,
+};
+
+/** How far a label under a picture may grow before a long word would break. */
+export const growthWithin = (width: number) => clamp(width / 96, 1.1, 2);
 
 /** The same face and leading, for text that must fit a shape. */
 export const resized = (style: ReturnType<typeof arabicType>, fontSize: number) =>

@@ -19,7 +19,7 @@ export const SHORT_HEIGHT = 700;
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   centre: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   tightRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

@@ -4,6 +4,7 @@ import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
 import { NEEDS_INTERNET, type Refusal } from '@/domain/access/refusal';
 import { Picture } from '@/features/media/Picture';
+import { growthWithin } from '@/theme/fonts';
 import { radius, space } from '@/theme/scale';
 import { themedStyles } from '@/theme/styles';
 import { refusalMarks, useDimming } from './useAccess';
@@ -60,12 +61,12 @@ export function Tile(props: TileProps) {
         tone={isLit ? 'action' : 'text'}
         centred={props.isCentred}
         numberOfLines={3}
-        maxFontSizeMultiplier={width < 100 ? 1.2 : 2}
+        maxFontSizeMultiplier={growthWithin(width)}
       >
         {title}
       </Type>
       {caption && (
-        <Type variant="caption" tone="quiet">
+        <Type variant="caption" tone="quiet" maxFontSizeMultiplier={growthWithin(width)}>
           {caption}
         </Type>
       )}

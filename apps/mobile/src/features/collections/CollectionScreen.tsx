@@ -13,10 +13,11 @@ export function CollectionScreen() {
   if (!page) return <NotFoundScreen />;
   const { collection, stories, nextNight } = page;
   return (
-    <CoverPage picturePath={collection.picturePath} share={0.32}>
-      {(picture) => (
+    <CoverPage title={collection.title} picturePath={collection.picturePath} share={0.32}>
+      {(picture, onScroll) => (
         <RowList
           key={id}
+          onScroll={onScroll}
           items={stories}
           head={
             <>

@@ -53,12 +53,12 @@ export function CollectionDownload({
               <Button label={size ? 'Download now' : 'Done'} onPress={size ? start : close} />
             </>
           )}
-          {underWay?.status === 'needs-wifi' && (
+          {underWay && (
             <Button
               kind="link"
               size="small"
               icon="lock-closed-outline"
-              label="Use mobile data"
+              label={underWay.status === 'needs-wifi' ? 'Use mobile data' : 'Manage downloads'}
               onPress={askParent}
             />
           )}

@@ -11,6 +11,7 @@ import { useLibrary } from '@/features/catalog/useLibrary';
 import { useChildren } from '@/features/profiles/useChild';
 import { counted, isolated } from '@/lib/wording';
 import { layout } from '@/theme/scale';
+import { PackControls } from './PackControls';
 import { PackProgress } from './PackProgress';
 import { PackSheet, useChildPack } from './PackSheet';
 import { useOffer, useStock } from './useDownloads';
@@ -70,5 +71,16 @@ function Offer() {
 
 export function PackCard() {
   const underWay = packUnderWay(useStock());
-  return <Card>{underWay ? <PackProgress {...underWay} /> : <Offer />}</Card>;
+  return (
+    <Card>
+      {underWay ? (
+        <>
+          <PackProgress {...underWay} />
+          <PackControls {...underWay} />
+        </>
+      ) : (
+        <Offer />
+      )}
+    </Card>
+  );
 }

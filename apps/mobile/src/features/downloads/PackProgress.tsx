@@ -1,20 +1,15 @@
-import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
+import { View } from 'react-native';
 import { ProgressLine } from '@/components/ProgressLine';
 import { Type } from '@/components/Type';
-import { useApp } from '@/core/app-context';
 import type { packUnderWay } from '@/domain/downloads/overview';
 import { percentText, sizeText } from '@/lib/wording';
-import { layout } from '@/theme/scale';
-import { obstacles, useRemedy } from './obstacles';
+import { obstacles } from './obstacles';
 import { useFraction } from './useDownloads';
 
 export type UnderWay = NonNullable<ReturnType<typeof packUnderWay>>;
 
 export function PackProgress({ status, tally }: UnderWay) {
-  const { downloads } = useApp();
   const fraction = useFraction(tally);
-  const remedy = useRemedy(status);
   return (
     <>
       <View>
@@ -36,30 +31,6 @@ export function PackProgress({ status, tally }: UnderWay) {
       >
         <ProgressLine fraction={fraction} height={8} />
       </View>
-      <View style={layout.wrap}>
-        {remedy ? (
-          <Button size="small" {...remedy} style={styles.button} />
-        ) : (
-          <Button
-            kind="raised"
-            size="small"
-            icon="pause"
-            label="Pause"
-            onPress={() => downloads.pausePack(true)}
-            style={styles.button}
-          />
-        )}
-        <Button
-          kind="raised"
-          size="small"
-          icon="close"
-          label="Cancel"
-          onPress={downloads.cancelPack}
-          style={styles.button}
-        />
-      </View>
     </>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -32,10 +32,10 @@ function ContinueCard({ story, chapter, fraction, width }: UnderWay & { width: n
     >
       <Picture path={story.coverPath} size={isLittle ? 76 : 64} />
       <View style={layout.fill}>
-        <Type variant="strong" numberOfLines={2}>
+        <Type variant="strong" numberOfLines={3} maxFontSizeMultiplier={1.5}>
           {isLittle ? story.title : chapter.title}
         </Type>
-        <Type variant="caption" tone="quiet">
+        <Type variant="caption" tone="quiet" maxFontSizeMultiplier={1.5}>
           {dotted(
             refusal ? refusalMarks[refusal].label : !isLittle && where,
             percentText(fraction),

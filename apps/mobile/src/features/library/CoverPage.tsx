@@ -1,9 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ScrollViewProps, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/Screen';
 import { BackButton, TopBar } from '@/components/TopBar';
+import { Type } from '@/components/Type';
 import { Picture } from '@/features/media/Picture';
 import { NowPlayingBar } from '@/features/player/NowPlayingBar';
 import { usePalette } from '@/theme/palettes';
@@ -11,7 +12,12 @@ import { layout, maxWidth, space, TABLET_WIDTH } from '@/theme/scale';
 
 export const onCover = { ground: 'veil', size: 56 } as const;
 
+const BAR_HEIGHT = onCover.size + 2 * space.md;
+/** The longest heading, Play and the now-playing bar, for which the picture leaves room. */
+const BELOW_PICTURE = 390;
+
 interface CoverPageProps {
+  title: string;
   picturePath: string;
   /** The most of the screen's height that the picture takes. */
   share: number;
@@ -19,14 +25,19 @@ interface CoverPageProps {
   /** A button that stands across from Back. */
   corner?: ReactNode;
   /** Draws what scrolls, under the picture unless that stands beside it. */
-  children: (picture: ReactElement | null) => ReactNode;
+  children: (picture: ReactElement | null, onScroll?: ScrollViewProps['onScroll']) => ReactNode;
 }
 
 /** A page led by a picture, which melts into it from above or, on a wide screen, stands beside it. */
-export function CoverPage({ picturePath, share, tint, corner, children }: CoverPageProps) {
+export function CoverPage({ title, picturePath, share, tint, corner, children }: CoverPageProps) {
   const palette = usePalette();
   const { width, height } = useWindowDimensions();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const [isPastPicture, setPastPicture] = useState(false);
+  const pictureHeight = Math.min(
+    Math.min(width * 0.88, height * share) + top / 2,
+    height - bottom - BELOW_PICTURE,
+  );
 
   if (width >= TABLET_WIDTH && width > height) {
     return (
@@ -45,7 +56,7 @@ export function CoverPage({ picturePath, share, tint, corner, children }: CoverP
   return (
     <Screen sky={palette.ground} bleeds={['top', 'bottom']}>
       {children(
-        <View style={[styles.hero, { height: Math.min(width * 0.88, height * share) + top / 2 }]}>
+        <View style={[styles.hero, { height: pictureHeight }]}>
           <Picture path={picturePath} style={layout.fill} />
           <LinearGradient
             colors={[`${palette.ground}00`, palette.ground]}
@@ -53,6 +64,20 @@ export function CoverPage({ picturePath, share, tint, corner, children }: CoverP
             style={StyleSheet.absoluteFill}
           />
         </View>,
+        ({ nativeEvent }) =>
+          setPastPicture(nativeEvent.contentOffset.y > pictureHeight - top - BAR_HEIGHT),
+      )}
+      {isPastPicture && (
+        <View
+          style={[
+            styles.bar,
+            { height: top + BAR_HEIGHT, paddingTop: top, backgroundColor: palette.ground },
+          ]}
+        >
+          <Type aria-hidden variant="strong" centred numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            {title}
+          </Type>
+        </View>
       )}
       <BackButton {...onCover} style={[styles.back, { top: top + space.md }]} />
       <View style={[styles.corner, { top: top + space.md }]}>{corner}</View>
@@ -63,6 +88,13 @@ export function CoverPage({ picturePath, share, tint, corner, children }: CoverP
 
 const styles = StyleSheet.create({
   hero: { marginBottom: -space.xs },
+  bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    justifyContent: 'center',
+    paddingHorizontal: BAR_HEIGHT,
+  },
   back: { position: 'absolute', left: space.lg },
   corner: { position: 'absolute', right: space.lg },
   sideBySide: { flex: 1, flexDirection: 'row', gap: space.lg, paddingLeft: space.lg },

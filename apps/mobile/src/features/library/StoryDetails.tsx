@@ -1,6 +1,6 @@
 import type { ChapterKind } from '@fanoos/catalog';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Section } from '@/components/Card';
 import { Segmented } from '@/components/Choices';
@@ -21,7 +21,7 @@ import { useControls } from '@/features/player/usePlayback';
 import { useLayer } from '@/features/profiles/useChild';
 import { dotted } from '@/lib/wording';
 import { arabicType } from '@/theme/fonts';
-import { layout, space, target } from '@/theme/scale';
+import { layout, SHORT_HEIGHT, space, target } from '@/theme/scale';
 import { OtherTellings } from './OtherTellings';
 import { lengthOf, usePlayOn, useReadied } from './useStories';
 import { VoiceChoice } from './VoiceChoice';
@@ -38,6 +38,7 @@ export function StoryDetails({ story, firstKind }: StoryDetailsProps) {
   const playOn = usePlayOn();
   useReadied({ story, kind });
   const isLittle = useLayer() === 'little';
+  const isShort = useWindowDimensions().height < SHORT_HEIGHT;
   // A story doesn't lead a child on to a padlock.
   const dua = useLibrary().duas.find(
     (known) => known.id === story.duaId && refusalOf(known) !== 'premium',
@@ -57,7 +58,7 @@ export function StoryDetails({ story, firstKind }: StoryDetailsProps) {
             lengthOf(story, kind),
           )}
         </Type>
-        <Type role="heading" variant="display">
+        <Type role="heading" variant={isShort ? 'title' : 'display'}>
           {story.title}
         </Type>
         <View style={[layout.wrap, styles.figure]}>

@@ -21,13 +21,19 @@ export function StoryScreen() {
   const firstKind = kind === 'micro' ? 'micro' : fullestKind(story);
   return (
     <CoverPage
+      title={story.title}
       picturePath={story.coverPath}
       share={0.44}
       tint={story.tint}
       corner={<FavouriteButton {...onCover} storyId={id} />}
     >
-      {(picture) => (
-        <ScrollView key={id} showsVerticalScrollIndicator={false}>
+      {(picture, onScroll) => (
+        <ScrollView
+          key={id}
+          onScroll={onScroll}
+          scrollEventThrottle={50}
+          showsVerticalScrollIndicator={false}
+        >
           {picture}
           <StoryDetails story={story} firstKind={firstKind} />
         </ScrollView>

@@ -17,6 +17,7 @@ export function GoodnightScreen() {
     <>
       <ScenePage
         scene="goodnight"
+        isDimmed={isDimmed}
         action={
           <Button
             kind="raised"

@@ -13,7 +13,7 @@ import { useChildren } from '@/features/profiles/useChild';
 import { useReportView } from '@/features/report/useReportView';
 import { WeekCard } from '@/features/report/WeekCard';
 import { BedtimeSection } from '@/features/routine/BedtimeSection';
-import { VoicesSection } from '@/features/voices/VoicesSection';
+import { VoicesRow } from '@/features/voices/VoicesRow';
 import { sizeText } from '@/lib/wording';
 import { space } from '@/theme/scale';
 import { ChildrenSection } from './ChildrenSection';
@@ -67,9 +67,9 @@ export function ParentZoneScreen() {
       <ThisWeek childId={restingChild?.id} />
       <ChildrenSection />
       <BedtimeSection />
-      <VoicesSection />
-      <Section title="Stories">
+      <Section title="What they hear">
         <RowCard>
+          <VoicesRow />
           <Row
             icon="library-outline"
             title="Library"

@@ -42,7 +42,12 @@ function Choice({ name, picturePath, refusal, isChosen, onPress }: ChoiceProps) 
         )}
         {refusal && <Badge icon={refusalMarks[refusal].icon} />}
       </View>
-      <Type variant="caption" tone={isChosen ? 'action' : 'text'} centred>
+      <Type
+        variant="caption"
+        tone={isChosen ? 'action' : 'text'}
+        centred
+        maxFontSizeMultiplier={1.3}
+      >
         {name}
       </Type>
     </Touch>

@@ -18,14 +18,14 @@ export function CoverPane({ track, isCompact }: { track: Track; isCompact: boole
     >
       {titleHeight > 0 && size > 0 && <Picture path={track.picturePath} size={size} />}
       <View
-        style={{ paddingTop: isCompact ? space.sm : space.lg }}
+        style={{ alignSelf: 'stretch', paddingTop: isCompact ? space.sm : space.lg }}
         onLayout={(event) => setTitleHeight(event.nativeEvent.layout.height)}
       >
         <Type role="heading" variant={isCompact ? 'heading' : 'title'} centred numberOfLines={2}>
           {track.title}
         </Type>
         {![track.title, track.speaker].includes(track.subtitle) && (
-          <Type tone="quiet" centred numberOfLines={1}>
+          <Type tone="quiet" centred numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {track.subtitle}
           </Type>
         )}

@@ -8,6 +8,7 @@ import { FavouriteButton } from '@/features/favourites/FavouriteButton';
 import { useIdleLights } from '@/features/lights-out/LightsOut';
 import { useLayer, usePreferences } from '@/features/profiles/useChild';
 import { ReadAlong } from '@/features/read-along/ReadAlong';
+import { TextSizeButton } from '@/features/read-along/TextSizeButton';
 import { layout, SHORT_HEIGHT, space, TABLET_WIDTH } from '@/theme/scale';
 import { AmbienceChip } from './AmbienceChip';
 import { Chip } from './Chip';
@@ -58,7 +59,7 @@ export function Listening({ track }: { track: Track }) {
   return (
     <Screen sky={isChapter && !showsText ? track.story.tint : undefined}>
       <View style={[layout.fill, layout.browseColumn]}>
-        <PlayerTopBar track={track} showsText={showsText} showsTitle={!showsCover} />
+        <PlayerTopBar track={track} showsTitle={!showsCover} />
         <View style={styles.panes}>
           {track.type === 'dua' && track.lines.length > 0 ? (
             <DuaPane key={track.id} track={track} />
@@ -75,6 +76,7 @@ export function Listening({ track }: { track: Track }) {
       <View style={[layout.formColumn, layout.gutter, isCompact ? styles.tight : styles.roomy]}>
         {hasMissedStory ? <MissedStoryBanner /> : <ProblemBanner />}
         <View style={styles.sliderRow}>
+          {showsText && <TextSizeButton />}
           <View style={styles.slider}>
             {track.durationMs === null ? (
               <LoopVolumeSlider />

@@ -28,7 +28,10 @@ export function ProfilePickerScreen() {
   const handOver = useHandOver();
   const { tileWidth } = useGrid(children.length > 3 ? 104 : 136, maxWidth.form);
   const size = Math.min(132, tileWidth - space.xl);
-  const nameVariant = tileWidth < 136 ? 'label' : 'button';
+  const nameType = {
+    variant: tileWidth < 136 ? 'label' : 'button',
+    maxFontSizeMultiplier: 1.2,
+  } as const;
   const tile = [styles.tile, { width: tileWidth }];
 
   const pick = (id: string) => {
@@ -70,7 +73,7 @@ export function ProfilePickerScreen() {
                   </View>
                 )}
               </View>
-              <Type variant={nameVariant} centred numberOfLines={2} style={styles.name}>
+              <Type {...nameType} centred numberOfLines={2} style={styles.name}>
                 {name}
               </Type>
             </Touch>
@@ -84,7 +87,7 @@ export function ProfilePickerScreen() {
               <View style={[layout.centre, { height: size }]}>
                 <Icon name="add" size={44} tone="quiet" />
               </View>
-              <Type variant={nameVariant} tone="quiet">
+              <Type {...nameType} tone="quiet">
                 Add
               </Type>
             </Touch>

@@ -25,7 +25,7 @@ function Sentences({ segments, onPlayFrom }: SentencesProps) {
   const current = useStore(useApp().player.state, ({ positionMs }) =>
     Math.max(0, indexAt(segments, positionMs)),
   );
-  const { scrollProps, placeRow } = useFollowScroll(current);
+  const { scrollProps, placeRow, placeLine } = useFollowScroll(current);
   return (
     <ScrollView
       {...scrollProps}
@@ -42,6 +42,7 @@ function Sentences({ segments, onPlayFrom }: SentencesProps) {
             fontSize={fontSize}
             isCurrent={index === current}
             onPlayFrom={onPlayFrom}
+            onSpoken={index === current ? placeLine : undefined}
           />
         </View>
       ))}

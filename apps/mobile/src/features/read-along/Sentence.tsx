@@ -1,6 +1,6 @@
 import type { Segment } from '@fanoos/catalog';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
@@ -15,11 +15,13 @@ interface SentenceProps {
   fontSize: number;
   isCurrent: boolean;
   onPlayFrom: (positionMs: number) => void;
+  /** Told where each word stands as it is lit. */
+  onSpoken?: (place: LayoutRectangle) => void;
 }
 
 export const Sentence = memo(function Sentence(props: SentenceProps) {
   const styles = useStyles();
-  const { segment, fontSize, isCurrent, onPlayFrom } = props;
+  const { segment, fontSize, isCurrent, onPlayFrom, onSpoken } = props;
   const spoken = useSpokenWord(isCurrent ? segment.words : undefined);
   const arabic = arabicType(Math.round(fontSize * 0.92));
   const latin = { fontSize, lineHeight: Math.round(fontSize * 1.45) };
@@ -48,12 +50,18 @@ export const Sentence = memo(function Sentence(props: SentenceProps) {
               {piece.closing}
             </Type>
           </View>
-        ) : (
+        ) : piece.wordIndex === spoken ? (
           <Type
-            key={piece.key}
-            tone={piece.wordIndex === spoken ? 'onAction' : tone}
-            style={[latin, styles.word, piece.wordIndex === spoken && styles.spoken]}
+            key={`spoken ${piece.key}`}
+            tone="onAction"
+            aria-current="location"
+            onLayout={(event) => onSpoken?.(event.nativeEvent.layout)}
+            style={[latin, styles.word, styles.spoken]}
           >
+            {piece.latin}
+          </Type>
+        ) : (
+          <Type key={piece.key} tone={tone} style={[latin, styles.word]}>
             {piece.latin}
           </Type>
         ),

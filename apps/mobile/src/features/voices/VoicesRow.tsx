@@ -1,25 +1,20 @@
 import { router } from 'expo-router';
-import { RowCard, Section } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { counted } from '@/lib/wording';
 import { useRecordings, useTakes } from './useVoices';
 
-export function VoicesSection() {
+export function VoicesRow() {
   const saved = useRecordings().length;
   const hasTake = useTakes().length > 0;
   const summary =
     saved > 0 ? counted(saved, 'recording') : 'A goodnight, du’as, Qur’an and stories';
   return (
-    <Section title="Your own voice">
-      <RowCard>
-        <Row
-          icon="mic-outline"
-          title="Family voices"
-          detail={hasTake ? 'A take isn’t saved yet' : summary}
-          detailTone={hasTake ? 'danger' : undefined}
-          onPress={() => router.navigate('/parent/voices')}
-        />
-      </RowCard>
-    </Section>
+    <Row
+      icon="mic-outline"
+      title="Family voices"
+      detail={hasTake ? 'A take isn’t saved yet' : summary}
+      detailTone={hasTake ? 'danger' : undefined}
+      onPress={() => router.navigate('/parent/voices')}
+    />
   );
 }
