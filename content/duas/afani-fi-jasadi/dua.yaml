@@ -1,7 +1,8 @@
 title: Thank You for waking me
 order: 22
 free: false
-# The voice says āfānī (harmed me) for ‘āfānī (kept me well), so this waits for a person's recording.
+# On its own, the voice's ‘āfānī (kept me well) is heard as āfānī (harmed me), so this waits for a
+# person's recording.
 draft: true
 occasion: waking
 when: On waking
@@ -14,7 +15,7 @@ meaning: >-
 phrases:
   - arabic: الْحَمْدُ لِلَّهِ الَّذِي عَافَانِي
     transliteration: Alḥamdu lillāhil-ladhī ‘āfānī
-    phonemes: ʌlhˈʌmdʊ lɪllˈaːhɪllˈʌðiː ˈɑʌfˈaːniː
+    phonemes: ʌlhˈʌmdʊ lɪllˈaːhɪllˈʌðiːɑæaːfˈaːːniː
   - arabic: فِي جَسَدِي
     transliteration: fī jasadī,
     phonemes: fiːɟˈəsədiː
