@@ -28,11 +28,7 @@ test('two taps pack the library, and after a cold start offline every screen has
   async function expectWhole() {
     await expect(app.text('Needs internet')).toHaveCount(0);
     const pictures = page.locator('img[src^="blob:"]').filter({ visible: true });
-    const areDrawn = (all) => {
-      // Those far down a long page would wait to be scrolled to.
-      for (const img of all) img.loading = 'eager';
-      return all.length > 0 && all.every((img) => img.naturalWidth > 0);
-    };
+    const areDrawn = (all) => all.length > 0 && all.every((img) => img.naturalWidth > 0);
     await expect.poll(() => pictures.evaluateAll(areDrawn)).toBe(true);
   }
 

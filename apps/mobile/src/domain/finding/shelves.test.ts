@@ -151,3 +151,10 @@ describe('Play all', () => {
     expect(booked().join(' ')).toBe('milk-1,10 milk-2,10 milk-3,10 ship-1,10 ship-2,10 ship-3,10');
   });
 });
+
+test('at bedtime a finished micro chapter makes way, but not for the other layer', async () => {
+  const { shelves, finish } = await browsing();
+  expect(ids(shelves().sleepy)).toEqual(['milk', 'gift', 'ship']);
+  finish('milk', 'micro');
+  expect(ids(shelves().sleepy)).toEqual(['gift', 'milk', 'ship']);
+});

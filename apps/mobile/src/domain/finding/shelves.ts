@@ -1,6 +1,6 @@
-import type { AgeLayer, ChapterKind } from '@fanoos/catalog';
-import { orderStories } from '@/domain/access/ordering';
-import { isLocked, playableFirst, storyRefusal } from '@/domain/access/refusal';
+import type { ChapterKind } from '@fanoos/catalog';
+import { orderStories, ownLayerFirst } from '@/domain/access/ordering';
+import { isLocked, storyRefusal } from '@/domain/access/refusal';
 import { type LibraryStory, taleOf } from '@/domain/catalog/library';
 import { isFinished } from '@/domain/listening/place';
 import { storiesUnderWay } from '@/domain/listening/under-way';
@@ -29,11 +29,14 @@ export function arrangeShelves(viewpoint: Viewpoint) {
   const lists = { full: listOf('full'), micro: listOf('micro') };
 
   /** Finished stories make way, so that a child comes to see more than the first dozen. */
-  function shelfOf(shown: AgeLayer) {
-    const ofLayer = lists.full.filter((story) => story.ageLayer === shown && isOpen(story));
-    const newFirst = firstThose(ofLayer, ({ id }) => arrivals.has(id));
-    const unheardFirst = firstThose(newFirst, ({ chapters }) => !isFinished(chapters.full, places));
-    return playableFirst(unheardFirst, refusalOf).slice(0, SHELF_LENGTH);
+  function shelfOf(kind: ChapterKind, belongs: (story: LibraryStory) => boolean) {
+    const stories = lists[kind].filter((story) => belongs(story) && isOpen(story));
+    const newFirst = firstThose(stories, ({ id }) => arrivals.has(id));
+    const unheardFirst = firstThose(
+      newFirst,
+      ({ chapters }) => !isFinished(chapters[kind], places),
+    );
+    return ownLayerFirst(unheardFirst, layer, refusalOf).slice(0, SHELF_LENGTH);
   }
 
   const open = firstThose(library.stories.filter(isOpen), ({ ageLayer }) => ageLayer === layer);
@@ -45,9 +48,9 @@ export function arrangeShelves(viewpoint: Viewpoint) {
     collections: collectionsForHome(pages, viewpoint),
     again: storiesToHearAgain(viewpoint),
     underWay: storiesUnderWay(open, places),
-    little: shelfOf('little'),
-    reader: shelfOf('reader'),
-    sleepy: lists.micro.filter(isOpen).slice(0, SHELF_LENGTH),
+    little: shelfOf('full', ({ ageLayer }) => ageLayer === 'little'),
+    reader: shelfOf('full', ({ ageLayer }) => ageLayer === 'reader'),
+    sleepy: shelfOf('micro', () => true),
     locked: lists.full.filter((story) => !isOpen(story)).slice(0, SHELF_LENGTH),
   };
 }

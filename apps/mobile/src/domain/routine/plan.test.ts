@@ -45,7 +45,7 @@ test('tonight’s picks and a swap hold through playing, a relaunch and midnight
 
 test('a story that was only shown holds through a new release', async () => {
   const { phone, who, plan, planned, publish } = await evening();
-  phone.app.bedtime.tonight.hold(who(), plan());
+  phone.app.bedtime.tonight.hold(who(), plan(), '2027-01-06');
   await publish((manifest) => manifest.stories.reverse());
   await phone.launch();
   expect(planned()).toContain('milk-micro');
@@ -62,7 +62,7 @@ test('a story that is locked, gone or out of reach gives way, and other steps ar
   const obstacles = () => plan().map(({ obstacle }) => obstacle);
   expect(planned()).toEqual(['milk-micro']);
   expect(obstacles()).toEqual(['premium', 'premium', 'premium']);
-  phone.app.bedtime.tonight.hold(who(), plan());
+  phone.app.bedtime.tonight.hold(who(), plan(), '2027-01-06');
 
   await phone.set({ subscription: 'yearly' });
   expect(planned()).toEqual(['last-words', 'well-micro', 'ocean']);
@@ -158,4 +158,15 @@ test('any routine plans only what can play, in order, with no new story twice', 
       expect(plan.filter((other) => other.pick === pick)).toHaveLength(1);
   });
   fc.assert(property, { seed: 1448, numRuns: 300 });
+});
+
+test('last night’s plan, still on a screen the next day, doesn’t become tonight’s', async () => {
+  const { phone, who, plan, planned, play, skipTo } = await evening({
+    steps: [storyStep('micro')],
+  });
+  await play(25);
+  const shown = plan();
+  await skipTo('2027-01-07T07:00');
+  phone.app.bedtime.tonight.hold(who(), shown, '2027-01-06');
+  expect(planned()).toEqual(['gift-micro']);
 });

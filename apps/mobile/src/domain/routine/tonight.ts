@@ -65,7 +65,9 @@ export function createTonight(clock: Clock, records: Records, situations: Situat
     },
 
     /** Keeps what the child has been shown, but no stand-in: what it stands in for may come back. */
-    hold(child: Profile, shown: Plan) {
+    hold(child: Profile, shown: Plan, night: Day) {
+      // A screen's clock may lag behind, and last night's story mustn't become tonight's.
+      if (night !== nightOf(clock.now())) return;
       const held = choices(child).picks;
       const asked = shown.map((part) => (part.obstacle ? { ...part, pick: undefined } : part));
       const picks = { ...picksOf(asked), ...held };

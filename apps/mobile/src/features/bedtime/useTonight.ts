@@ -10,10 +10,11 @@ import { useChild } from '@/features/profiles/useChild';
 export function useTonight() {
   const { bedtime } = useApp();
   const child = useChild();
-  const { picks } = choicesOn(useNow(nightOf), useStore(bedtime.tonight.stored(child.id)));
+  const night = useNow(nightOf);
+  const { picks } = choicesOn(night, useStore(bedtime.tonight.stored(child.id)));
   const { steps } = useRoutine(child.id);
   const evening = { child, steps, picks, situation: useSituation(child.id) };
   const plan = planOf(evening);
-  useEffect(() => bedtime.tonight.hold(child, plan), [bedtime, child, plan]);
+  useEffect(() => bedtime.tonight.hold(child, plan, night), [bedtime, child, plan, night]);
   return { evening, plan };
 }

@@ -23,16 +23,17 @@ export function Greeting({ isStillNight }: { isStillNight: boolean }) {
             </View>
           </Touch>
         }
-        trailing={
-          <View style={layout.tightRow}>
-            {!isOnline && <Badge icon="cloud-offline" label="Offline" tone="quiet" />}
-            <ParentZoneButton />
-          </View>
-        }
+        trailing={<ParentZoneButton />}
       >
-        <Type variant="caption" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {isStillNight ? 'It’s still night' : 'Assalamu ‘alaykum'}
-        </Type>
+        {isOnline || isStillNight ? (
+          <Type variant="caption" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {isStillNight ? 'It’s still night' : 'Assalamu ‘alaykum'}
+          </Type>
+        ) : (
+          <View style={layout.row}>
+            <Badge icon="cloud-offline" label="Offline" tone="quiet" />
+          </View>
+        )}
         <Type role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {name}
         </Type>

@@ -1,5 +1,5 @@
 import { Image, type ImageStyle } from 'expo-image';
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import type { StyleProp } from 'react-native';
 import { useApp, useStore } from '@/core/app-context';
 import { bundledName } from '@/domain/media/bundled';
@@ -25,7 +25,8 @@ export function Picture({ path, size, style }: PictureProps) {
   const [failedAttempt, setFailedAttempt] = useState<string>();
   const shipped = bundled[bundledName(path) ?? ''];
 
-  useEffect(() => {
+  // A cached picture can arrive before an ordinary effect has run.
+  useLayoutEffect(() => {
     if (shipped || media.isAtHand({ host: path })) return;
     media.traffic.expect(path);
     return () => media.traffic.settle(path);
@@ -35,6 +36,7 @@ export function Picture({ path, size, style }: PictureProps) {
     <Image
       accessibilityLabel=""
       source={shipped ?? (failedAttempt === attempt ? scenes.welcome : { uri })}
+      loading="eager"
       recyclingKey={path}
       onLoadEnd={() => media.traffic.settle(path)}
       onError={() => {

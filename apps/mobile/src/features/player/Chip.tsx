@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { Touch, type TouchProps } from '@/components/Touch';
 import { Type } from '@/components/Type';
+import { clamp } from '@/lib/numbers';
 import { layout, radius, space, target } from '@/theme/scale';
 import { themedStyles } from '@/theme/styles';
 
@@ -16,15 +17,24 @@ const tones = { off: 'text', set: 'action', on: 'onAction', done: 'done' } as co
 /** Three share a line under the controls, on the narrowest phone too. */
 export function Chip({ icon, text, state, ...touch }: ChipProps) {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < 360;
+  const { width } = useWindowDimensions();
+  const isNarrow = width < 380;
   return (
-    <Touch {...touch} style={[layout.centre, styles.chip, state === 'on' && styles.on]}>
+    <Touch
+      {...touch}
+      style={[
+        layout.centre,
+        styles.chip,
+        text.includes(' ') && layout.shrink,
+        state === 'on' && styles.on,
+      ]}
+    >
       <Icon name={icon} size={isNarrow ? 16 : 19} tone={tones[state]} />
       <Type
         variant={isNarrow ? 'tag' : 'label'}
         tone={tones[state]}
         numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={clamp(width / (isNarrow ? 300 : 380), 1, 1.3)}
         style={layout.shrink}
       >
         {text}
@@ -37,7 +47,6 @@ const useStyles = themedStyles((palette) => ({
   chip: {
     flexDirection: 'row',
     flexGrow: 1,
-    flexShrink: 1,
     gap: 6,
     minHeight: target.normal,
     paddingHorizontal: space.sm + 2,

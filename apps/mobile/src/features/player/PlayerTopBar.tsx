@@ -15,7 +15,7 @@ function whereabouts(track: Track): string {
   const { story, chapter } = track;
   if (chapter.kind === 'micro') return 'Micro chapter';
   const { full } = story.chapters;
-  return full.length > 1 ? `Chapter ${full.indexOf(chapter) + 1} of ${full.length}` : '';
+  return full.length > 1 ? `Chapter ${full.indexOf(chapter) + 1}\u00a0of\u00a0${full.length}` : '';
 }
 
 interface PlayerTopBarProps {

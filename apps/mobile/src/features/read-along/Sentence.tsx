@@ -1,6 +1,6 @@
 import type { Segment } from '@fanoos/catalog';
 import { memo } from 'react';
-import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { Touch } from '@/components/Touch';
 import { Type } from '@/components/Type';
@@ -24,6 +24,11 @@ export const Sentence = memo(function Sentence(props: SentenceProps) {
   const { segment, fontSize, isCurrent, onPlayFrom, onSpoken } = props;
   const spoken = useSpokenWord(isCurrent ? segment.words : undefined);
   const arabic = arabicType(Math.round(fontSize * 0.92));
+  const { fontScale } = useWindowDimensions();
+  const word = [
+    styles.word,
+    { paddingHorizontal: Math.round(fontSize * Math.min(2, fontScale) * 0.14) },
+  ];
   const latin = { fontSize, lineHeight: Math.round(fontSize * 1.45) };
   const tone = isCurrent ? 'text' : 'quiet';
   return (
@@ -42,7 +47,7 @@ export const Sentence = memo(function Sentence(props: SentenceProps) {
       )}
       {piecesOf(segment).map((piece) =>
         piece.arabic ? (
-          <View key={piece.key} style={[styles.word, styles.term]}>
+          <View key={piece.key} style={[word, styles.term]}>
             <Type tone="done" style={[arabic, layout.shrink]}>
               {piece.arabic}
             </Type>
@@ -56,12 +61,12 @@ export const Sentence = memo(function Sentence(props: SentenceProps) {
             tone="onAction"
             aria-current="location"
             onLayout={(event) => onSpoken?.(event.nativeEvent.layout)}
-            style={[latin, styles.word, styles.spoken]}
+            style={[latin, word, styles.spoken]}
           >
             {piece.latin}
           </Type>
         ) : (
-          <Type key={piece.key} tone={tone} style={[latin, styles.word]}>
+          <Type key={piece.key} tone={tone} style={[latin, word]}>
             {piece.latin}
           </Type>
         ),
@@ -81,7 +86,7 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: space.sm + 2,
   },
   glow: { zIndex: -1, backgroundColor: palette.raised, borderRadius: radius.card },
-  word: { paddingHorizontal: 3, maxWidth: '100%' },
+  word: { maxWidth: '100%' },
   term: { flexDirection: 'row', alignItems: 'center' },
   spoken: { backgroundColor: palette.action, borderRadius: 6, overflow: 'hidden' },
 }));
