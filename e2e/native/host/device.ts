@@ -8,7 +8,7 @@ import { defaultSwitches } from '../../../dev/switches';
 import type { Platform } from '../../../tools/release/bundles';
 
 export const CONTENT_ADDRESS = 'https://content.invalid';
-export const CHAPTER_SECONDS = 120;
+const CHAPTER_SECONDS = 120;
 
 export const sha256 = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest();
 

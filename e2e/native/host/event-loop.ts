@@ -46,7 +46,10 @@ export function createEventLoop({ clock, faults }: Device) {
       return id;
     };
 
-  const cancel = (id: number) => timers.get(id)?.();
+  function cancel(id: number) {
+    timers.get(id)?.();
+    timers.delete(id);
+  }
 
   return {
     guard,

@@ -88,12 +88,12 @@ export function readBuiltDua(dua: DuaSource) {
   return { ...dua, tracks, ...readArt(dua, 'picture') };
 }
 
-export function readBuiltSoundscape(soundscape: SoundscapeSource) {
+function readBuiltSoundscape(soundscape: SoundscapeSource) {
   const loopFile = builtFiles(soundscape.mediaFolder, 'npm run soundscapes').audio('loop.m4a');
   return { ...soundscape, loopFile, ...readArt(soundscape, 'picture') };
 }
 
-export function readBuiltCollection(collection: CollectionSource) {
+function readBuiltCollection(collection: CollectionSource) {
   return { ...collection, ...readArt(collection, 'picture') };
 }
 

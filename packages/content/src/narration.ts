@@ -25,7 +25,6 @@ export const storyNarrationSchema = z.record(z.string(), storyTrackSchema);
 /** A du'a's media/narration.json. */
 export const duaNarrationSchema = z.object({ dua: duaTrackSchema, practice: duaTrackSchema });
 
-export type StoryTrack = z.infer<typeof storyTrackSchema>;
 export type DuaTrack = z.infer<typeof duaTrackSchema>;
 export type StoryNarration = z.infer<typeof storyNarrationSchema>;
 export type DuaNarration = z.infer<typeof duaNarrationSchema>;

@@ -73,7 +73,7 @@ function checkBalance(library: BuiltLibrary, contentDir: string): Problem[] {
 }
 
 /** The rules that need no audio, so that a script can be mended before it is narrated. */
-export function checkScripts(stories: StorySource[]): Problem[] {
+function checkScripts(stories: StorySource[]): Problem[] {
   return [
     ...stories.flatMap(checkSources),
     ...stories.flatMap(checkChapterCount),

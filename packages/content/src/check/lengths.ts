@@ -33,7 +33,7 @@ const LONG: Form = {
 };
 
 /** A reader story becomes a long telling by its number of chapters. */
-export function formOf(story: StorySource): Form {
+function formOf(story: StorySource): Form {
   if (story.layer === 'little') return LITTLE;
   return countFullChapters(story) < LONG.chapters[0] ? READER : LONG;
 }

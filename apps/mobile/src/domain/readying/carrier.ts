@@ -6,8 +6,6 @@ import { tracksOf } from '@/domain/playlist/playlist';
 import { derive, type Watchable } from '@/lib/watchable';
 import { pathsOf } from './wishes';
 
-export type Carrier = ReturnType<typeof createCarrier>;
-
 /**
  * Readied audio is not a download. Offline it plays only within a playlist that was under way while
  * the host could be reached.

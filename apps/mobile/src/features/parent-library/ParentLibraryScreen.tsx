@@ -27,11 +27,11 @@ const parts = [
 export function ParentLibraryScreen() {
   const library = useLibrary();
   const hiddenFrom = useStore(useApp().finding.hiding.hiddenFrom);
-  const [query, setQuery] = useState('');
+  const [typed, setTyped] = useState('');
   const [chosen, choose] = useState<(typeof parts)[number]['value']>('stories');
   const [dua, setDua] = useState<Dua>();
 
-  const matches = useSearch(library, query);
+  const { query, matches } = useSearch(library, typed);
   const found = query.trim() === '' ? null : matches;
   const part = found ? null : chosen;
   const lists = { ...library, hidden: library.stories.filter(({ id }) => hiddenFrom.has(id)) };
@@ -52,8 +52,8 @@ export function ParentLibraryScreen() {
             <SearchField
               placeholder="Title, name or value"
               maxLength={MAX_QUERY_LENGTH}
-              value={query}
-              onChangeText={setQuery}
+              value={typed}
+              onChangeText={setTyped}
             />
             {part && <Segmented label="Show" options={parts} value={part} onChange={choose} />}
           </View>
@@ -62,7 +62,7 @@ export function ParentLibraryScreen() {
             items={items}
             keyOf={keyOf}
             head={part === 'hidden' ? <HiddenLayers /> : undefined}
-            empty={found ? <NothingFound onClear={() => setQuery('')} /> : undefined}
+            empty={found ? <NothingFound onClear={() => setTyped('')} /> : undefined}
             rowOf={(item) => <LibraryRow item={item} onPress={() => open(item)} />}
           />
         </WhenLibraryLoaded>

@@ -17,19 +17,20 @@ import { Suggestions } from './Suggestions';
 import { useSearch } from './useSearch';
 
 export function SearchScreen() {
-  const [query, setQuery] = useState('');
-  const found = inChildsOrder(useSearch(useChildLibrary(), query), useLayer(), useCircumstances());
+  const [typed, setTyped] = useState('');
+  const { query, matches } = useSearch(useChildLibrary(), typed);
+  const found = inChildsOrder(matches, useLayer(), useCircumstances());
   return (
     <Screen bleeds={['bottom']}>
-      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <KeyboardAvoidingView aria-busy={query !== typed} behavior="padding" style={layout.fill}>
         <View style={layout.formColumn}>
           <TopBar>
             <SearchField
               autoFocus
               placeholder="Search"
               maxLength={MAX_QUERY_LENGTH}
-              value={query}
-              onChangeText={setQuery}
+              value={typed}
+              onChangeText={setTyped}
             />
           </TopBar>
         </View>
@@ -40,9 +41,9 @@ export function SearchScreen() {
           rowOf={(item) => (isStory(item) ? <StoryRow story={item} /> : <DuaRow dua={item} />)}
           empty={
             query.trim() === '' ? (
-              <Suggestions onPick={setQuery} />
+              <Suggestions onPick={setTyped} />
             ) : (
-              <NothingFound onClear={() => setQuery('')} />
+              <NothingFound onClear={() => setTyped('')} />
             )
           }
         />
