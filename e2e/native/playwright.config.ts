@@ -8,6 +8,7 @@ export default defineConfig<Options>({
   testMatch: '*.scenario.ts',
   globalSetup: './support/bundles.ts',
   outputDir: repoPath('test-results/native'),
+  workers: '100%',
   timeout: 120_000,
   reporter: 'list',
   projects: platforms.map((platform) => ({ name: platform, use: { platform } })),

@@ -57,7 +57,10 @@ export function startApp(device: Device, bundle: Script) {
       SharedObject: ExpoEmitter,
       SharedRef: ExpoEmitter,
       uuidv4: randomUUID,
-      getViewConfig: () => ({ validAttributes: {}, directEventTypes: {} }),
+      getViewConfig: () => ({
+        validAttributes: {},
+        directEventTypes: { topLoad: { registrationName: 'onLoad' } },
+      }),
     },
   });
   bundle.runInContext(realm, { displayErrors: false });

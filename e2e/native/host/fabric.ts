@@ -42,9 +42,13 @@ export function createFabric({ device, loop }: Host) {
 
   function layOut(view: View) {
     view.children.forEach(layOut);
-    if (!view.props.onLayout || laidOut.has(view.tag)) return;
-    laidOut.add(view.tag);
-    loop.later(() => surface.send(view, 'topLayout', { layout: { x: 0, y: 0, ...sizeOf(view) } }));
+    if (laidOut.has(view.tag)) return;
+    const tell = (event: string, details: object) => {
+      laidOut.add(view.tag);
+      loop.later(() => surface.send(view, event, details));
+    };
+    if (view.props.onLayout) tell('topLayout', { layout: { x: 0, y: 0, ...sizeOf(view) } });
+    if (view.type.includes('ExpoImage')) tell('topLoad', {});
   }
 
   const measure = (view: View, answer: Measured) =>
