@@ -71,7 +71,7 @@ export const findingTours = {
     await app.tap('Close');
 
     await app.role('searchbox').fill(PREMIUM_STORY);
-    await app.tap(/Premium$/, 'Hear 30 seconds');
+    await app.tap(new RegExp(`^${PREMIUM_STORY}.*Premium$`), 'Hear 30 seconds');
     await app.expectSound();
     await see('library-preview');
     await app.setVisibility('hidden');

@@ -1,4 +1,4 @@
-import { fitsPath, MAX_BYTES } from '@fanoos/catalog';
+import { fitsPath, hasHash, MAX_BYTES } from '@fanoos/catalog';
 import { eachChunk, TooLargeError } from '@/lib/bounded-body';
 import { withDeadline } from '@/lib/deadline';
 import { MEGABYTE } from '@/lib/numbers';
@@ -69,9 +69,9 @@ export async function transfer(
   let held = (await folder.size(part)) ?? 0;
   onProgress?.(held);
 
-  await withDeadline(clock, cancel, async (signal, alive) => {
+  async function fetchRest(signal: AbortSignal, alive: () => void) {
     const response = await content.media(path, { fromByte: held, signal });
-    // Nothing is left to fetch: the last run ended between its final byte and the rename.
+    // Nothing is left to fetch.
     if (response.status === 416 && held > 0) return;
     held = startOf(response, held, bytes);
     if (held === 0) await folder.remove(part);
@@ -82,15 +82,20 @@ export async function transfer(
       alive();
       onProgress?.(held);
     });
-  });
+  }
 
-  if (held < (bytes ?? 1)) throw new TransferError('interrupted');
-  const isWhole =
+  const isWhole = async () =>
     held === (bytes ?? held) &&
     fitsPath(path, await cryptography.sha256Hex(await folder.read(part)));
-  if (!isWhole) {
-    await folder.remove(part);
-    throw new TransferError('wrong-file');
+
+  // The last run may have ended between its final byte and the rename.
+  if (!(held > 0 && hasHash(path) && (await isWhole()))) {
+    await withDeadline(clock, cancel, fetchRest);
+    if (held < (bytes ?? 1)) throw new TransferError('interrupted');
+    if (!(await isWhole())) {
+      await folder.remove(part);
+      throw new TransferError('wrong-file');
+    }
   }
   await folder.rename(part, fileNameOf(path)).catch(failToWrite);
   return held;

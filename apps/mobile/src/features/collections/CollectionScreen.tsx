@@ -13,10 +13,9 @@ export function CollectionScreen() {
   if (!page) return <NotFoundScreen />;
   const { collection, stories, nextNight } = page;
   return (
-    <CoverPage title={collection.title} picturePath={collection.picturePath} share={0.32}>
+    <CoverPage key={id} title={collection.title} picturePath={collection.picturePath} share={0.32}>
       {(picture, onScroll) => (
         <RowList
-          key={id}
           onScroll={onScroll}
           items={stories}
           head={

@@ -34,10 +34,8 @@ export function CoverPage({ title, picturePath, share, tint, corner, children }:
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const [isPastPicture, setPastPicture] = useState(false);
-  const pictureHeight = Math.min(
-    Math.min(width * 0.88, height * share) + top / 2,
-    height - bottom - BELOW_PICTURE,
-  );
+  const room = Math.max(top + BAR_HEIGHT, height - bottom - BELOW_PICTURE);
+  const pictureHeight = Math.min(room, Math.min(width * 0.88, height * share) + top / 2);
 
   if (width >= TABLET_WIDTH && width > height) {
     return (

@@ -21,6 +21,7 @@ export function StoryScreen() {
   const firstKind = kind === 'micro' ? 'micro' : fullestKind(story);
   return (
     <CoverPage
+      key={id}
       title={story.title}
       picturePath={story.coverPath}
       share={0.44}
@@ -29,7 +30,6 @@ export function StoryScreen() {
     >
       {(picture, onScroll) => (
         <ScrollView
-          key={id}
           onScroll={onScroll}
           scrollEventThrottle={50}
           showsVerticalScrollIndicator={false}
