@@ -24,6 +24,7 @@ test('in a sentence taller than the view, the spoken word stays in sight', async
   await expect(app.text('Chapter 1 of 3').last()).toBeInViewport(WHOLLY);
   await app.tap(/^Text size/);
   const text = app.role('region', 'Story text');
+  await expect(text.getByRole('button').first()).toBeAttached();
   const heights = await text
     .getByRole('button')
     .evaluateAll((all) => all.map((it) => it.offsetHeight));
